@@ -1,0 +1,1 @@
+//! The Homestand HTTP API.

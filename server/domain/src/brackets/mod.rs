@@ -1,0 +1,1 @@
+//! Tiers, bracket generation and advancement.

@@ -1,0 +1,1 @@
+//! Event settings, fields and state transitions.

@@ -1,0 +1,1 @@
+//! Import of teams from pasted spreadsheet text.

@@ -1,0 +1,19 @@
+//! The data of one event. [`Tournament`] is the aggregate that every rule reads or changes.
+
+mod announcement;
+mod division;
+mod event;
+mod game;
+mod ids;
+mod team;
+mod tier;
+mod tournament;
+
+pub use announcement::*;
+pub use division::*;
+pub use event::*;
+pub use game::*;
+pub use ids::*;
+pub use team::*;
+pub use tier::*;
+pub use tournament::*;

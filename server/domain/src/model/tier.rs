@@ -1,0 +1,118 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use super::{DivisionId, GameId, PoolId, TeamId, TierId};
+
+/// One director-named bracket of a division.
+#[derive(Clone, Debug, PartialEq, Eq)]
+pub struct Tier {
+    pub id: TierId,
+    pub division_id: DivisionId,
+    pub name: String,
+    /// Maximum team count. `None` admits every team that `seeding` selects.
+    pub size: Option<u8>,
+    pub seeding: TierSeeding,
+    pub format: BracketFormat,
+}
+
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[serde(tag = "kind", rename_all = "snake_case")]
+pub enum TierSeeding {
+    #[serde(rename_all = "camelCase")]
+    PoolRanks { pool_ranks: Vec<u8> },
+    #[serde(rename_all = "camelCase")]
+    OverallRanks { first_rank: u16, last_rank: u16 },
+    #[serde(rename_all = "camelCase")]
+    SeedOrder { team_ids: Vec<TeamId> },
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[serde(tag = "kind", rename_all = "snake_case")]
+pub enum BracketFormat {
+    #[serde(rename_all = "camelCase")]
+    SingleElimination {
+        has_third_place_game: bool,
+    },
+    DoubleElimination,
+}
+
+/// The position of a game within its tier.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+pub struct BracketPosition {
+    pub section: BracketSection,
+    pub round: u8,
+    pub number: u8,
+}
+
+impl BracketPosition {
+    /// Returns the public label, such as "W1-3".
+    pub fn format_label(&self) -> String {
+        let prefix = match self.section {
+            BracketSection::Losers | BracketSection::ThirdPlace => 'L',
+            _ => 'W',
+        };
+        format!("{prefix}{}-{}", self.round, self.number)
+    }
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum BracketSection {
+    Winners,
+    Losers,
+    ThirdPlace,
+    Final,
+    IfNecessaryFinal,
+}
+
+/// How one side of a bracket game receives its team.
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize)]
+#[serde(rename_all = "camelCase")]
+pub struct BracketSlot {
+    pub source: SlotSource,
+    pub seed: Option<u8>,
+    /// True when the director fixed the team, so advancement leaves it unchanged.
+    pub is_locked: bool,
+}
+
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[serde(tag = "kind", rename_all = "snake_case")]
+pub enum SlotSource {
+    #[serde(rename_all = "camelCase")]
+    PoolRank {
+        pool_id: PoolId,
+        rank: u8,
+    },
+    /// The team at `rank` when all teams that finished at `pool_rank` are compared.
+    #[serde(rename_all = "camelCase")]
+    RankAcrossPools {
+        pool_rank: u8,
+        rank: u16,
+    },
+    OverallRank {
+        rank: u16,
+    },
+    #[serde(rename_all = "camelCase")]
+    Team {
+        team_id: TeamId,
+    },
+    #[serde(rename_all = "camelCase")]
+    WinnerOf {
+        game_id: GameId,
+    },
+    #[serde(rename_all = "camelCase")]
+    LoserOf {
+        game_id: GameId,
+    },
+}
+
+/// A team's final result. Teams that share a result have the same `rank`.
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Placing {
+    pub division_id: DivisionId,
+    pub tier_id: Option<TierId>,
+    #[serde(rename = "place")]
+    pub rank: u16,
+    pub team_id: TeamId,
+}

@@ -1,0 +1,1 @@
+//! Changes to single games after Apply.

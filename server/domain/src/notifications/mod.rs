@@ -1,0 +1,1 @@
+//! Announcements, and the notifications that a change causes.

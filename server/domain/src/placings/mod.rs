@@ -1,0 +1,1 @@
+//! Final placings, closing and duplication of an event.

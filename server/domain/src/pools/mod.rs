@@ -1,0 +1,1 @@
+//! Pool assignment and pool pairings.

@@ -1,0 +1,1 @@
+//! Scores, their confirmation and forfeits.

@@ -1,0 +1,1 @@
+//! Changes to divisions, pools and teams.

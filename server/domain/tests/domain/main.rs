@@ -1,0 +1,16 @@
+//! Tests of the rules through the public API of the crate, in one binary.
+
+mod brackets;
+mod events;
+mod fixtures;
+mod import;
+mod moves;
+mod notifications;
+mod placings;
+mod pools;
+mod results;
+mod rules;
+mod scheduling;
+mod setup;
+mod standings;
+mod text;
