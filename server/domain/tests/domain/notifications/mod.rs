@@ -1,1 +1,2 @@
-
+mod announcements;
+mod game_changes;
