@@ -19,6 +19,8 @@ pub struct Game {
     pub previous_time_slot: Option<TimeSlot>,
     pub status: GameStatus,
     pub score: Option<Score>,
+    /// The latest accepted submission of each slip client, oldest first.
+    pub slip_sequences: Vec<SlipSequence>,
     /// Set by the storage layer whenever any other field changes.
     pub updated_at: Timestamp,
 }
@@ -85,6 +87,14 @@ pub enum ScoreAuthor {
     Slip,
 }
 
+/// The position of a submission among all that one slip client has made.
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize)]
+#[serde(rename_all = "camelCase")]
+pub struct SlipSequence {
+    pub client_id: String,
+    pub sequence: u64,
+}
+
 impl Game {
     /// Creates an unscheduled game without a score.
     pub fn new(
@@ -104,6 +114,7 @@ impl Game {
             previous_time_slot: None,
             status: GameStatus::Scheduled,
             score: None,
+            slip_sequences: Vec::new(),
             updated_at: Timestamp::UNIX_EPOCH,
         }
     }
@@ -148,6 +159,10 @@ impl Game {
 
     pub fn is_pool_game(&self) -> bool {
         matches!(self.stage, GameStage::Pool { .. })
+    }
+
+    pub fn has_both_teams(&self) -> bool {
+        self.home.team_id.is_some() && self.away.team_id.is_some()
     }
 
     pub fn has_started(&self) -> bool {
