@@ -20,6 +20,8 @@ pub enum Limit {
     PoolSize,
     TierSize,
     ImportBytes,
+    ImportRowCount,
+    ImportColumnCount,
     ConstraintCount,
     AnnouncementCount,
     FollowCount,
@@ -37,6 +39,8 @@ impl Limit {
             Self::PoolSize => 16,
             Self::TierSize => 64,
             Self::ImportBytes => 1024 * 1024,
+            Self::ImportRowCount => 20_000,
+            Self::ImportColumnCount => 500,
             Self::FollowCount => 200,
         }
     }
