@@ -1,6 +1,19 @@
 //! Pool standings and tiebreakers.
 
-use serde::{Deserialize, Serialize};
+mod comparison;
+mod context;
+mod criteria;
+mod division;
+mod head_to_head;
+mod innings;
+mod ranking;
+mod results;
+mod rulings;
+mod tie_resolution;
+mod trace;
 
-#[derive(Clone, Debug, Default, PartialEq, Serialize, Deserialize)]
-pub struct Ruling {}
+pub use division::*;
+pub use ranking::{Ranking, StandingsRow, rank_teams};
+pub use results::TeamRecord;
+pub use rulings::*;
+pub use trace::*;
