@@ -1,0 +1,134 @@
+const path = require('node:path');
+const CompressionPlugin = require('compression-webpack-plugin');
+const CopyPlugin = require('copy-webpack-plugin');
+const HtmlPlugin = require('html-webpack-plugin');
+const CssExtractPlugin = require('mini-css-extract-plugin');
+const {DefinePlugin} = require('webpack');
+const {GenerateSW} = require('workbox-webpack-plugin');
+
+const HTML_TEMPLATE = path.join(__dirname, 'public/index.html');
+
+/** Packages that publish JSX or worklets and therefore need Babel. */
+const UNCOMPILED_PACKAGES =
+  /node_modules[/\\](@gorhom|react-native-(css-interop|reanimated|worklets|gesture-handler|toast-message|qrcode-svg))[/\\]/;
+
+/** The slip page renders DOM elements. NativeWind's JSX runtime would add react-native-web to it. */
+const SLIP_SOURCES = /(index\.slip\.tsx?$|[/\\]screens[/\\]slip[/\\])/;
+
+const REACT_NATIVE_PRESET = [
+  'module:@react-native/babel-preset',
+  {disableImportExportTransform: true, enableBabelRuntime: '^7.25.0'},
+];
+
+function createBabelRule(mode) {
+  const options = {configFile: false, envName: mode, sourceType: 'unambiguous'};
+  return {
+    test: /\.[jt]sx?$/,
+    exclude: {and: [/node_modules/], not: [UNCOMPILED_PACKAGES]},
+    oneOf: [
+      {
+        include: SLIP_SOURCES,
+        loader: 'babel-loader',
+        options: {...options, presets: [REACT_NATIVE_PRESET]},
+      },
+      {
+        loader: 'babel-loader',
+        options: {
+          ...options,
+          presets: [REACT_NATIVE_PRESET, 'nativewind/babel'],
+          plugins: [
+            ['@babel/plugin-proposal-decorators', {legacy: true}],
+            ['react-native-worklets/plugin', {omitNativeOnlyData: true}],
+          ],
+        },
+      },
+    ],
+  };
+}
+
+function createProductionPlugins() {
+  const test = /\.(js|css|html|svg)$/;
+  return [
+    new GenerateSW({
+      clientsClaim: true,
+      inlineWorkboxRuntime: true,
+      excludeChunks: ['slip'],
+      exclude: [/\.(br|gz|map|txt)$/, 'slip.html'],
+      navigateFallback: '/index.html',
+      navigateFallbackDenylist: [/^\/(api|dev|s)\//],
+    }),
+    new CompressionPlugin({test}),
+    new CompressionPlugin({test, algorithm: 'brotliCompress'}),
+  ];
+}
+
+module.exports = (_env, {mode = 'production'}) => {
+  const isProduction = mode === 'production';
+  const assetName = isProduction
+    ? 'static/[name].[contenthash:10]'
+    : 'static/[name]';
+
+  return {
+    mode,
+    context: __dirname,
+    entry: {app: './index.web.ts', slip: './index.slip.ts'},
+    output: {
+      path: path.join(__dirname, 'dist'),
+      publicPath: '/',
+      filename: `${assetName}.js`,
+      assetModuleFilename: `${assetName}[ext]`,
+      clean: true,
+    },
+    devtool: false,
+    cache: {
+      type: 'filesystem',
+      cacheDirectory: path.join(__dirname, '.cache/webpack'),
+      buildDependencies: {config: [__filename]},
+    },
+    resolve: {
+      alias: {'react-native$': 'react-native-web'},
+      extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '...'],
+    },
+    module: {
+      rules: [
+        // React Native packages omit extensions in ES module imports.
+        {test: /\.m?js$/, resolve: {fullySpecified: false}},
+        createBabelRule(mode),
+        {
+          test: /\.css$/,
+          use: [CssExtractPlugin.loader, 'css-loader', 'postcss-loader'],
+        },
+        {test: /\.(png|woff2)$/, type: 'asset/resource'},
+      ],
+    },
+    plugins: [
+      new DefinePlugin({__DEV__: !isProduction}),
+      new CssExtractPlugin({filename: `${assetName}.css`}),
+      new HtmlPlugin({template: HTML_TEMPLATE, chunks: ['app']}),
+      new HtmlPlugin({
+        template: HTML_TEMPLATE,
+        chunks: ['slip'],
+        filename: 'slip.html',
+      }),
+      new CopyPlugin({
+        patterns: [{from: 'public', globOptions: {ignore: ['**/index.html']}}],
+      }),
+      ...(isProduction ? createProductionPlugins() : []),
+    ],
+    // Browser tests enforce the size budgets on the compressed output.
+    performance: false,
+    stats: 'minimal',
+    devServer: {
+      port: 8080,
+      static: false,
+      historyApiFallback: {rewrites: [{from: /^\/s\//, to: '/slip.html'}]},
+      proxy: [
+        {
+          context: ['/api', '/dev'],
+          target: `http://127.0.0.1:${process.env.PORT ?? 3000}`,
+          ws: true,
+        },
+      ],
+    },
+  };
+};
