@@ -1,0 +1,3 @@
+import type {RouteRegistry} from '../types';
+
+export const schedulingRoutes: RouteRegistry = {};
