@@ -1,0 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
+import ArrowLeft2 from 'iconsax-react-native/dist/esm/ArrowLeft2';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useContentPadding} from '../../hooks/ui/useContentPadding';
+import IconButton from '../ui/IconButton';
+import Text from '../ui/Text';
+import ScreenFrame from './ScreenFrame';
+
+/** An element that a group of routes shows under each of its headers. */
+export const HeaderNoticeContext = createContext<ReactNode>(null);
+
+interface Props {
+  /** The heading, and the page title on the web. */
+  title: string;
+  subtitle?: string;
+  headerRight?: ReactNode;
+  children: ReactNode;
+}
+
+export default function Screen({
+  title,
+  subtitle,
+  headerRight,
+  children,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {paddingHorizontal} = useContentPadding();
+  const headerNotice = useContext(HeaderNoticeContext);
+
+  useEffect(() => navigation.setOptions({title}), [navigation, title]);
+
+  return (
+    <ScreenFrame>
+      <View style={{paddingHorizontal}}>
+        <View className="flex-row items-center gap-3 py-3">
+          <IconButton
+            icon={ArrowLeft2}
+            label={t('actions.back')}
+            onPress={() => navigation.goBack()}
+          />
+          <View className="flex-1">
+            {title ? (
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+            ) : null}
+            {subtitle ? (
+              <Text
+                variant="caption"
+                color="foreground-subtle"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {headerRight}
+        </View>
+        {headerNotice}
+      </View>
+      {children}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,28 @@
+import type {ReactElement, Ref} from 'react';
+import {ScrollView, type ScrollViewProps} from 'react-native';
+import {useContentPadding} from '../../hooks/ui/useContentPadding';
+import {useRefreshControl} from '../../hooks/ui/useRefreshControl';
+
+interface Props extends ScrollViewProps {
+  /** Enables pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+  ref?: Ref<ScrollView>;
+}
+
+/** The scrolling body of a screen: a centered column with 12 points between children. */
+export default function ScreenScrollView({
+  onRefresh,
+  ...scrollViewProps
+}: Props): ReactElement {
+  const padding = useContentPadding();
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+      style={{flex: 1}}
+      contentContainerStyle={{flexGrow: 1, gap: 12, ...padding}}
+      {...scrollViewProps}
+    />
+  );
+}

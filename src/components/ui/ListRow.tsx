@@ -1,0 +1,78 @@
+import ArrowRight2 from 'iconsax-react-native/dist/esm/ArrowRight2';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import type {Tone} from '../../theme/tones';
+import Icon, {type IconComponent} from './Icon';
+import IconBadge from './IconBadge';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const CONTENT_CLASS = 'min-h-[52px] flex-1 flex-row items-center gap-3 py-2.5';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Short text at the right edge, such as "32 teams". */
+  value?: string;
+  icon?: IconComponent;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Replaces the chevron. It is outside the pressable area, so it may be a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export default function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  accessibilityLabel,
+}: Props): ReactElement {
+  const content = (
+    <>
+      {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="headline" className="max-w-full">
+            {title}
+          </Text>
+          {value ? (
+            <Text
+              variant="caption"
+              color="foreground-subtle"
+              className="max-w-full">
+              {value}
+            </Text>
+          ) : null}
+        </View>
+        {subtitle ? (
+          <Text variant="caption" color="foreground-subtle">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+  return (
+    <View className="flex-row items-center gap-2">
+      {onPress ? (
+        <Touchable
+          aria-label={accessibilityLabel}
+          onPress={() => onPress()}
+          className={CONTENT_CLASS}>
+          {content}
+          {trailing === undefined && <Icon icon={ArrowRight2} size={16} />}
+        </Touchable>
+      ) : (
+        <View className={CONTENT_CLASS}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import {useEffect, useState} from 'react';
+
+const UPDATE_INTERVAL_MS = 30_000;
+
+/** Returns the time in epoch milliseconds and re-renders twice a minute. */
+export function useCurrentTime(): number {
+  const [currentTime, setCurrentTime] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(
+      () => setCurrentTime(Date.now()),
+      UPDATE_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, []);
+  return currentTime;
+}
