@@ -1,12 +1,14 @@
 //! Determines the value that applies: the division's selection overrides the event's, which
 //! overrides the defaults.
 
+use std::borrow::Cow;
+
 use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::defaults::{
-    DEFAULT_FORFEIT_RUNS, DEFAULT_INNINGS, UNTIMED_GAME_MINUTES, build_default_procedure,
-    build_default_sources, build_default_value,
+    DEFAULT_AGE, DEFAULT_FORFEIT_RUNS, DEFAULT_INNINGS, UNTIMED_GAME_MINUTES,
+    build_default_procedure, build_default_sources, build_default_values,
 };
 use super::{
     CriterionKind, Preset, PresetValue, RuleKey, RuleSelection, RuleValue, TiebreakerProcedure,
@@ -18,7 +20,7 @@ use crate::model::{DivisionId, Sport, Tournament};
 #[derive(Clone)]
 pub struct RuleResolver<'a> {
     /// In ascending order of precedence.
-    selections: Vec<&'a RuleSelection>,
+    selections: Vec<Cow<'a, RuleSelection>>,
     age_filter: AgeFilter,
 }
 
@@ -48,22 +50,26 @@ pub struct GameLength {
 impl<'a> RuleResolver<'a> {
     pub fn for_event(tournament: &'a Tournament) -> Self {
         Self {
-            selections: vec![&tournament.event.rules],
+            selections: vec![Cow::Borrowed(&tournament.event.rules)],
             age_filter: AgeFilter::AllAges,
         }
     }
 
-    /// A division inherits the event's selection unless its preset is for the other sport.
+    /// If the event's preset is for the other sport, a division inherits only the director's edits.
     pub fn for_new_division(tournament: &'a Tournament, sport: Sport, age: Option<u8>) -> Self {
-        let mut resolver = Self::for_event(tournament);
-        resolver.age_filter = AgeFilter::Division(age);
-        if resolver
-            .find_preset()
-            .is_some_and(|preset| preset.sport != sport)
-        {
-            resolver.selections.clear();
+        let rules = &tournament.event.rules;
+        let inherited = match &rules.preset {
+            Some(preset) if preset.sport != sport => Cow::Owned(RuleSelection {
+                custom_values: rules.custom_values.clone(),
+                custom_procedure: rules.custom_procedure.clone(),
+                ..RuleSelection::default()
+            }),
+            _ => Cow::Borrowed(rules),
+        };
+        Self {
+            selections: vec![inherited],
+            age_filter: AgeFilter::Division(age),
         }
-        resolver
     }
 
     /// A division with its own preset inherits nothing. An unknown id resolves as the event.
@@ -75,18 +81,21 @@ impl<'a> RuleResolver<'a> {
         if division.rules.preset.is_some() {
             resolver.selections.clear();
         }
-        resolver.selections.push(&division.rules);
+        resolver.selections.push(Cow::Borrowed(&division.rules));
         resolver
     }
 
-    /// Returns a resolver in which `selection` replaces the selection of highest precedence.
-    pub(super) fn replace_own_selection(mut self, selection: &'a RuleSelection) -> Self {
-        self.selections.pop();
-        self.selections.push(selection);
-        self
+    /// Returns a resolver without the edits of the selection of highest precedence.
+    pub(super) fn exclude_own_edits(&self) -> Self {
+        let mut resolver = self.clone();
+        if let Some(selection) = resolver.selections.last_mut().map(Cow::to_mut) {
+            selection.custom_values.clear();
+            selection.custom_procedure = None;
+        }
+        resolver
     }
 
-    pub fn find_preset(&self) -> Option<&'a Preset> {
+    pub fn find_preset(&self) -> Option<&Preset> {
         let mut selections = self.selections.iter().rev();
         selections.find_map(|selection| selection.preset.as_ref())
     }
@@ -97,19 +106,24 @@ impl<'a> RuleResolver<'a> {
         if let Some(value) = selections.find_map(|selection| selection.find_custom_value(key)) {
             return vec![PresetValue::for_all_ages(value.clone(), ValueSource::Yours)];
         }
-        let mut values: Vec<PresetValue> = self
+        let preset_values = self
             .find_preset()
             .into_iter()
-            .flat_map(|preset| &preset.values)
-            .filter(|entry| entry.value.get_key() == key && self.matches_age(entry))
+            .flat_map(|preset| &preset.values);
+        let mut values: Vec<PresetValue> = preset_values
+            .filter(|entry| entry.value.get_key() == key)
             .cloned()
             .collect();
-        if values.is_empty()
-            && let Some(value) = build_default_value(key)
-        {
-            values.push(PresetValue::for_all_ages(value, ValueSource::Default));
+        let mut default_values = build_default_values(key);
+        if let AgeFilter::Division(age) = self.age_filter {
+            values.retain(|entry| entry.applies_to_age(age));
+            default_values.retain(|entry| entry.applies_to_age(age.or(Some(DEFAULT_AGE))));
         }
-        values
+        if values.is_empty() {
+            default_values
+        } else {
+            values
+        }
     }
 
     pub fn resolve_tiebreakers(&self) -> TiebreakerRules {
@@ -157,13 +171,6 @@ impl<'a> RuleResolver<'a> {
 
     fn find_value(&self, key: RuleKey) -> Option<RuleValue> {
         self.resolve_values(key).pop().map(|entry| entry.value)
-    }
-
-    fn matches_age(&self, value: &PresetValue) -> bool {
-        match self.age_filter {
-            AgeFilter::AllAges => true,
-            AgeFilter::Division(age) => value.applies_to_age(age),
-        }
     }
 }
 

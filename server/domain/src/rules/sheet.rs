@@ -90,12 +90,7 @@ fn build_sheet(
     selection: &RuleSelection,
     division_id: Option<DivisionId>,
 ) -> RulesSheet {
-    let unedited_selection = RuleSelection {
-        custom_values: Vec::new(),
-        custom_procedure: None,
-        ..selection.clone()
-    };
-    let unedited_resolver = resolver.clone().replace_own_selection(&unedited_selection);
+    let unedited_resolver = resolver.exclude_own_edits();
     let entries = RuleKey::ALL.map(|key| RuleEntry {
         key,
         values: resolver.resolve_values(key),

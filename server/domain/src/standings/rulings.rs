@@ -78,13 +78,13 @@ pub fn list_pending_rulings(tournament: &Tournament) -> Vec<RulingCase> {
     cases
 }
 
-/// Stores `ruling`, replacing an earlier one on the same tie, and returns it. For a random draw,
-/// `random_seed` determines the order.
+/// Stores `ruling`, replacing an earlier one on the same tie. For a random draw, `random_seed`
+/// determines the order.
 pub fn record_ruling(
     tournament: &mut Tournament,
     mut ruling: Ruling,
     random_seed: u64,
-) -> DomainResult<Ruling> {
+) -> DomainResult<()> {
     tournament.get_division(ruling.division_id)?;
     let cases = list_division_cases(tournament, ruling.division_id);
     let team_ids = ruling.team_ids.clone();
@@ -120,8 +120,8 @@ pub fn record_ruling(
     tournament
         .rulings
         .retain(|stored| !stored.matches_tie(criterion, &team_ids));
-    tournament.rulings.push(ruling.clone());
-    Ok(ruling)
+    tournament.rulings.push(ruling);
+    Ok(())
 }
 
 /// A tie across pools is a case only if one of its ranks fills a bracket slot.

@@ -1,1 +1,9 @@
-
+mod criteria;
+mod head_to_head;
+mod per_inning;
+mod pool_fixture;
+mod properties;
+mod published_pools;
+mod records;
+mod rulings;
+mod tie_resolution;
