@@ -1,1 +1,27 @@
-//! Tiers, bracket generation and advancement.
+//! Tiers, their games, and the advancement of teams through them.
+
+mod advancement;
+mod claims;
+mod entrants;
+mod generation;
+mod labels;
+mod matching;
+mod poolmates;
+mod queries;
+mod seeds;
+mod slot_assignment;
+mod structure;
+mod tiers;
+
+pub use advancement::{CorrectionPolicy, advance_teams};
+pub use claims::{EntrantGroup, SeedingIssue, list_seeding_issues};
+pub use entrants::{TierEntrants, list_entrants};
+pub use generation::{generate_missing_games, generate_tier_games};
+pub use labels::format_slot_label;
+pub use poolmates::find_poolmate_games;
+pub use queries::{
+    get_bracket_position, get_confirmed_winning_side, is_game_needed, is_played, iter_slots,
+    list_source_game_ids, list_tier_games,
+};
+pub use slot_assignment::{assign_slot, release_slot};
+pub use tiers::{add_tier, delete_tier, discard_tier_games, replace_seeded_team, update_tier};

@@ -19,7 +19,12 @@ pub struct Tier {
 #[serde(tag = "kind", rename_all = "snake_case")]
 pub enum TierSeeding {
     #[serde(rename_all = "camelCase")]
-    PoolRanks { pool_ranks: Vec<u8> },
+    PoolRanks {
+        pool_ranks: Vec<u8>,
+        /// Seeds the teams at each pool rank by record instead of by pool order.
+        #[serde(default)]
+        is_ordered_by_record: bool,
+    },
     #[serde(rename_all = "camelCase")]
     OverallRanks { first_rank: u16, last_rank: u16 },
     #[serde(rename_all = "camelCase")]
@@ -36,8 +41,8 @@ pub enum BracketFormat {
     DoubleElimination,
 }
 
-/// The position of a game within its tier.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+/// The position of a game within its tier. A game sorts after all of its sources.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema)]
 pub struct BracketPosition {
     pub section: BracketSection,
     pub round: u8,
@@ -55,7 +60,7 @@ impl BracketPosition {
     }
 }
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum BracketSection {
     Winners,
@@ -70,6 +75,7 @@ pub enum BracketSection {
 #[serde(rename_all = "camelCase")]
 pub struct BracketSlot {
     pub source: SlotSource,
+    /// Present exactly where a team enters the tier.
     pub seed: Option<u8>,
     /// True when the director fixed the team, so advancement leaves it unchanged.
     pub is_locked: bool,
@@ -104,6 +110,24 @@ pub enum SlotSource {
     LoserOf {
         game_id: GameId,
     },
+}
+
+impl SlotSource {
+    /// Returns the game whose winner or loser this source is.
+    pub fn get_game_id(&self) -> Option<GameId> {
+        match self {
+            Self::WinnerOf { game_id } | Self::LoserOf { game_id } => Some(*game_id),
+            _ => None,
+        }
+    }
+
+    /// True when the team can come from any pool of the division.
+    pub fn is_across_pools(&self) -> bool {
+        matches!(
+            self,
+            Self::RankAcrossPools { .. } | Self::OverallRank { .. }
+        )
+    }
 }
 
 /// A team's final result. Teams that share a result have the same `rank`.

@@ -1,0 +1,134 @@
+//! Adds, edits and deletes tiers.
+
+use itertools::Itertools;
+
+use super::claims::MIN_TIER_SIZE;
+use super::queries::{is_played, list_tier_games};
+use crate::errors::{BracketError, DomainResult, InputError, ResourceKind, SetupError};
+use crate::limits::{Limit, check_range};
+use crate::model::{SlotSource, TeamId, Tier, TierId, TierSeeding, Tournament};
+use crate::text::{build_comparison_key, parse_name};
+
+const MAX_TIER_SIZE: u8 = Limit::TierSize.get_maximum() as u8;
+const MAX_POOL_RANK: u8 = Limit::PoolSize.get_maximum() as u8;
+const MAX_OVERALL_RANK: u16 = Limit::TeamCount.get_maximum() as u16;
+
+/// Adds `tier` below the other tiers of its division.
+pub fn add_tier(tournament: &mut Tournament, tier: Tier) -> DomainResult<()> {
+    Limit::TierCount.check(tournament.tiers.len() + 1)?;
+    let tier = normalize_tier(tournament, tier)?;
+    tournament.tiers.push(tier);
+    Ok(())
+}
+
+/// Replaces the tier that has `tier.id`. Only the name can change while the tier has games.
+pub fn update_tier(tournament: &mut Tournament, tier: Tier) -> DomainResult<()> {
+    let tier = normalize_tier(tournament, tier)?;
+    let stored = normalize_tier(tournament, tournament.get_tier(tier.id)?.clone())?;
+    if (tier.size, &tier.seeding, tier.format) != (stored.size, &stored.seeding, stored.format) {
+        check_unused(tournament, tier.id)?;
+    }
+    *tournament.get_tier_mut(stored.id)? = tier;
+    Ok(())
+}
+
+pub fn delete_tier(tournament: &mut Tournament, tier_id: TierId) -> DomainResult<()> {
+    tournament.get_tier(tier_id)?;
+    check_unused(tournament, tier_id)?;
+    tournament.tiers.retain(|tier| tier.id != tier_id);
+    Ok(())
+}
+
+/// Removes the games of a tier in which none has been played, so that it can be generated again.
+pub fn discard_tier_games(tournament: &mut Tournament, tier_id: TierId) -> DomainResult<()> {
+    tournament.get_tier(tier_id)?;
+    let game_ids = (list_tier_games(tournament, tier_id).into_iter())
+        .filter(|game| is_played(tournament, game))
+        .map(|game| game.id)
+        .collect_vec();
+    if !game_ids.is_empty() {
+        return Err(BracketError::TierStarted { tier_id, game_ids }.into());
+    }
+    tournament.games.retain(|game| game.get_tier_id() != Some(tier_id));
+    Ok(())
+}
+
+/// Gives `new_team_id` the seed that the director gave `old_team_id`.
+pub fn replace_seeded_team(tournament: &mut Tournament, old_team_id: TeamId, new_team_id: TeamId) {
+    let replace_id = |team_id: &mut TeamId| {
+        if *team_id == old_team_id {
+            *team_id = new_team_id;
+        }
+    };
+    for tier in &mut tournament.tiers {
+        if let TierSeeding::SeedOrder { team_ids } = &mut tier.seeding {
+            team_ids.iter_mut().for_each(replace_id);
+        }
+    }
+    for game in &mut tournament.games {
+        for slot in [&mut game.home.bracket_slot, &mut game.away.bracket_slot].into_iter().flatten() {
+            if let SlotSource::Team { team_id } = &mut slot.source {
+                replace_id(team_id);
+            }
+        }
+    }
+}
+
+fn check_unused(tournament: &Tournament, tier_id: TierId) -> DomainResult<()> {
+    let games = list_tier_games(tournament, tier_id);
+    if games.is_empty() {
+        return Ok(());
+    }
+    Err(SetupError::InUse {
+        resource: ResourceKind::Tier,
+        game_ids: games.iter().map(|game| game.id).collect(),
+    }
+    .into())
+}
+
+fn normalize_tier(tournament: &Tournament, mut tier: Tier) -> DomainResult<Tier> {
+    tournament.get_division(tier.division_id)?;
+    tier.name = parse_name("name", &tier.name)?;
+    let name_key = build_comparison_key(&tier.name);
+    let is_name_used = tournament
+        .iter_division_tiers(tier.division_id)
+        .any(|other| other.id != tier.id && build_comparison_key(&other.name) == name_key);
+    if is_name_used {
+        return Err(InputError::DuplicateName { field: "name".into(), name: tier.name }.into());
+    }
+    normalize_entrants(tournament, &mut tier)?;
+    Ok(tier)
+}
+
+/// Validates `tier.size` and `tier.seeding`, and removes repeated ranks and teams.
+pub(super) fn normalize_entrants(tournament: &Tournament, tier: &mut Tier) -> DomainResult<()> {
+    if let Some(size) = tier.size {
+        Limit::TierSize.check(size.into())?;
+        check_range("size", size, MIN_TIER_SIZE..=MAX_TIER_SIZE)?;
+    }
+    match &mut tier.seeding {
+        TierSeeding::PoolRanks { pool_ranks, .. } => {
+            if pool_ranks.is_empty() {
+                return Err(InputError::BlankValue { field: "placingsFrom".into() }.into());
+            }
+            pool_ranks.sort_unstable();
+            pool_ranks.dedup();
+            for pool_rank in pool_ranks {
+                check_range("placingsFrom", *pool_rank, 1..=MAX_POOL_RANK)?;
+            }
+        }
+        TierSeeding::OverallRanks { first_rank, last_rank } => {
+            check_range("seeding.firstRank", *first_rank, 1..=MAX_OVERALL_RANK - 1)?;
+            check_range("seeding.lastRank", *last_rank, *first_rank + 1..=MAX_OVERALL_RANK)?;
+        }
+        TierSeeding::SeedOrder { team_ids } => {
+            Limit::TierSize.check(team_ids.len())?;
+            // A stored seed order can list teams that have since left the division.
+            let is_in_division = |team_id: &TeamId| {
+                (tournament.get_team(*team_id)).is_ok_and(|team| team.division_id == tier.division_id)
+            };
+            *team_ids = team_ids.iter().copied().filter(is_in_division).unique().collect();
+        }
+    }
+    Ok(())
+}
