@@ -1,7 +1,6 @@
 //! Recomputes the team in every bracket slot from confirmed results.
 
 use std::collections::HashMap;
-use std::iter::successors;
 
 use itertools::Itertools;
 use serde::{Deserialize, Serialize};
@@ -9,13 +8,13 @@ use utoipa::ToSchema;
 
 use super::poolmates::{PoolIndex, separate_poolmates};
 use super::queries::{
-    get_bracket_position, get_confirmed_winning_side, has_seeds_across_pools,
-    is_played, iter_slots,
+    get_bracket_position, get_confirmed_winning_side, has_seeds_across_pools, is_played, iter_slots,
 };
 use super::seeds::SeedResolver;
 use crate::errors::{BracketError, DomainResult};
 use crate::model::{
-    BracketSection, DivisionId, Game, GameId, GameStatus, Participant, Side, SlotSource, TeamId, Tournament,
+    BracketSection, DivisionId, EventState, Game, GameId, GameStatus, Participant, Side,
+    SlotSource, TeamId, Tournament,
 };
 use crate::results::record_forfeit;
 
@@ -34,19 +33,33 @@ pub enum CorrectionPolicy {
 ///
 /// Without a `policy`, a change to a started game is refused, and `tournament` is left as after
 /// a replay.
-pub fn advance_teams(tournament: &mut Tournament, policy: Option<CorrectionPolicy>) -> DomainResult<()> {
-    let division_ids = (tournament.tiers.iter().map(|tier| tier.division_id)).unique().collect_vec();
+pub fn advance_teams(
+    tournament: &mut Tournament,
+    policy: Option<CorrectionPolicy>,
+) -> DomainResult<()> {
+    if tournament.event.state == EventState::Complete {
+        return Ok(());
+    }
+    let division_ids = (tournament.tiers.iter().map(|tier| tier.division_id))
+        .unique()
+        .collect_vec();
     let mut replayed_game_ids = Vec::new();
     for division_id in division_ids {
-        let mut advancement =
-            Advancement::new(tournament, division_id, policy.unwrap_or(CorrectionPolicy::Replay));
+        let mut advancement = Advancement::new(
+            tournament,
+            division_id,
+            policy.unwrap_or(CorrectionPolicy::Replay),
+        );
         advancement.fill_seeds(division_id);
         advancement.separate_seeded_poolmates();
         advancement.advance_results()?;
         replayed_game_ids.extend(advancement.replayed_game_ids);
     }
     if policy.is_none() && !replayed_game_ids.is_empty() {
-        return Err(BracketError::StartedGamesAffected { game_ids: replayed_game_ids }.into());
+        return Err(BracketError::StartedGamesAffected {
+            game_ids: replayed_game_ids,
+        }
+        .into());
     }
     Ok(())
 }
@@ -72,7 +85,11 @@ struct Advancement<'a> {
 }
 
 impl<'a> Advancement<'a> {
-    fn new(tournament: &'a mut Tournament, division_id: DivisionId, policy: CorrectionPolicy) -> Self {
+    fn new(
+        tournament: &'a mut Tournament,
+        division_id: DivisionId,
+        policy: CorrectionPolicy,
+    ) -> Self {
         let games = &tournament.games;
         let game_indexes = (games.iter())
             .positions(|game| game.division_id == division_id && !game.is_pool_game())
@@ -80,8 +97,9 @@ impl<'a> Advancement<'a> {
             .collect_vec();
         let slots_by_source = (game_indexes.iter())
             .flat_map(|&game_index| {
-                iter_slots(&games[game_index])
-                    .map(move |(side, slot)| (slot.source.get_game_id(), SlotAddress { game_index, side }))
+                iter_slots(&games[game_index]).map(move |(side, slot)| {
+                    (slot.source.get_game_id(), SlotAddress { game_index, side })
+                })
             })
             .into_group_map();
         Self {
@@ -109,7 +127,8 @@ impl<'a> Advancement<'a> {
             .collect_vec();
         for tier_id in tier_ids {
             let pool_index = PoolIndex::new(self.tournament);
-            let games = (self.tournament.games.iter_mut()).filter(|game| game.get_tier_id() == tier_id);
+            let games =
+                (self.tournament.games.iter_mut()).filter(|game| game.get_tier_id() == tier_id);
             separate_poolmates(games.collect(), &pool_index);
         }
     }
@@ -155,45 +174,46 @@ impl<'a> Advancement<'a> {
                 self.set_locked(address, false);
             }
         }
-        if self.policy == CorrectionPolicy::KeepAsPlayed {
-            for (address, _) in self.list_changes(slots) {
-                if is_played(self.tournament, &self.tournament.games[address.game_index]) {
-                    self.set_locked(address, true);
-                }
+        // Locking a slot or resetting a game changes which slots are fixed, hence the repetition.
+        loop {
+            let changes = self.list_changes(slots);
+            let kept_slot = changes.iter().find(|(address, _)| {
+                self.policy == CorrectionPolicy::KeepAsPlayed
+                    && is_played(self.tournament, &self.tournament.games[address.game_index])
+            });
+            match kept_slot {
+                Some(&(address, _)) => self.set_locked(address, true),
+                None if changes.is_empty() => return,
+                None => (changes.into_iter())
+                    .for_each(|(address, team_id)| self.replace_team(address, team_id)),
             }
-        }
-        for (address, team_id) in self.list_changes(slots) {
-            self.replace_team(address, team_id);
         }
     }
 
     /// Returns the slots whose team changes. A team that is fixed in another slot is substituted
     /// by the team that it displaced there, so that no team appears twice.
     fn list_changes(&self, slots: &[ResolvedSlot]) -> Vec<ResolvedSlot> {
-        let (fixed, movable): (Vec<ResolvedSlot>, Vec<ResolvedSlot>) =
-            slots.iter().partition(|slot| self.is_fixed(slot));
-        let displaced_teams: HashMap<TeamId, Option<TeamId>> = (fixed.into_iter())
-            .filter_map(|(address, team_id)| Some((self.get_participant(address).team_id?, team_id)))
-            .collect();
-        let find_substitute = |team_id: Option<TeamId>| {
-            successors(Some(team_id), |id| displaced_teams.get(&(*id)?).copied())
-                .take(slots.len())
-                .last()
-                .flatten()
-        };
-        (movable.into_iter())
-            .map(|(address, team_id)| (address, find_substitute(team_id)))
-            .filter(|slot| !self.is_fixed(slot))
-            .filter(|(address, team_id)| self.get_participant(*address).team_id != *team_id)
-            .collect()
+        let mut movable = slots.to_vec();
+        while let Some(index) = movable.iter().position(|slot| self.is_fixed(slot)) {
+            let (address, displaced_team_id) = movable.remove(index);
+            let fixed_team_id = self.get_participant(address).team_id;
+            for (_, team_id) in &mut movable {
+                if team_id.is_some() && *team_id == fixed_team_id {
+                    *team_id = displaced_team_id;
+                }
+            }
+        }
+        movable.retain(|(address, team_id)| self.get_participant(*address).team_id != *team_id);
+        movable
     }
 
     /// True for a locked slot, and for a seed of a started game that a pending ruling or an added
     /// pool game has made undecided again.
     fn is_fixed(&self, &(address, team_id): &ResolvedSlot) -> bool {
         let has_started = self.tournament.games[address.game_index].has_started();
-        (self.get_participant(address).bracket_slot.as_ref())
-            .is_some_and(|slot| slot.is_locked || (slot.seed.is_some() && has_started && team_id.is_none()))
+        (self.get_participant(address).bracket_slot.as_ref()).is_some_and(|slot| {
+            slot.is_locked || (slot.seed.is_some() && has_started && team_id.is_none())
+        })
     }
 
     fn replace_team(&mut self, address: SlotAddress, team_id: Option<TeamId>) {
@@ -217,7 +237,10 @@ impl<'a> Advancement<'a> {
     }
 
     fn list_slots(&self, source_game_id: Option<GameId>) -> Vec<SlotAddress> {
-        self.slots_by_source.get(&source_game_id).cloned().unwrap_or_default()
+        self.slots_by_source
+            .get(&source_game_id)
+            .cloned()
+            .unwrap_or_default()
     }
 
     fn get_participant(&self, address: SlotAddress) -> &Participant {
@@ -234,7 +257,8 @@ impl<'a> Advancement<'a> {
 
 fn find_advancing_team(game: &Game, next_game: &Game, source: &SlotSource) -> Option<TeamId> {
     let winning_side = get_confirmed_winning_side(game)?;
-    let is_second_final = get_bracket_position(next_game)?.section == BracketSection::IfNecessaryFinal;
+    let is_second_final =
+        get_bracket_position(next_game)?.section == BracketSection::IfNecessaryFinal;
     match source {
         _ if is_second_final && winning_side == Side::Home => None,
         SlotSource::WinnerOf { .. } => game.get_participant(winning_side).team_id,
@@ -245,8 +269,10 @@ fn find_advancing_team(game: &Game, next_game: &Game, source: &SlotSource) -> Op
 /// Empties one side of a game that an assigned team has also reached through its results.
 fn remove_self_pairing(game: &mut Game) {
     if game.home.team_id == game.away.team_id {
-        let unlocked_side = iter_slots(game).find_map(|(side, slot)| (!slot.is_locked).then_some(side));
-        game.get_participant_mut(unlocked_side.unwrap_or(Side::Away)).team_id = None;
+        let unlocked_side =
+            iter_slots(game).find_map(|(side, slot)| (!slot.is_locked).then_some(side));
+        game.get_participant_mut(unlocked_side.unwrap_or(Side::Away))
+            .team_id = None;
     }
 }
 

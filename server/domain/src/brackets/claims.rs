@@ -56,28 +56,35 @@ pub fn list_seeding_issues(tournament: &Tournament, division_id: DivisionId) -> 
         return Vec::new();
     };
     let mut issues = tiers.iter().filter_map(find_size_issue).collect_vec();
-    if !(tiers.iter().map(|entrants| discriminant(&entrants.tier.seeding))).all_equal() {
+    if !(tiers
+        .iter()
+        .map(|entrants| discriminant(&entrants.tier.seeding)))
+    .all_equal()
+    {
         issues.push(SeedingIssue::MixedSeeding);
         return issues;
     }
 
     let seedable = SeedableTeams::new(tournament, division_id);
-    let mut claimants: BTreeMap<Claim, Vec<TierId>> = list_all_claims(&first.tier.seeding, &seedable)
-        .into_iter()
-        .map(|claim| (claim, Vec::new()))
-        .collect();
+    let mut claimants: BTreeMap<Claim, Vec<TierId>> =
+        list_all_claims(&first.tier.seeding, &seedable)
+            .into_iter()
+            .map(|claim| (claim, Vec::new()))
+            .collect();
     for entrants in &tiers {
         for claim in (entrants.sources.iter()).filter_map(|source| find_claim(source, &seedable)) {
             claimants.entry(claim).or_default().push(entrants.tier.id);
         }
     }
-    issues.extend(group_claims(claimants).into_iter().filter_map(
-        |(entrants, tier_ids)| match tier_ids.len() {
-            0 => Some(SeedingIssue::Unclaimed { entrants }),
-            1 => None,
-            _ => Some(SeedingIssue::Overlap { entrants, tier_ids }),
-        },
-    ));
+    issues.extend(
+        group_claims(claimants)
+            .into_iter()
+            .filter_map(|(entrants, tier_ids)| match tier_ids.len() {
+                0 => Some(SeedingIssue::Unclaimed { entrants }),
+                1 => None,
+                _ => Some(SeedingIssue::Overlap { entrants, tier_ids }),
+            }),
+    );
     issues
 }
 
@@ -85,9 +92,15 @@ pub(super) fn find_size_issue(entrants: &TierEntrants) -> Option<SeedingIssue> {
     let tier_id = entrants.tier.id;
     let team_count = entrants.sources.len();
     if team_count < MIN_TIER_SIZE.into() {
-        Some(SeedingIssue::TooSmall { tier_id, team_count })
+        Some(SeedingIssue::TooSmall {
+            tier_id,
+            team_count,
+        })
     } else if team_count > Limit::TierSize.get_maximum() {
-        Some(SeedingIssue::TooLarge { tier_id, team_count })
+        Some(SeedingIssue::TooLarge {
+            tier_id,
+            team_count,
+        })
     } else {
         None
     }
@@ -135,9 +148,9 @@ fn find_claim(source: &SlotSource, seedable: &SeedableTeams) -> Option<Claim> {
 fn group_claims(claimants: BTreeMap<Claim, Vec<TierId>>) -> Vec<(EntrantGroup, Vec<TierId>)> {
     let mut groups: Vec<(EntrantGroup, Vec<TierId>)> = Vec::new();
     for (claim, tier_ids) in claimants {
-        let is_merged = groups
-            .last_mut()
-            .is_some_and(|(group, group_tier_ids)| *group_tier_ids == tier_ids && group.try_add(claim));
+        let is_merged = groups.last_mut().is_some_and(|(group, group_tier_ids)| {
+            *group_tier_ids == tier_ids && group.try_add(claim)
+        });
         if !is_merged {
             groups.push((EntrantGroup::from_claim(claim), tier_ids));
         }
@@ -148,17 +161,32 @@ fn group_claims(claimants: BTreeMap<Claim, Vec<TierId>>) -> Vec<(EntrantGroup, V
 impl EntrantGroup {
     fn from_claim(claim: Claim) -> Self {
         match claim {
-            Claim::PoolRank { pool_rank, .. } => Self::PoolRank { pool_rank, team_count: 1 },
-            Claim::OverallRank(rank) => Self::OverallRanks { first_rank: rank, last_rank: rank },
-            Claim::Team(team_id) => Self::Teams { team_ids: vec![team_id] },
+            Claim::PoolRank { pool_rank, .. } => Self::PoolRank {
+                pool_rank,
+                team_count: 1,
+            },
+            Claim::OverallRank(rank) => Self::OverallRanks {
+                first_rank: rank,
+                last_rank: rank,
+            },
+            Claim::Team(team_id) => Self::Teams {
+                team_ids: vec![team_id],
+            },
         }
     }
 
     /// Returns false if `claim` belongs to another group.
     fn try_add(&mut self, claim: Claim) -> bool {
         match (self, claim) {
-            (Self::PoolRank { pool_rank, team_count }, Claim::PoolRank { pool_rank: rank, .. })
-                if *pool_rank == rank => *team_count += 1,
+            (
+                Self::PoolRank {
+                    pool_rank,
+                    team_count,
+                },
+                Claim::PoolRank {
+                    pool_rank: rank, ..
+                },
+            ) if *pool_rank == rank => *team_count += 1,
             (Self::OverallRanks { last_rank, .. }, Claim::OverallRank(rank)) => *last_rank = rank,
             (Self::Teams { team_ids }, Claim::Team(team_id)) => team_ids.push(team_id),
             _ => return false,

@@ -5,9 +5,7 @@ use std::collections::{HashMap, HashSet};
 use itertools::Itertools;
 
 use super::queries::{iter_slots, list_tier_games};
-use crate::model::{
-    DivisionId, PoolId, SlotSource, Team, TeamId, Tier, TierSeeding, Tournament,
-};
+use crate::model::{DivisionId, PoolId, SlotSource, Team, TeamId, Tier, TierSeeding, Tournament};
 
 pub struct TierEntrants<'a> {
     pub tier: &'a Tier,
@@ -117,8 +115,12 @@ fn select_sources(
                         rank: pool_rank,
                     }));
                 } else {
-                    let ranks = (1..).take(pool_ids.len()).skip(taken_count).take(free_seed_count);
-                    sources.extend(ranks.map(|rank| SlotSource::RankAcrossPools { pool_rank, rank }));
+                    let ranks = (1..)
+                        .take(pool_ids.len())
+                        .skip(taken_count)
+                        .take(free_seed_count);
+                    sources
+                        .extend(ranks.map(|rank| SlotSource::RankAcrossPools { pool_rank, rank }));
                 }
             }
             sources

@@ -12,8 +12,11 @@ use crate::model::{DivisionId, Game, SlotSource, TierId, Tournament};
 
 /// Returns unscheduled games for every tier without games. Divisions without teams are skipped.
 pub fn generate_missing_games(tournament: &Tournament) -> DomainResult<Vec<Game>> {
-    let generated_tier_ids: HashSet<TierId> =
-        tournament.games.iter().filter_map(Game::get_tier_id).collect();
+    let generated_tier_ids: HashSet<TierId> = tournament
+        .games
+        .iter()
+        .filter_map(Game::get_tier_id)
+        .collect();
     let mut games = Vec::new();
     for division in &tournament.divisions {
         let mut tiers = list_entrants(tournament, division.id);
@@ -33,7 +36,10 @@ pub fn generate_tier_games(tournament: &Tournament, entrants: &TierEntrants) -> 
         return Vec::new();
     }
     let mut games = build_bracket(entrants.tier, &entrants.sources);
-    for participant in games.iter_mut().flat_map(|game| [&mut game.home, &mut game.away]) {
+    for participant in games
+        .iter_mut()
+        .flat_map(|game| [&mut game.home, &mut game.away])
+    {
         if let Some(slot) = &participant.bracket_slot
             && let SlotSource::Team { team_id } = slot.source
         {
@@ -47,12 +53,18 @@ pub fn generate_tier_games(tournament: &Tournament, entrants: &TierEntrants) -> 
 fn check_seeding(tournament: &Tournament, division_id: DivisionId) -> DomainResult<()> {
     let issues = list_seeding_issues(tournament, division_id);
     let error = issues.into_iter().find_map(|issue| match issue {
-        SeedingIssue::TooSmall { tier_id, team_count } => Some(BracketError::TierTooSmall {
+        SeedingIssue::TooSmall {
+            tier_id,
+            team_count,
+        } => Some(BracketError::TierTooSmall {
             division_id,
             tier_id,
             team_count,
         }),
-        SeedingIssue::TooLarge { tier_id, team_count } => Some(BracketError::TierTooLarge {
+        SeedingIssue::TooLarge {
+            tier_id,
+            team_count,
+        } => Some(BracketError::TierTooLarge {
             division_id,
             tier_id,
             team_count,

@@ -6,9 +6,7 @@ use itertools::Itertools;
 
 use super::matching::find_cheapest_matching;
 use super::queries::{get_bracket_position, iter_slots};
-use crate::model::{
-    Game, GameId, GameStatus, Participant, PoolId, SlotSource, TeamId, Tournament,
-};
+use crate::model::{Game, GameId, GameStatus, Participant, PoolId, SlotSource, TeamId, Tournament};
 
 // Each weight exceeds the largest possible sum of the lower ones over 32 games.
 const POOLMATE_WEIGHT: i64 = 1 << 40;
@@ -21,11 +19,18 @@ pub(super) struct PoolIndex(HashMap<TeamId, PoolId>);
 impl PoolIndex {
     pub fn new(tournament: &Tournament) -> Self {
         let teams = tournament.teams.iter();
-        Self(teams.filter_map(|team| Some((team.id, team.pool_id?))).collect())
+        Self(
+            teams
+                .filter_map(|team| Some((team.id, team.pool_id?)))
+                .collect(),
+        )
     }
 
     fn find_pool(&self, participant: &Participant) -> Option<PoolId> {
-        match (participant.team_id, &participant.bracket_slot.as_ref()?.source) {
+        match (
+            participant.team_id,
+            &participant.bracket_slot.as_ref()?.source,
+        ) {
             (Some(team_id), _) => self.0.get(&team_id).copied(),
             (None, SlotSource::PoolRank { pool_id, .. }) => Some(*pool_id),
             (None, _) => None,
@@ -48,7 +53,9 @@ pub fn find_poolmate_games(tournament: &Tournament) -> Vec<GameId> {
     };
     (tournament.games.iter())
         .filter(|game| is_opening_game(game, 1))
-        .filter(|game| pool_index.are_poolmates(&game.home, &game.away) || is_seeded_from_only_pool(game))
+        .filter(|game| {
+            pool_index.are_poolmates(&game.home, &game.away) || is_seeded_from_only_pool(game)
+        })
         .map(|game| game.id)
         .collect()
 }
@@ -58,7 +65,8 @@ pub fn find_poolmate_games(tournament: &Tournament) -> Vec<GameId> {
 /// The result has the fewest games between poolmates, then the smallest total seed displacement,
 /// then the least change for the top seeds. Started games and locked slots do not move.
 pub(super) fn separate_poolmates(mut tier_games: Vec<&mut Game>, pool_index: &PoolIndex) {
-    let seeds = (tier_games.iter().flat_map(|game| iter_slots(game))).filter_map(|(_, slot)| slot.seed);
+    let seeds =
+        (tier_games.iter().flat_map(|game| iter_slots(game))).filter_map(|(_, slot)| slot.seed);
     let bracket_size = i64::from(seeds.max().unwrap_or(0).next_power_of_two());
     for (round, plain_seed_sum) in [(1, bracket_size + 1), (2, bracket_size / 2 + 1)] {
         let mut games = (tier_games.iter_mut())
@@ -68,7 +76,9 @@ pub(super) fn separate_poolmates(mut tier_games: Vec<&mut Game>, pool_index: &Po
         let costs = (games.iter())
             .map(|game| {
                 (opponents.iter())
-                    .map(|opponent| compute_pairing_cost(game, opponent, plain_seed_sum, pool_index))
+                    .map(|opponent| {
+                        compute_pairing_cost(game, opponent, plain_seed_sum, pool_index)
+                    })
                     .collect()
             })
             .collect_vec();

@@ -101,7 +101,8 @@ fn collect_source_pool_teams(
     if sources.iter().all(|source| source.get_game_id().is_some()) {
         return HashSet::new();
     }
-    let tier_games = (tournament.games.iter()).filter(|other| other.get_tier_id() == game.get_tier_id());
+    let tier_games =
+        (tournament.games.iter()).filter(|other| other.get_tier_id() == game.get_tier_id());
     let depends_on_all_pools = has_seeds_across_pools(tier_games);
     let pool_ids = (sources.iter())
         .filter_map(|source| match source {
@@ -111,7 +112,9 @@ fn collect_source_pool_teams(
         .collect_vec();
     tournament
         .iter_division_teams(game.division_id)
-        .filter(|team| depends_on_all_pools || team.pool_id.is_some_and(|id| pool_ids.contains(&id)))
+        .filter(|team| {
+            depends_on_all_pools || team.pool_id.is_some_and(|id| pool_ids.contains(&id))
+        })
         .map(|team| team.id)
         .collect()
 }

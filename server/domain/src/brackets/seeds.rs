@@ -16,7 +16,8 @@ impl<'a> SeedResolver<'a> {
     pub fn new(tournament: &'a Tournament, division_id: DivisionId) -> Self {
         let standings = compute_division_standings(tournament, division_id);
         let is_ranked = |team: &Team| {
-            (standings.pools.iter().flat_map(|pool| &pool.ranking.rows)).any(|row| row.team_id == team.id)
+            (standings.pools.iter().flat_map(|pool| &pool.ranking.rows))
+                .any(|row| row.team_id == team.id)
         };
         let unranked_teams = tournament
             .iter_division_teams(division_id)
@@ -56,7 +57,10 @@ impl<'a> SeedResolver<'a> {
 
     fn find_unranked_across_pools(&self, pool_rank: u8, rank: u16) -> Option<TeamId> {
         let pools = self.get_complete_pools()?;
-        let ranked_count = (pools.iter().filter(|pool| count_rows(pool) >= pool_rank.into())).count();
+        let ranked_count = (pools
+            .iter()
+            .filter(|pool| count_rows(pool) >= pool_rank.into()))
+        .count();
         (pools.iter())
             .filter_map(|pool| self.find_unranked_in_pool(pool.pool_id, pool_rank))
             .nth(usize::from(rank).checked_sub(ranked_count + 1)?)
@@ -71,7 +75,10 @@ impl<'a> SeedResolver<'a> {
     /// Returns `None` unless every pool is complete.
     fn get_complete_pools(&self) -> Option<&[PoolStandings]> {
         let pools = self.standings.pools.as_slice();
-        pools.iter().all(|pool| pool.ranking.is_complete).then_some(pools)
+        pools
+            .iter()
+            .all(|pool| pool.ranking.is_complete)
+            .then_some(pools)
     }
 }
 

@@ -62,7 +62,12 @@ fn find_conflicting_game(
     side: Side,
     team_id: TeamId,
 ) -> Option<GameId> {
-    let source_game_id = game.get_participant(side).bracket_slot.as_ref()?.source.get_game_id();
+    let source_game_id = game
+        .get_participant(side)
+        .bracket_slot
+        .as_ref()?
+        .source
+        .get_game_id();
     if game.find_side(team_id) == Some(side.get_opponent()) {
         return Some(game.id);
     }

@@ -141,7 +141,12 @@ impl BracketBuilder<'_> {
         outcome
     }
 
-    fn add_game(&mut self, position: BracketPosition, home: BracketSlot, away: BracketSlot) -> GameId {
+    fn add_game(
+        &mut self,
+        position: BracketPosition,
+        home: BracketSlot,
+        away: BracketSlot,
+    ) -> GameId {
         let tier_id = self.tier.id;
         let id = GameId::derive(tier_id.0, &position.format_label());
         self.games.push(Game::new(

@@ -49,7 +49,9 @@ pub fn discard_tier_games(tournament: &mut Tournament, tier_id: TierId) -> Domai
     if !game_ids.is_empty() {
         return Err(BracketError::TierStarted { tier_id, game_ids }.into());
     }
-    tournament.games.retain(|game| game.get_tier_id() != Some(tier_id));
+    tournament
+        .games
+        .retain(|game| game.get_tier_id() != Some(tier_id));
     Ok(())
 }
 
@@ -66,7 +68,10 @@ pub fn replace_seeded_team(tournament: &mut Tournament, old_team_id: TeamId, new
         }
     }
     for game in &mut tournament.games {
-        for slot in [&mut game.home.bracket_slot, &mut game.away.bracket_slot].into_iter().flatten() {
+        for slot in [&mut game.home.bracket_slot, &mut game.away.bracket_slot]
+            .into_iter()
+            .flatten()
+        {
             if let SlotSource::Team { team_id } = &mut slot.source {
                 replace_id(team_id);
             }
@@ -94,7 +99,11 @@ fn normalize_tier(tournament: &Tournament, mut tier: Tier) -> DomainResult<Tier>
         .iter_division_tiers(tier.division_id)
         .any(|other| other.id != tier.id && build_comparison_key(&other.name) == name_key);
     if is_name_used {
-        return Err(InputError::DuplicateName { field: "name".into(), name: tier.name }.into());
+        return Err(InputError::DuplicateName {
+            field: "name".into(),
+            name: tier.name,
+        }
+        .into());
     }
     normalize_entrants(tournament, &mut tier)?;
     Ok(tier)
@@ -109,7 +118,10 @@ pub(super) fn normalize_entrants(tournament: &Tournament, tier: &mut Tier) -> Do
     match &mut tier.seeding {
         TierSeeding::PoolRanks { pool_ranks, .. } => {
             if pool_ranks.is_empty() {
-                return Err(InputError::BlankValue { field: "placingsFrom".into() }.into());
+                return Err(InputError::BlankValue {
+                    field: "placingsFrom".into(),
+                }
+                .into());
             }
             pool_ranks.sort_unstable();
             pool_ranks.dedup();
@@ -117,17 +129,30 @@ pub(super) fn normalize_entrants(tournament: &Tournament, tier: &mut Tier) -> Do
                 check_range("placingsFrom", *pool_rank, 1..=MAX_POOL_RANK)?;
             }
         }
-        TierSeeding::OverallRanks { first_rank, last_rank } => {
+        TierSeeding::OverallRanks {
+            first_rank,
+            last_rank,
+        } => {
             check_range("seeding.firstRank", *first_rank, 1..=MAX_OVERALL_RANK - 1)?;
-            check_range("seeding.lastRank", *last_rank, *first_rank + 1..=MAX_OVERALL_RANK)?;
+            check_range(
+                "seeding.lastRank",
+                *last_rank,
+                *first_rank + 1..=MAX_OVERALL_RANK,
+            )?;
         }
         TierSeeding::SeedOrder { team_ids } => {
             Limit::TierSize.check(team_ids.len())?;
             // A stored seed order can list teams that have since left the division.
             let is_in_division = |team_id: &TeamId| {
-                (tournament.get_team(*team_id)).is_ok_and(|team| team.division_id == tier.division_id)
+                (tournament.get_team(*team_id))
+                    .is_ok_and(|team| team.division_id == tier.division_id)
             };
-            *team_ids = team_ids.iter().copied().filter(is_in_division).unique().collect();
+            *team_ids = team_ids
+                .iter()
+                .copied()
+                .filter(is_in_division)
+                .unique()
+                .collect();
         }
     }
     Ok(())

@@ -1,1 +1,9 @@
-//! Final placings, closing and duplication of an event.
+//! Final placings, closing an event, and duplicating one.
+
+mod closing;
+mod pool_placings;
+mod proposal;
+mod tier_placings;
+
+pub use closing::{close_event, list_unconfirmed_game_ids, list_unfinished_game_ids};
+pub use proposal::{PlacingGroup, ProposedPlacing, propose_placings};

@@ -29,7 +29,10 @@ fn overall_slots_wait_for_every_pool() {
 
     play_pool_games(&mut tournament, "A");
 
-    assert_eq!(describe_game(&tournament, "W1-1"), "1st overall v 2nd overall");
+    assert_eq!(
+        describe_game(&tournament, "W1-1"),
+        "1st overall v 2nd overall"
+    );
 }
 
 #[test]
@@ -39,7 +42,10 @@ fn slots_wait_for_a_pending_coin_flip() {
 
     advance_teams(&mut tournament, None).unwrap();
 
-    assert_eq!(describe_game(&tournament, "W1-1"), "1st Pool A v 2nd Pool A");
+    assert_eq!(
+        describe_game(&tournament, "W1-1"),
+        "1st Pool A v 2nd Pool A"
+    );
 }
 
 #[test]
@@ -61,21 +67,39 @@ fn withdrawal_after_seeding_keeps_the_seeds_and_forfeits() {
     mark_withdrawn(&mut tournament, "A2");
     advance_teams(&mut tournament, None).unwrap();
 
-    let expected = ["W1-1: A1 v A4", "W1-2: A2 v A3", "W2-1: Winner of W1-1 v A3"];
+    let expected = [
+        "W1-1: A1 v A4",
+        "W1-2: A2 v A3",
+        "W2-1: Winner of W1-1 v A3",
+    ];
     assert_eq!(describe_bracket(&tournament), expected);
-    assert_eq!(find_game(&tournament, "W1-2").score.unwrap().forfeited_by, Some(Side::Home));
+    assert_eq!(
+        find_game(&tournament, "W1-2").score.unwrap().forfeited_by,
+        Some(Side::Home)
+    );
 }
 
 #[test]
 fn withdrawal_before_play_leaves_no_opponent_waiting() {
-    let by_record = TierSeeding::PoolRanks { pool_ranks: vec![1, 2, 3, 4], is_ordered_by_record: true };
-    for seeding in [seed_by_pool_ranks(&[1, 2, 3, 4]), by_record, seed_by_overall_ranks(1, 8)] {
+    let by_record = TierSeeding::PoolRanks {
+        pool_ranks: vec![1, 2, 3, 4],
+        is_ordered_by_record: true,
+    };
+    for seeding in [
+        seed_by_pool_ranks(&[1, 2, 3, 4]),
+        by_record,
+        seed_by_overall_ranks(1, 8),
+    ] {
         let mut tournament = build_pooled_bracket(&[4, 4], seeding.clone());
         withdraw_before_play(&mut tournament, "B4");
 
         play_pool_games(&mut tournament, "");
 
-        assert_eq!(describe_game(&tournament, "W2-1"), "A1 v Winner of W1-2", "{seeding:?}");
+        assert_eq!(
+            describe_game(&tournament, "W2-1"),
+            "A1 v Winner of W1-2",
+            "{seeding:?}"
+        );
     }
 }
 

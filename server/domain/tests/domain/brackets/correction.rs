@@ -17,7 +17,8 @@ fn build_live_final() -> Tournament {
 
 fn build_seeded_pool(team_count: u8) -> Tournament {
     let pool_ranks: Vec<u8> = (1..=team_count).collect();
-    let mut tournament = build_pooled_bracket(&[team_count.into()], seed_by_pool_ranks(&pool_ranks));
+    let mut tournament =
+        build_pooled_bracket(&[team_count.into()], seed_by_pool_ranks(&pool_ranks));
     play_pool_games(&mut tournament, "");
     tournament
 }
@@ -51,7 +52,10 @@ fn correction_that_changes_a_started_game_is_refused_without_a_policy() {
     let result = advance_teams(&mut tournament, None);
 
     let game_ids = vec![find_game(&tournament, "W2-1").id];
-    assert_eq!(result, Err(BracketError::StartedGamesAffected { game_ids }.into()));
+    assert_eq!(
+        result,
+        Err(BracketError::StartedGamesAffected { game_ids }.into())
+    );
 }
 
 #[test]
@@ -99,7 +103,11 @@ fn pool_correction_changes_only_the_games_of_the_swapped_seeds() {
     advance_teams(&mut tournament, None).unwrap();
 
     let expected = [
-        "W1-1: A1 v A8", "W1-2: A4 v A6", "W1-3: A2 v A7", "W1-4: A3 v A5", "W2-1: A1 v Winner of W1-2",
+        "W1-1: A1 v A8",
+        "W1-2: A4 v A6",
+        "W1-3: A2 v A7",
+        "W1-4: A3 v A5",
+        "W2-1: A1 v Winner of W1-2",
     ];
     assert_eq!(describe_bracket(&tournament)[..5], expected);
 }
@@ -112,7 +120,10 @@ fn team_kept_in_a_started_game_gets_no_second_seed() {
 
     advance_teams(&mut tournament, Some(KeepAsPlayed)).unwrap();
 
-    assert_eq!(describe_bracket(&tournament)[..2], ["W1-1: A1 v A4", "W1-2: A2 v A3"]);
+    assert_eq!(
+        describe_bracket(&tournament)[..2],
+        ["W1-1: A1 v A4", "W1-2: A2 v A3"]
+    );
 }
 
 #[test]

@@ -6,8 +6,12 @@ use itertools::Itertools;
 
 use crate::fixtures::*;
 
-pub const SINGLE_ELIMINATION: BracketFormat = BracketFormat::SingleElimination { has_third_place_game: false };
-pub const WITH_THIRD_PLACE: BracketFormat = BracketFormat::SingleElimination { has_third_place_game: true };
+pub const SINGLE_ELIMINATION: BracketFormat = BracketFormat::SingleElimination {
+    has_third_place_game: false,
+};
+pub const WITH_THIRD_PLACE: BracketFormat = BracketFormat::SingleElimination {
+    has_third_place_game: true,
+};
 pub const DOUBLE_ELIMINATION: BracketFormat = BracketFormat::DoubleElimination;
 
 /// Returns an event in progress with one division, its pools and their unplayed round robins.
@@ -16,8 +20,15 @@ pub fn build_pooled_division(pool_sizes: &[usize]) -> Tournament {
     tournament.event.state = EventState::InProgress;
     let division_id = add_division(&mut tournament, "12U");
     for (letter, size) in ('A'..).zip(pool_sizes) {
-        let names = (1..=*size).map(|rank| format!("{letter}{rank}")).collect_vec();
-        add_pool(&mut tournament, division_id, &format!("Pool {letter}"), &names);
+        let names = (1..=*size)
+            .map(|rank| format!("{letter}{rank}"))
+            .collect_vec();
+        add_pool(
+            &mut tournament,
+            division_id,
+            &format!("Pool {letter}"),
+            &names,
+        );
         for (index, home) in names.iter().enumerate() {
             for away in &names[index + 1..] {
                 add_pool_game(&mut tournament, home, away);
@@ -48,11 +59,17 @@ pub fn build_seeded_bracket(team_count: usize, format: BracketFormat) -> Tournam
 }
 
 pub fn seed_by_pool_ranks(pool_ranks: &[u8]) -> TierSeeding {
-    TierSeeding::PoolRanks { pool_ranks: pool_ranks.to_vec(), is_ordered_by_record: false }
+    TierSeeding::PoolRanks {
+        pool_ranks: pool_ranks.to_vec(),
+        is_ordered_by_record: false,
+    }
 }
 
 pub fn seed_by_overall_ranks(first_rank: u16, last_rank: u16) -> TierSeeding {
-    TierSeeding::OverallRanks { first_rank, last_rank }
+    TierSeeding::OverallRanks {
+        first_rank,
+        last_rank,
+    }
 }
 
 pub fn build_tier(tournament: &Tournament, name: &str, seeding: TierSeeding) -> Tier {
@@ -67,7 +84,11 @@ pub fn build_tier(tournament: &Tournament, name: &str, seeding: TierSeeding) -> 
     }
 }
 
-pub fn add_tier<'a>(tournament: &'a mut Tournament, name: &str, seeding: TierSeeding) -> &'a mut Tier {
+pub fn add_tier<'a>(
+    tournament: &'a mut Tournament,
+    name: &str,
+    seeding: TierSeeding,
+) -> &'a mut Tier {
     let tier = build_tier(tournament, name, seeding);
     brackets::add_tier(tournament, tier).unwrap();
     tournament.tiers.last_mut().unwrap()
@@ -101,7 +122,9 @@ pub fn set_pool_result(tournament: &mut Tournament, matchup: &str, home_runs: u8
 /// Returns the first game that has `label`.
 pub fn find_game<'a>(tournament: &'a Tournament, label: &str) -> &'a Game {
     (tournament.games.iter())
-        .find(|game| get_bracket_position(game).is_some_and(|position| position.format_label() == label))
+        .find(|game| {
+            get_bracket_position(game).is_some_and(|position| position.format_label() == label)
+        })
         .unwrap_or_else(|| panic!("no game has label {label:?}"))
 }
 
@@ -164,7 +187,9 @@ pub fn describe_bracket(tournament: &Tournament) -> Vec<String> {
 }
 
 fn describe_matchup(tournament: &Tournament, game: &Game) -> String {
-    [&game.home, &game.away].map(|side| describe_side(tournament, side)).join(" v ")
+    [&game.home, &game.away]
+        .map(|side| describe_side(tournament, side))
+        .join(" v ")
 }
 
 fn describe_side(tournament: &Tournament, participant: &Participant) -> String {

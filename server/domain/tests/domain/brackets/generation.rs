@@ -21,7 +21,10 @@ fn top_seeds_get_the_byes() {
 fn third_place_game_takes_the_semifinal_losers() {
     let tournament = build_seeded_bracket(4, WITH_THIRD_PLACE);
 
-    assert_eq!(describe_game(&tournament, "L1-1"), "Loser of W1-1 v Loser of W1-2");
+    assert_eq!(
+        describe_game(&tournament, "L1-1"),
+        "Loser of W1-1 v Loser of W1-2"
+    );
 }
 
 #[test]
@@ -51,8 +54,14 @@ fn losers_bracket_has_no_game_against_a_bye() {
 fn losers_do_not_drop_into_an_immediate_rematch() {
     let mut tournament = build_seeded_bracket(8, DOUBLE_ELIMINATION);
     let results = [
-        ("W1-1", "S1"), ("W1-2", "S4"), ("W1-3", "S2"), ("W1-4", "S3"),
-        ("W2-1", "S1"), ("W2-2", "S2"), ("L1-1", "S5"), ("L1-2", "S6"),
+        ("W1-1", "S1"),
+        ("W1-2", "S4"),
+        ("W1-3", "S2"),
+        ("W1-4", "S3"),
+        ("W2-1", "S1"),
+        ("W2-2", "S2"),
+        ("L1-1", "S5"),
+        ("L1-2", "S6"),
     ];
 
     for (label, winner) in results {
@@ -76,7 +85,10 @@ fn opening_game_depends_on_every_game_of_its_two_pools() {
 
     let source_ids = list_source_game_ids(&tournament, find_game(&tournament, "W1-1"));
 
-    assert_eq!(describe_game(&tournament, "W1-1"), "1st Pool A v 1st Pool D");
+    assert_eq!(
+        describe_game(&tournament, "W1-1"),
+        "1st Pool A v 1st Pool D"
+    );
     assert_eq!(source_ids.len(), 3 + 6);
 }
 
@@ -88,7 +100,10 @@ fn opening_game_of_a_tier_with_a_wild_card_depends_on_every_pool() {
 
     let source_ids = list_source_game_ids(&tournament, find_game(&tournament, "W1-2"));
 
-    assert_eq!(describe_game(&tournament, "W1-2"), "1st Pool B v 1st Pool C");
+    assert_eq!(
+        describe_game(&tournament, "W1-2"),
+        "1st Pool B v 1st Pool C"
+    );
     assert_eq!(source_ids.len(), 9);
 }
 

@@ -34,7 +34,10 @@ fn single_pool_seeded_overall_reports_its_first_round() {
 fn poolmates_who_both_have_byes_are_separated() {
     let tournament = build_pooled_bracket(&[3, 3, 3], seed_by_pool_ranks(&[1, 2, 3]));
 
-    assert_eq!(describe_game(&tournament, "W2-4"), "1st Pool C v 2nd Pool B");
+    assert_eq!(
+        describe_game(&tournament, "W2-4"),
+        "1st Pool C v 2nd Pool B"
+    );
 }
 
 #[test]
@@ -45,7 +48,10 @@ fn wild_card_does_not_open_against_the_winner_of_its_pool() {
 
     play_pool_games(&mut tournament, "");
 
-    assert_eq!(describe_bracket(&tournament)[..2], ["W1-1: A1 v C1", "W1-2: B1 v A2"]);
+    assert_eq!(
+        describe_bracket(&tournament)[..2],
+        ["W1-1: A1 v C1", "W1-2: B1 v A2"]
+    );
 }
 
 #[test]
@@ -54,7 +60,9 @@ fn overall_seeds_keep_their_numbers_when_they_are_separated() {
 
     play_pool_games(&mut tournament, "");
 
-    let seeds = iter_slots(find_game(&tournament, "W1-2")).map(|(_, slot)| slot.seed).collect_vec();
+    let seeds = iter_slots(find_game(&tournament, "W1-2"))
+        .map(|(_, slot)| slot.seed)
+        .collect_vec();
     assert_eq!(describe_game(&tournament, "W1-2"), "C1 v B2");
     assert_eq!(seeds, [Some(3), Some(5)]);
 }

@@ -29,16 +29,27 @@ fn play_every_bracket() -> impl Iterator<Item = Tournament> {
 fn count_losses(tournament: &Tournament) -> HashMap<TeamId, usize> {
     (tournament.games.iter())
         .filter(|game| get_bracket_position(game).unwrap().section != BracketSection::ThirdPlace)
-        .filter_map(|game| game.get_participant(get_confirmed_winning_side(game)?.get_opponent()).team_id)
+        .filter_map(|game| {
+            game.get_participant(get_confirmed_winning_side(game)?.get_opponent())
+                .team_id
+        })
         .counts()
 }
 
 #[test]
 fn every_team_but_the_champion_is_eliminated_after_exactly_the_allowed_losses() {
     for tournament in play_every_bracket() {
-        let loss_limit = if tournament.tiers[0].format == DOUBLE_ELIMINATION { 2 } else { 1 };
+        let loss_limit = if tournament.tiers[0].format == DOUBLE_ELIMINATION {
+            2
+        } else {
+            1
+        };
         let loss_counts = count_losses(&tournament);
-        let last_game = tournament.games.iter().rfind(|game| game.is_complete()).unwrap();
+        let last_game = tournament
+            .games
+            .iter()
+            .rfind(|game| game.is_complete())
+            .unwrap();
         let champion = last_game.get_participant(get_confirmed_winning_side(last_game).unwrap());
 
         for team in &tournament.teams {
@@ -66,15 +77,28 @@ fn no_game_waits_on_a_bye() {
 fn labels_are_numbered_consecutively() {
     for (team_count, format) in iproduct!(2..=64, FORMATS) {
         let tournament = build_seeded_bracket(team_count, format);
-        let positions = tournament.games.iter().filter_map(get_bracket_position).collect_vec();
-        let labels = positions.iter().map(BracketPosition::format_label).collect_vec();
+        let positions = tournament
+            .games
+            .iter()
+            .filter_map(get_bracket_position)
+            .collect_vec();
+        let labels = positions
+            .iter()
+            .map(BracketPosition::format_label)
+            .collect_vec();
 
         assert!(labels.iter().all_unique());
         for position in positions {
             let previous = match (position.round, position.number) {
                 (1, 1) => continue,
-                (round, 1) => BracketPosition { round: round - 1, ..position },
-                (_, number) => BracketPosition { number: number - 1, ..position },
+                (round, 1) => BracketPosition {
+                    round: round - 1,
+                    ..position
+                },
+                (_, number) => BracketPosition {
+                    number: number - 1,
+                    ..position
+                },
             };
             assert!(labels.contains(&previous.format_label()));
         }
@@ -100,7 +124,10 @@ fn list_first_round_pairs(tournament: &Tournament) -> Vec<(Seed, Seed)> {
 /// Returns the count of poolmate games and the total seed displacement.
 fn measure_pairs(pairs: &[(Seed, Seed)], seed_sum: i32) -> (usize, i32) {
     let poolmate_count = pairs.iter().filter(|(home, away)| home.1 == away.1).count();
-    let displacement = pairs.iter().map(|(home, away)| (home.0 + away.0 - seed_sum).abs()).sum();
+    let displacement = pairs
+        .iter()
+        .map(|(home, away)| (home.0 + away.0 - seed_sum).abs())
+        .sum();
     (poolmate_count, displacement)
 }
 

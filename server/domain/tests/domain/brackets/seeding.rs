@@ -20,13 +20,21 @@ fn seeds_restart_in_each_tier() {
 
     generate_games(&mut tournament);
 
-    let slots = list_tier_games(&tournament, silver_id).into_iter().flat_map(iter_slots);
-    assert_eq!(slots.filter_map(|(_, slot)| slot.seed).collect_vec(), [1, 4, 2, 3]);
+    let slots = list_tier_games(&tournament, silver_id)
+        .into_iter()
+        .flat_map(iter_slots);
+    assert_eq!(
+        slots.filter_map(|(_, slot)| slot.seed).collect_vec(),
+        [1, 4, 2, 3]
+    );
 }
 
 #[test]
 fn pool_winners_are_seeded_by_record_then_runs_allowed() {
-    let seeding = TierSeeding::PoolRanks { pool_ranks: vec![1], is_ordered_by_record: true };
+    let seeding = TierSeeding::PoolRanks {
+        pool_ranks: vec![1],
+        is_ordered_by_record: true,
+    };
     let mut tournament = build_pooled_bracket(&[4, 4, 4], seeding);
     for opponent in 2..=4 {
         set_pool_result(&mut tournament, &format!("A1 v A{opponent}"), 9, 2);
@@ -37,7 +45,10 @@ fn pool_winners_are_seeded_by_record_then_runs_allowed() {
 
     play_pool_games(&mut tournament, "");
 
-    assert_eq!(describe_bracket(&tournament), ["W1-1: C1 v B1", "W2-1: A1 v Winner of W1-1"]);
+    assert_eq!(
+        describe_bracket(&tournament),
+        ["W1-1: C1 v B1", "W2-1: A1 v Winner of W1-1"]
+    );
 }
 
 #[test]
@@ -70,7 +81,10 @@ fn next_tier_takes_the_rest_of_a_cut_pool_rank() {
 
     generate_games(&mut tournament);
 
-    assert_eq!(describe_bracket(&tournament)[3], "W1-1: 2nd-best 2nd place v 3rd-best 2nd place");
+    assert_eq!(
+        describe_bracket(&tournament)[3],
+        "W1-1: 2nd-best 2nd place v 3rd-best 2nd place"
+    );
     assert_eq!(list_issues(&tournament), []);
 }
 
@@ -78,7 +92,10 @@ fn next_tier_takes_the_rest_of_a_cut_pool_rank() {
 fn overall_slots_are_labelled_with_their_rank() {
     let tournament = build_pooled_bracket(&[6, 6], seed_by_overall_ranks(11, 20));
 
-    assert_eq!(describe_bracket(&tournament), ["W1-1: 11th overall v 12th overall"]);
+    assert_eq!(
+        describe_bracket(&tournament),
+        ["W1-1: 11th overall v 12th overall"]
+    );
 }
 
 #[test]
@@ -88,7 +105,10 @@ fn pool_rank_in_two_tiers_is_named() {
     let silver_id = add_tier(&mut tournament, "Silver", seed_by_pool_ranks(&[2, 3])).id;
 
     let expected = SeedingIssue::Overlap {
-        entrants: EntrantGroup::PoolRank { pool_rank: 2, team_count: 2 },
+        entrants: EntrantGroup::PoolRank {
+            pool_rank: 2,
+            team_count: 2,
+        },
         tier_ids: vec![gold_id, silver_id],
     };
     assert_eq!(list_issues(&tournament), [expected]);
@@ -98,16 +118,28 @@ fn pool_rank_in_two_tiers_is_named() {
 fn pool_rank_in_no_tier_is_named() {
     let tournament = build_pooled_bracket(&[4, 3], seed_by_pool_ranks(&[1, 2, 3]));
 
-    let entrants = EntrantGroup::PoolRank { pool_rank: 4, team_count: 1 };
-    assert_eq!(list_issues(&tournament), [SeedingIssue::Unclaimed { entrants }]);
+    let entrants = EntrantGroup::PoolRank {
+        pool_rank: 4,
+        team_count: 1,
+    };
+    assert_eq!(
+        list_issues(&tournament),
+        [SeedingIssue::Unclaimed { entrants }]
+    );
 }
 
 #[test]
 fn overall_ranks_in_no_tier_are_named_as_a_range() {
     let tournament = build_pooled_bracket(&[4, 4], seed_by_overall_ranks(1, 5));
 
-    let entrants = EntrantGroup::OverallRanks { first_rank: 6, last_rank: 8 };
-    assert_eq!(list_issues(&tournament), [SeedingIssue::Unclaimed { entrants }]);
+    let entrants = EntrantGroup::OverallRanks {
+        first_rank: 6,
+        last_rank: 8,
+    };
+    assert_eq!(
+        list_issues(&tournament),
+        [SeedingIssue::Unclaimed { entrants }]
+    );
 }
 
 #[test]
@@ -127,32 +159,53 @@ fn tiers_with_different_kinds_of_seeding_are_not_generated() {
     let mut tournament = build_pooled_bracket(&[4, 4], seed_by_pool_ranks(&[1, 2]));
     add_tier(&mut tournament, "Silver", seed_by_overall_ranks(5, 8));
 
-    let expected = BracketError::MixedTierSeeding { division_id: tournament.divisions[0].id };
+    let expected = BracketError::MixedTierSeeding {
+        division_id: tournament.divisions[0].id,
+    };
     assert_eq!(generate_missing_games(&tournament), Err(expected.into()));
 }
 
 #[test]
 fn tier_of_one_team_is_not_generated() {
     let mut tournament = build_pooled_division(&[4]);
-    let Tier { id: tier_id, division_id, .. } = *add_tier(&mut tournament, "Gold", seed_by_pool_ranks(&[1]));
+    let Tier {
+        id: tier_id,
+        division_id,
+        ..
+    } = *add_tier(&mut tournament, "Gold", seed_by_pool_ranks(&[1]));
 
-    let expected = BracketError::TierTooSmall { division_id, tier_id, team_count: 1 };
+    let expected = BracketError::TierTooSmall {
+        division_id,
+        tier_id,
+        team_count: 1,
+    };
     assert_eq!(generate_missing_games(&tournament), Err(expected.into()));
 }
 
 #[test]
 fn tier_of_65_teams_is_not_generated() {
     let mut tournament = build_pooled_division(&[5; 13]);
-    let Tier { id: tier_id, division_id, .. } = *add_tier(&mut tournament, "Gold", seed_by_overall_ranks(1, 65));
+    let Tier {
+        id: tier_id,
+        division_id,
+        ..
+    } = *add_tier(&mut tournament, "Gold", seed_by_overall_ranks(1, 65));
 
-    let expected = BracketError::TierTooLarge { division_id, tier_id, team_count: 65, maximum: 64 };
+    let expected = BracketError::TierTooLarge {
+        division_id,
+        tier_id,
+        team_count: 65,
+        maximum: 64,
+    };
     assert_eq!(generate_missing_games(&tournament), Err(expected.into()));
 }
 
 #[test]
 fn late_team_makes_a_generated_tier_outdated() {
     let mut tournament = build_pooled_bracket(&[4, 3], seed_by_pool_ranks(&[3, 4]));
-    let Pool { id, division_id, .. } = tournament.pools[1];
+    let Pool {
+        id, division_id, ..
+    } = tournament.pools[1];
 
     add_team(&mut tournament, division_id, Some(id), "B4");
     advance_teams(&mut tournament, None).unwrap();

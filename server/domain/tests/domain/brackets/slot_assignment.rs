@@ -5,8 +5,16 @@ use homestand_domain::model::*;
 use super::fixtures::*;
 use crate::fixtures::*;
 
-fn assign_team(tournament: &mut Tournament, label: &str, side: Side, name: &str) -> DomainResult<()> {
-    let (game_id, team_id) = (find_game(tournament, label).id, find_team(tournament, name).id);
+fn assign_team(
+    tournament: &mut Tournament,
+    label: &str,
+    side: Side,
+    name: &str,
+) -> DomainResult<()> {
+    let (game_id, team_id) = (
+        find_game(tournament, label).id,
+        find_team(tournament, name).id,
+    );
     assign_slot(tournament, game_id, side, team_id, None)
 }
 
@@ -17,7 +25,10 @@ fn assigned_team_stays_when_its_pool_completes_and_appears_once() {
 
     play_pool_games(&mut tournament, "");
 
-    assert_eq!(describe_bracket(&tournament)[..2], ["W1-1: A2 v B2", "W1-2: B1 v A1"]);
+    assert_eq!(
+        describe_bracket(&tournament)[..2],
+        ["W1-1: A2 v B2", "W1-2: B1 v A1"]
+    );
 }
 
 #[test]
@@ -59,7 +70,10 @@ fn played_game_is_not_assignable() {
     let result = assign_team(&mut tournament, "W1-1", Side::Away, "S3");
 
     let game_id = find_game(&tournament, "W1-1").id;
-    assert_eq!(result, Err(BracketError::SlotNotAssignable { game_id }.into()));
+    assert_eq!(
+        result,
+        Err(BracketError::SlotNotAssignable { game_id }.into())
+    );
 }
 
 #[test]
@@ -95,7 +109,13 @@ fn game_kept_as_played_can_be_replayed_later() {
     advance_teams(&mut tournament, Some(CorrectionPolicy::KeepAsPlayed)).unwrap();
     let game_id = find_game(&tournament, "W2-1").id;
 
-    release_slot(&mut tournament, game_id, Side::Away, Some(CorrectionPolicy::Replay)).unwrap();
+    release_slot(
+        &mut tournament,
+        game_id,
+        Side::Away,
+        Some(CorrectionPolicy::Replay),
+    )
+    .unwrap();
 
     assert_eq!(describe_game(&tournament, "W2-1"), "S1 v S3");
 }

@@ -6,7 +6,11 @@ use super::fixtures::*;
 
 fn build_in_use_error(tournament: &Tournament) -> DomainError {
     let game_ids = vec![find_game(tournament, "W1-1").id];
-    SetupError::InUse { resource: ResourceKind::Tier, game_ids }.into()
+    SetupError::InUse {
+        resource: ResourceKind::Tier,
+        game_ids,
+    }
+    .into()
 }
 
 #[test]
@@ -25,7 +29,10 @@ fn name_of_another_tier_in_the_division_is_refused() {
 
     let result = brackets::add_tier(&mut tournament, tier);
 
-    let expected = InputError::DuplicateName { field: "name".into(), name: "gold".into() };
+    let expected = InputError::DuplicateName {
+        field: "name".into(),
+        name: "gold".into(),
+    };
     assert_eq!(result, Err(expected.into()));
 }
 
@@ -43,7 +50,10 @@ fn ranks_and_sizes_out_of_range_are_refused() {
     ];
     for (size, seeding) in cases {
         let mut tournament = build_pooled_division(&[4]);
-        let tier = Tier { size, ..build_tier(&tournament, "Gold", seeding) };
+        let tier = Tier {
+            size,
+            ..build_tier(&tournament, "Gold", seeding)
+        };
 
         let result = brackets::add_tier(&mut tournament, tier.clone());
 
@@ -54,7 +64,10 @@ fn ranks_and_sizes_out_of_range_are_refused() {
 #[test]
 fn tier_with_games_can_be_renamed() {
     let mut tournament = build_seeded_bracket(2, SINGLE_ELIMINATION);
-    let tier = Tier { name: "Championship".into(), ..tournament.tiers[0].clone() };
+    let tier = Tier {
+        name: "Championship".into(),
+        ..tournament.tiers[0].clone()
+    };
 
     update_tier(&mut tournament, tier).unwrap();
 
@@ -64,9 +77,15 @@ fn tier_with_games_can_be_renamed() {
 #[test]
 fn tier_with_games_cannot_change_its_format() {
     let mut tournament = build_seeded_bracket(2, SINGLE_ELIMINATION);
-    let tier = Tier { format: DOUBLE_ELIMINATION, ..tournament.tiers[0].clone() };
+    let tier = Tier {
+        format: DOUBLE_ELIMINATION,
+        ..tournament.tiers[0].clone()
+    };
 
-    assert_eq!(update_tier(&mut tournament, tier), Err(build_in_use_error(&tournament)));
+    assert_eq!(
+        update_tier(&mut tournament, tier),
+        Err(build_in_use_error(&tournament))
+    );
 }
 
 #[test]
@@ -74,7 +93,10 @@ fn tier_with_games_cannot_be_deleted() {
     let mut tournament = build_seeded_bracket(2, SINGLE_ELIMINATION);
     let tier_id = tournament.tiers[0].id;
 
-    assert_eq!(delete_tier(&mut tournament, tier_id), Err(build_in_use_error(&tournament)));
+    assert_eq!(
+        delete_tier(&mut tournament, tier_id),
+        Err(build_in_use_error(&tournament))
+    );
 }
 
 #[test]
@@ -96,5 +118,8 @@ fn games_of_a_started_tier_cannot_be_discarded() {
     let result = discard_tier_games(&mut tournament, tier_id);
 
     let game_ids = vec![find_game(&tournament, "W1-1").id];
-    assert_eq!(result, Err(BracketError::TierStarted { tier_id, game_ids }.into()));
+    assert_eq!(
+        result,
+        Err(BracketError::TierStarted { tier_id, game_ids }.into())
+    );
 }
