@@ -2,7 +2,7 @@ use serde::Serialize;
 use thiserror::Error;
 use utoipa::ToSchema;
 
-use crate::model::{DivisionId, TeamId};
+use crate::model::{DivisionId, GameId, TeamId};
 use crate::rules::Criterion;
 use crate::standings::RulingMethod;
 
@@ -33,4 +33,7 @@ pub enum RulesError {
         criterion: Criterion,
         method: RulingMethod,
     },
+    #[error("game {game_id} is not an unfinished pool game")]
+    #[serde(rename_all = "camelCase")]
+    GameNotRemaining { game_id: GameId },
 }

@@ -8,10 +8,10 @@ use super::{
 };
 use crate::errors::{DomainError, DomainResult, InputError};
 use crate::limits::check_range;
+use crate::results::MAX_RUNS;
 use crate::text::{parse_line, require_text};
 
 const MAX_INNINGS: u8 = 9;
-const MAX_RUNS: u8 = 99;
 const MAX_STEP_COUNT: usize = 12;
 const MAX_TEXT_LENGTH: usize = 200;
 

@@ -1,3 +1,4 @@
+mod across_pools;
 mod criteria;
 mod head_to_head;
 mod per_inning;
@@ -7,3 +8,4 @@ mod published_pools;
 mod records;
 mod rulings;
 mod tie_resolution;
+mod what_if;

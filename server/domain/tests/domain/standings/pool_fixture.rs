@@ -1,5 +1,6 @@
-//! A one-pool tournament built from results written as "A 5-2 B".
+//! A pool, in a one-division tournament, built from results written as "A 5-2 B".
 
+use homestand_domain::brackets::generate_missing_games;
 use homestand_domain::model::*;
 use homestand_domain::rules::*;
 use homestand_domain::standings::*;
@@ -58,6 +59,44 @@ impl PoolFixture {
             set_final_score(&mut self.tournament, game_id, home_runs, away_runs);
         }
         self.tournament.get_game_mut(game_id).unwrap()
+    }
+
+    /// Adds a pool in which the first team plays the second with the given score.
+    pub fn add_two_team_pool(&mut self, game: &str) {
+        let (home_name, _, away_name) = game.split(' ').collect_tuple().unwrap();
+        add_pool(
+            &mut self.tournament,
+            self.division_id,
+            game,
+            &[home_name, away_name],
+        );
+        self.add_game(game);
+    }
+
+    /// Adds a single-elimination tier of `size` pool winners, with its games.
+    pub fn add_winners_tier(&mut self, size: u8) {
+        self.add_tier(
+            size,
+            TierSeeding::PoolRanks {
+                pool_ranks: vec![1],
+                is_ordered_by_record: false,
+            },
+        );
+    }
+
+    pub fn add_tier(&mut self, size: u8, seeding: TierSeeding) {
+        self.tournament.tiers.push(Tier {
+            id: TierId::derive(self.division_id.0, "Gold"),
+            division_id: self.division_id,
+            name: "Gold".into(),
+            size: Some(size),
+            seeding,
+            format: BracketFormat::SingleElimination {
+                has_third_place_game: false,
+            },
+        });
+        let games = generate_missing_games(&self.tournament).unwrap();
+        self.tournament.games.extend(games);
     }
 
     pub fn edit_procedure(&mut self, edit: impl FnOnce(&mut TiebreakerProcedure)) {
