@@ -1,7 +1,6 @@
 use crate::errors::{DomainResult, ResultError};
 use crate::model::{GameId, GameStatus, Score, ScoreAuthor, Side, Tournament};
-
-const DEFAULT_FORFEIT_RUNS: u8 = 7;
+use crate::rules::get_forfeit_runs;
 
 /// Stores a confirmed loss for `forfeiting_side`, replacing any score. Does not advance teams.
 pub fn record_forfeit(
@@ -9,13 +8,14 @@ pub fn record_forfeit(
     game_id: GameId,
     forfeiting_side: Side,
 ) -> DomainResult<()> {
+    let forfeit_runs = get_forfeit_runs(tournament, tournament.get_game(game_id)?.division_id);
     let game = tournament.get_game_mut(game_id)?;
     if !game.has_both_teams() {
         return Err(ResultError::UndecidedTeams { game_id }.into());
     }
     let (home_runs, away_runs) = match forfeiting_side {
-        Side::Home => (0, DEFAULT_FORFEIT_RUNS),
-        Side::Away => (DEFAULT_FORFEIT_RUNS, 0),
+        Side::Home => (0, forfeit_runs),
+        Side::Away => (forfeit_runs, 0),
     };
     game.status = GameStatus::Final;
     game.score = Some(Score {

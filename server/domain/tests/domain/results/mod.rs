@@ -1,1 +1,5 @@
-
+mod corrections;
+mod director;
+mod fixtures;
+mod pending_reviews;
+mod slip;
