@@ -31,7 +31,9 @@ pub struct Event {
 }
 
 /// States in the only order in which an event can pass through them.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema)]
+#[derive(
+    Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Hash, Serialize, Deserialize, ToSchema,
+)]
 #[serde(rename_all = "snake_case")]
 pub enum EventState {
     Draft,
@@ -55,6 +57,11 @@ impl Venue {
     /// Returns the calendar date of `timestamp` at the venue.
     pub fn get_local_date(&self, timestamp: Timestamp) -> Date {
         self.time_zone.to_datetime(timestamp).date()
+    }
+
+    /// Returns the IANA name, such as "America/Chicago".
+    pub fn get_time_zone_name(&self) -> &str {
+        self.time_zone.iana_name().unwrap_or("UTC")
     }
 }
 

@@ -1,0 +1,11 @@
+//! Authorized access to events: the only way in which a handler reads or changes one.
+
+mod reader;
+mod replay;
+mod transaction;
+mod writer;
+
+pub use reader::EventReader;
+pub use replay::acknowledge_replays;
+pub use transaction::EventTransaction;
+pub use writer::{EventWriter, IDEMPOTENCY_KEY};

@@ -1,0 +1,1 @@
+//! The teams that a device follows.

@@ -1,0 +1,82 @@
+//! Middleware for every request: logging, a timeout, security headers and CORS.
+
+use std::time::{Duration, Instant};
+
+use axum::extract::{MatchedPath, Request};
+use axum::http::{HeaderName, HeaderValue, Method, header};
+use axum::middleware::Next;
+use axum::response::{IntoResponse, Response};
+use tower_http::cors::CorsLayer;
+use tracing::Instrument;
+
+use crate::access::IDEMPOTENCY_KEY;
+use crate::config::Settings;
+use crate::errors::RequestError;
+
+const REQUEST_ID: HeaderName = HeaderName::from_static("x-request-id");
+const REQUEST_TIMEOUT: Duration = Duration::from_secs(60);
+
+/// Headers that a response gets unless its handler sets them.
+const DEFAULT_HEADERS: [(HeaderName, &str); 5] = [
+    (header::CACHE_CONTROL, "no-store"),
+    (
+        header::CONTENT_SECURITY_POLICY,
+        "default-src 'none'; frame-ancestors 'none'",
+    ),
+    // The URL of a slip page contains its token.
+    (header::REFERRER_POLICY, "no-referrer"),
+    // Browsers ignore this header on plain HTTP.
+    (header::STRICT_TRANSPORT_SECURITY, "max-age=31536000"),
+    (header::X_CONTENT_TYPE_OPTIONS, "nosniff"),
+];
+
+/// Gives the request an id, a log span and a timeout, and the response its default headers.
+///
+/// The log has the route pattern and never the URI, which can contain a slip token or a search.
+pub async fn supervise_request(request: Request, next: Next) -> Response {
+    let request_id = format!("{:016x}", rand::random::<u64>());
+    let matched_path = request.extensions().get::<MatchedPath>();
+    let route = matched_path.map_or("(fallback)", MatchedPath::as_str);
+    let span = tracing::info_span!("request", request_id, method = %request.method(), route);
+    let is_read = request.method().is_safe();
+    let start = Instant::now();
+
+    let handler = next.run(request).instrument(span.clone());
+    let mut response = tokio::time::timeout(REQUEST_TIMEOUT, handler)
+        .await
+        .unwrap_or_else(|_| RequestError::ServiceUnavailable.into_response());
+
+    let status = response.status().as_u16();
+    let duration_ms = start.elapsed().as_secs_f64() * 1000.0;
+    if is_read && status < 400 {
+        tracing::debug!(parent: &span, status, duration_ms, "request completed");
+    } else {
+        tracing::info!(parent: &span, status, duration_ms, "request completed");
+    }
+
+    let headers = response.headers_mut();
+    for (name, value) in DEFAULT_HEADERS {
+        headers
+            .entry(name)
+            .or_insert(HeaderValue::from_static(value));
+    }
+    if let Ok(request_id) = request_id.try_into() {
+        headers.insert(REQUEST_ID, request_id);
+    }
+    response
+}
+
+/// Lets only pages at `PUBLIC_URL` read responses. Phone apps are not subject to CORS.
+pub fn build_cors_layer(settings: &Settings) -> anyhow::Result<CorsLayer> {
+    let origin: HeaderValue = settings.build_url("").try_into()?;
+    Ok(CorsLayer::new()
+        .allow_origin([origin])
+        .allow_methods([
+            Method::GET,
+            Method::POST,
+            Method::PUT,
+            Method::PATCH,
+            Method::DELETE,
+        ])
+        .allow_headers([header::AUTHORIZATION, header::CONTENT_TYPE, IDEMPOTENCY_KEY]))
+}

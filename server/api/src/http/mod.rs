@@ -1,0 +1,10 @@
+//! Extractors, responses and middleware that do not depend on a feature.
+
+mod client_ip;
+mod encoded_json;
+mod extractors;
+pub mod middleware;
+
+pub use client_ip::ClientIp;
+pub use encoded_json::{EncodedJson, Negotiation};
+pub use extractors::{Created, Json, MAX_BODY_BYTES, Path, Query};

@@ -1,0 +1,5 @@
+use crate::prelude::*;
+
+pub fn build_router() -> ApiRouter {
+    ApiRouter::new()
+}

@@ -1,0 +1,14 @@
+//! A real server on loopback with a database of its own, for each test.
+#![allow(dead_code, unused_imports)]
+
+mod app;
+mod client;
+mod database;
+mod socket;
+
+pub use app::*;
+pub use client::*;
+pub use database::*;
+pub use reqwest::{Method, StatusCode};
+pub use serde_json::{Value, json};
+pub use socket::*;

@@ -1,0 +1,20 @@
+//! Tests of the HTTP API against MySQL, in one binary. `TEST_DATABASE_URL` names the server.
+
+mod auth;
+mod brackets;
+mod events;
+mod harness;
+mod import;
+mod moves;
+mod notifications;
+mod placings;
+mod results;
+mod rules;
+mod scheduling;
+mod setup;
+mod slips;
+mod standings;
+
+#[allow(dead_code, reason = "shared with the tests of the domain crate")]
+#[path = "../../../domain/tests/domain/fixtures.rs"]
+mod fixtures;

@@ -1,0 +1,70 @@
+use crate::errors::{DomainResult, EventError, InputError, ResourceKind, SetupError};
+use crate::limits::Limit;
+use crate::model::{Field, FieldId, GameId, Tournament};
+use crate::text::{build_comparison_key, parse_name};
+
+pub fn add_field(tournament: &mut Tournament, id: FieldId, name: &str) -> DomainResult<()> {
+    push_field(&mut tournament.event.venue.fields, id, "name", name)
+}
+
+pub fn rename_field(tournament: &mut Tournament, id: FieldId, name: &str) -> DomainResult<()> {
+    let name = parse_field_name(&tournament.event.venue.fields, id, "name", name)?;
+    tournament.get_field_mut(id)?.name = name;
+    Ok(())
+}
+
+pub fn delete_field(tournament: &mut Tournament, id: FieldId) -> DomainResult<()> {
+    tournament.get_field(id)?;
+    let game_ids: Vec<GameId> = tournament
+        .games
+        .iter()
+        .filter(|game| game.time_slot.is_some_and(|slot| slot.field_id == id))
+        .map(|game| game.id)
+        .collect();
+    if !game_ids.is_empty() {
+        let resource = ResourceKind::Field;
+        return Err(SetupError::InUse { resource, game_ids }.into());
+    }
+    for division in &mut tournament.divisions {
+        // An empty list would allow the division on every field, whatever its size.
+        if division.field_ids == [id] {
+            let division_id = division.id;
+            return Err(EventError::LastAllowedField { division_id }.into());
+        }
+        division.field_ids.retain(|field_id| *field_id != id);
+    }
+    for game in &mut tournament.games {
+        game.previous_time_slot.take_if(|slot| slot.field_id == id);
+    }
+    tournament.event.venue.fields.retain(|field| field.id != id);
+    Ok(())
+}
+
+/// Appends a field. `name_path` is the position of `name` in the request, for refusals.
+pub(super) fn push_field(
+    fields: &mut Vec<Field>,
+    id: FieldId,
+    name_path: &str,
+    name: &str,
+) -> DomainResult<()> {
+    Limit::FieldCount.check(fields.len() + 1)?;
+    let name = parse_field_name(fields, id, name_path, name)?;
+    fields.push(Field { id, name });
+    Ok(())
+}
+
+fn parse_field_name(
+    fields: &[Field],
+    id: FieldId,
+    name_path: &str,
+    name: &str,
+) -> DomainResult<String> {
+    let name = parse_name(name_path, name)?;
+    let key = build_comparison_key(&name);
+    let is_duplicate = |other: &Field| other.id != id && build_comparison_key(&other.name) == key;
+    if fields.iter().any(is_duplicate) {
+        let field = name_path.to_owned();
+        return Err(InputError::DuplicateName { field, name }.into());
+    }
+    Ok(name)
+}
