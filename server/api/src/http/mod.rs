@@ -3,8 +3,10 @@
 mod client_ip;
 mod encoded_json;
 mod extractors;
+mod flattened;
 pub mod middleware;
 
 pub use client_ip::ClientIp;
 pub use encoded_json::{EncodedJson, Negotiation};
 pub use extractors::{Created, Json, MAX_BODY_BYTES, Path, Query};
+pub use flattened::deserialize_flattened;

@@ -7,7 +7,7 @@ use super::transitions::{check_event_accepts_results, check_game_is_playable, re
 use super::{RunTotals, ScoreInput, record_forfeit};
 use crate::brackets::{CorrectionPolicy, advance_teams};
 use crate::errors::{DomainResult, ResultError};
-use crate::model::{EventState, GameId, GameStatus, ScoreAuthor, Side, Tournament};
+use crate::model::{GameId, GameStatus, ScoreAuthor, Side, Tournament};
 
 /// The new result of a game.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize, ToSchema)]
@@ -40,7 +40,6 @@ pub fn change_result(
         ResultChange::Forfeit { forfeited_by } => {
             check_game_is_playable(tournament, game_id)?;
             record_forfeit(tournament, game_id, forfeited_by)?;
-            tournament.event.state = EventState::InProgress;
         }
         ResultChange::Reset => reset_game(tournament, game_id)?,
     }

@@ -2,8 +2,9 @@
 
 use super::ScoreInput;
 use crate::brackets::is_game_needed;
-use crate::errors::{DomainResult, EventError, ResultError};
-use crate::model::{EventState, GameId, GameStatus, ScoreAuthor, Tournament};
+use crate::errors::{DomainResult, ResultError};
+use crate::events::AllowedStates;
+use crate::model::{GameId, GameStatus, ScoreAuthor, Tournament};
 
 /// Makes a scheduled game live. A game that has already started stays as it is.
 pub fn start_game(tournament: &mut Tournament, game_id: GameId) -> DomainResult<()> {
@@ -12,7 +13,6 @@ pub fn start_game(tournament: &mut Tournament, game_id: GameId) -> DomainResult<
     if game.status == GameStatus::Scheduled {
         game.status = GameStatus::Live;
     }
-    tournament.event.state = EventState::InProgress;
     Ok(())
 }
 
@@ -35,15 +35,11 @@ pub(super) fn record_score(
         (true, ScoreAuthor::Slip) => GameStatus::FinalUnconfirmed,
         (true, ScoreAuthor::Director) => GameStatus::Final,
     };
-    tournament.event.state = EventState::InProgress;
     Ok(())
 }
 
 pub(super) fn check_event_accepts_results(tournament: &Tournament) -> DomainResult<()> {
-    match tournament.event.state {
-        EventState::Published | EventState::InProgress => Ok(()),
-        state => Err(EventError::InvalidEventState { state }.into()),
-    }
+    AllowedStates::Active.check(tournament.event.state)
 }
 
 pub(super) fn check_game_is_playable(tournament: &Tournament, game_id: GameId) -> DomainResult<()> {

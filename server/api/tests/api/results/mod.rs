@@ -1,1 +1,3 @@
-
+mod corrections;
+pub mod game_day;
+mod scores;

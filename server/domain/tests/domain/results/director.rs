@@ -51,13 +51,6 @@ fn start_leaves_a_final_unchanged() {
 }
 
 #[test]
-fn first_score_puts_the_event_in_progress() {
-    let (mut tournament, game_id) = build_pool_event();
-    save_score(&mut tournament, game_id, build_final_score(5, 3)).unwrap();
-    assert_eq!(tournament.event.state, EventState::InProgress);
-}
-
-#[test]
 fn draft_and_complete_events_refuse_scores() {
     for state in [EventState::Draft, EventState::Complete] {
         let (mut tournament, game_id) = build_pool_event();
