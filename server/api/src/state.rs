@@ -10,6 +10,7 @@ use crate::config::Settings;
 use crate::event_store::{EventStore, ViewCache};
 use crate::mailer::Mailer;
 use crate::rate_limiter::RateLimiter;
+use crate::routes::slips::SlipHashCache;
 
 /// A shared handle to the [`Services`] of one server instance.
 #[derive(Clone)]
@@ -23,6 +24,7 @@ pub struct Services {
     pub event_store: EventStore,
     pub view_cache: ViewCache,
     pub hasher: SecretHasher,
+    pub slip_hash_cache: SlipHashCache,
     pub rate_limiter: RateLimiter,
     /// Cancelled when the instance begins to shut down.
     pub shutdown: CancellationToken,
@@ -39,6 +41,7 @@ impl AppState {
             event_store: EventStore::new(database.clone()),
             view_cache: ViewCache::default(),
             hasher: SecretHasher::default(),
+            slip_hash_cache: SlipHashCache::default(),
             rate_limiter: RateLimiter::new(settings.rate_limit_multiplier),
             shutdown: CancellationToken::new(),
             database,
