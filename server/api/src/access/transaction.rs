@@ -4,7 +4,7 @@ use std::sync::Arc;
 use homestand_domain::brackets::CorrectionPolicy;
 use homestand_domain::errors::DomainResult;
 use homestand_domain::model::{EventId, Game, GameId, Tournament};
-use homestand_domain::{brackets, events, notifications};
+use homestand_domain::{brackets, events, notifications, scheduling};
 use jiff::Timestamp;
 use sea_orm::{DatabaseTransaction, IsolationLevel};
 use uuid::Uuid;
@@ -130,6 +130,7 @@ impl EventTransaction {
 /// Restores the invariants that any change can affect.
 fn apply_consequences(tournament: &mut Tournament) -> DomainResult<()> {
     events::check_size_limits(tournament)?;
+    scheduling::prune_constraints(tournament);
     brackets::advance_teams(tournament, Some(CorrectionPolicy::KeepAsPlayed))?;
     events::start_event_if_played(tournament);
     Ok(())
