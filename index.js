@@ -1,9 +1,11 @@
-/**
- * @format
- */
+import 'react-native-get-random-values';
 
-import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
+import {createNativeServices} from './src/platform/native/createNativeServices';
+import {registerHeadlessFetch} from './src/platform/native/nativeBackgroundFetch';
+import {registerApp} from './src/platform/registerApp';
+import {startAppRuntime} from './src/runtime/startAppRuntime';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+
+registerApp(services);
+registerHeadlessFetch(() => startAppRuntime(services));
