@@ -1,0 +1,41 @@
+import {t} from 'i18next';
+
+import {ApiError, type ApiProblem} from '../services/ApiError';
+import {createEventLookup, type EventLookup} from '../utils/eventLookup';
+import {bracketRefusals} from './bracketRefusals';
+import {eventRefusals} from './eventRefusals';
+import {inputRefusals} from './inputRefusals';
+import {requestRefusals} from './requestRefusals';
+import {resultRefusals} from './resultRefusals';
+import {rulesRefusals} from './rulesRefusals';
+import {schedulingRefusals} from './schedulingRefusals';
+import {setupRefusals} from './setupRefusals';
+import type {RefusalMessages} from './RefusalMessages';
+
+const refusalMessages: RefusalMessages = {
+  ...bracketRefusals,
+  ...eventRefusals,
+  ...inputRefusals,
+  ...requestRefusals,
+  ...resultRefusals,
+  ...rulesRefusals,
+  ...schedulingRefusals,
+  ...setupRefusals,
+};
+
+/** Returns the sentence that tells the user why `error` happened. */
+export function describeError(error: unknown, lookup?: EventLookup): string {
+  return error instanceof ApiError
+    ? describeProblem(error.problem, lookup)
+    : t('errors:unexpected');
+}
+
+export function describeProblem(
+  problem: ApiProblem,
+  lookup: EventLookup = createEventLookup(),
+): string {
+  // A newer server can send a code that this version of the app does not know.
+  const describe = refusalMessages[problem.code] as
+    ((problem: ApiProblem, lookup: EventLookup) => string) | undefined;
+  return describe ? describe(problem, lookup) : t('errors:unexpected');
+}

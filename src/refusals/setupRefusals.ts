@@ -1,0 +1,3 @@
+import type {RefusalMessages} from './RefusalMessages';
+
+export const setupRefusals = {} satisfies RefusalMessages;

@@ -1,0 +1,5 @@
+import {createContext} from 'react';
+
+import type {AppRuntime} from './startAppRuntime';
+
+export const AppRuntimeContext = createContext<AppRuntime | null>(null);

@@ -1,0 +1,18 @@
+import {ApiError} from '../services/ApiError';
+import type {WriteQueue} from './WriteQueue';
+
+/** Resolves once the server has every queued write of the event; rejects if one remains unsent. */
+export async function flushEventWrites(
+  writeQueue: WriteQueue,
+  eventId: string,
+): Promise<void> {
+  await writeQueue.flush();
+
+  const {writes} = writeQueue.store.getState();
+  if (writes.some(write => write.eventId === eventId)) {
+    const isPaused = writes.some(write => write.refusal);
+    throw new ApiError({
+      code: isPaused ? 'unsent_writes' : 'connection_required',
+    });
+  }
+}
