@@ -1,3 +1,7 @@
 import type {RouteRegistry} from '../types';
 
-export const accountRoutes: RouteRegistry = {};
+export const accountRoutes: RouteRegistry = {
+  SignIn: () => import('../../screens/auth/SignInScreen'),
+  Settings: () => import('../../screens/settings/SettingsScreen'),
+  PendingWrites: () => import('../../screens/writes/PendingWritesScreen'),
+};
