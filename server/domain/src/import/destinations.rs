@@ -1,0 +1,148 @@
+//! The division that each entry is imported into.
+
+use std::collections::HashMap;
+
+use uuid::Uuid;
+
+use super::divisions::{DivisionMatcher, format_division_name};
+use super::layout::Entry;
+use super::types::{DivisionChoice, DivisionTarget, UnknownDivision};
+use crate::errors::DomainResult;
+use crate::model::{Division, DivisionId, Sport, Tournament};
+use crate::setup::{DivisionKey, infer_event_sport, infer_sport};
+use crate::text::build_comparison_key;
+
+/// Equal for all spellings of one unknown division. The string separates names without words.
+type GroupKey = (DivisionKey, Option<String>);
+
+pub(super) struct Destination {
+    /// Derived from the import's id for a division that does not exist.
+    pub division_id: DivisionId,
+    pub division_name: String,
+    /// False for an unknown division without a choice.
+    pub is_resolved: bool,
+    /// The index in `unknown_divisions`, unless the entry names an existing division.
+    pub unknown_index: Option<usize>,
+}
+
+pub(super) struct DestinationResolver<'a> {
+    tournament: &'a Tournament,
+    divisions: &'a DivisionMatcher<'a>,
+    /// Receives every team of a table that names no division.
+    default_division: Option<&'a Division>,
+    event_sport: Option<Sport>,
+    import_id: Uuid,
+    targets: HashMap<GroupKey, DivisionTarget>,
+    unknown_indexes: HashMap<GroupKey, usize>,
+    pub unknown_divisions: Vec<UnknownDivision>,
+}
+
+impl<'a> DestinationResolver<'a> {
+    pub fn new(
+        tournament: &'a Tournament,
+        divisions: &'a DivisionMatcher<'a>,
+        entries: &[Entry],
+        choices: &[DivisionChoice],
+        import_id: Uuid,
+    ) -> Self {
+        let names_no_division = entries
+            .iter()
+            .all(|entry| entry.division.is_empty() && entry.section_heading.is_empty());
+        Self {
+            tournament,
+            divisions,
+            default_division: match &tournament.divisions[..] {
+                [division] if names_no_division => Some(division),
+                _ => None,
+            },
+            event_sport: infer_event_sport(tournament),
+            import_id,
+            targets: choices
+                .iter()
+                .map(|choice| (build_group_key(&choice.name), choice.target))
+                .collect(),
+            unknown_indexes: HashMap::new(),
+            unknown_divisions: Vec::new(),
+        }
+    }
+
+    pub fn resolve_destination(&mut self, entry: &Entry) -> DomainResult<Destination> {
+        let name = select_division_name(entry);
+        if let Some(division) = self.find_division(&name, entry) {
+            return Ok(Destination::from_division(division, None));
+        }
+        let unknown_index = self.register_unknown_division(name);
+        let unknown = &self.unknown_divisions[unknown_index];
+        if let Some(DivisionTarget::Existing { division_id }) = unknown.target {
+            let division = self.tournament.get_division(division_id)?;
+            return Ok(Destination::from_division(division, Some(unknown_index)));
+        }
+        Ok(Destination {
+            division_id: DivisionId::derive(self.import_id, &unknown.name),
+            division_name: unknown.name.clone(),
+            is_resolved: unknown.target.is_some() && !unknown.name.is_empty(),
+            unknown_index: Some(unknown_index),
+        })
+    }
+
+    /// A row can state the team's own level, so a division of the same age in the division cell
+    /// or the section heading also matches.
+    fn find_division(&self, name: &str, entry: &Entry) -> Option<&'a Division> {
+        self.divisions
+            .find_division(name)
+            .or(self.default_division)
+            .or_else(|| {
+                let ages = DivisionKey::parse(name).ages;
+                [&entry.division, &entry.section_heading]
+                    .into_iter()
+                    .filter(|other_name| DivisionKey::parse(other_name).ages == ages)
+                    .find_map(|other_name| self.divisions.find_division(other_name))
+            })
+    }
+
+    fn register_unknown_division(&mut self, name: String) -> usize {
+        *self
+            .unknown_indexes
+            .entry(build_group_key(&name))
+            .or_insert_with_key(|key| {
+                self.unknown_divisions.push(UnknownDivision {
+                    team_count: 0,
+                    similar_division_ids: self.divisions.list_similar_division_ids(&name),
+                    sport: infer_sport(&name).or(self.event_sport),
+                    target: self.targets.get(key).copied(),
+                    name,
+                });
+                self.unknown_divisions.len() - 1
+            })
+    }
+}
+
+impl Destination {
+    fn from_division(division: &Division, unknown_index: Option<usize>) -> Self {
+        Self {
+            division_id: division.id,
+            division_name: division.name.clone(),
+            is_resolved: true,
+            unknown_index,
+        }
+    }
+}
+
+fn select_division_name(entry: &Entry) -> String {
+    if entry.division.is_empty() {
+        return format_division_name(&entry.section_heading);
+    }
+    let name_with_level = format!("{} {}", entry.division, entry.level);
+    let adds_level = DivisionKey::parse(&name_with_level) != DivisionKey::parse(&entry.division);
+    format_division_name(if adds_level {
+        &name_with_level
+    } else {
+        &entry.division
+    })
+}
+
+fn build_group_key(name: &str) -> GroupKey {
+    let key = DivisionKey::parse(name);
+    let fallback = (key == DivisionKey::default()).then(|| build_comparison_key(name));
+    (key, fallback)
+}

@@ -1,0 +1,139 @@
+//! The structure of a pasted table: header, section headings, columns and team entries.
+
+use itertools::Itertools;
+
+use super::divisions::DivisionMatcher;
+use super::header::Header;
+use super::positions::{DEFAULT_CITY_INDEX, DEFAULT_COLUMN_COUNT, map_columns_by_position};
+use super::table::{Record, sample_column};
+use super::types::{ColumnAmbiguity, ColumnMapping};
+use crate::text::MAX_NAME_LENGTH;
+
+pub(super) struct Layout {
+    pub column_labels: Vec<String>,
+    pub mapping: ColumnMapping,
+    pub ambiguity: Option<ColumnAmbiguity>,
+    pub header_line_number: Option<usize>,
+    pub is_roster: bool,
+    /// Empty while `ambiguity` is present.
+    pub entries: Vec<Entry>,
+}
+
+/// The mapped cells of one row.
+pub(super) struct Entry {
+    pub line_number: usize,
+    pub name: String,
+    pub club: String,
+    pub city: String,
+    pub division: String,
+    pub level: String,
+    pub status: String,
+    /// The nearest earlier line that consists of a division name, or an empty string.
+    pub section_heading: String,
+    pub has_extra_cells: bool,
+}
+
+pub(super) fn read_layout(
+    mut records: Vec<Record>,
+    chosen_mapping: Option<ColumnMapping>,
+    divisions: &DivisionMatcher,
+) -> Layout {
+    let header = Header::find(&records, divisions);
+    let (column_count, city_index) = match &header {
+        Some(header) => (
+            records[header.record_index].cells.len(),
+            header.find_city_index(),
+        ),
+        None => (DEFAULT_COLUMN_COUNT, Some(DEFAULT_CITY_INDEX)),
+    };
+    if let Some(city_index) = city_index {
+        for record in &mut records {
+            join_city_and_state(record, city_index, column_count);
+        }
+    }
+
+    let header_record = header.as_ref().map(|header| &records[header.record_index]);
+    let (rows, section_headings) = select_rows(&records, header_record, divisions);
+    let (mapping, ambiguity) = match (chosen_mapping, &header) {
+        (Some(mapping), _) => (
+            mapping,
+            mapping
+                .name
+                .is_none()
+                .then_some(ColumnAmbiguity::MissingNameColumn),
+        ),
+        (None, Some(header)) => header.map_columns(&rows, divisions),
+        (None, None) => map_columns_by_position(&rows, divisions),
+    };
+    let build_entry = |(row, section_heading): (&&Record, &str)| Entry {
+        line_number: row.line_number,
+        name: row.get_cell(mapping.name).to_owned(),
+        club: row.get_cell(mapping.club).to_owned(),
+        city: row.get_cell(mapping.city).to_owned(),
+        division: row.get_cell(mapping.division).to_owned(),
+        level: row.get_cell(mapping.level).to_owned(),
+        status: row.get_cell(mapping.status).to_owned(),
+        section_heading: section_heading.to_owned(),
+        has_extra_cells: header.is_some() && row.get_width() > column_count,
+    };
+    Layout {
+        column_labels: list_column_labels(header_record, &rows),
+        mapping,
+        ambiguity,
+        header_line_number: header_record.map(|record| record.line_number),
+        is_roster: header.as_ref().is_some_and(Header::is_roster),
+        entries: match ambiguity {
+            Some(_) => Vec::new(),
+            None => rows.iter().zip(section_headings).map(build_entry).collect(),
+        },
+    }
+}
+
+/// Returns the records that describe teams, and the section heading of each.
+fn select_rows<'a>(
+    records: &'a [Record],
+    header: Option<&Record>,
+    divisions: &DivisionMatcher,
+) -> (Vec<&'a Record>, Vec<&'a str>) {
+    let mut section_heading = "";
+    let mut rows = Vec::new();
+    for record in records {
+        let is_header_or_title = header.is_some_and(|header| {
+            record.line_number < header.line_number || record.iter_values().eq(header.iter_values())
+        });
+        // A division alone in a later column is a row with a blank team name.
+        if record.get_width() == 1 && divisions.is_division(&record.cells[0]) {
+            section_heading = record.cells[0].trim_end_matches(':');
+        } else if !is_header_or_title {
+            rows.push((record, section_heading));
+        }
+    }
+    rows.into_iter().unzip()
+}
+
+/// Repairs a row in which an unquoted "Austin, TX" was split into two cells.
+fn join_city_and_state(record: &mut Record, city_index: usize, column_count: usize) {
+    let state = record.get_cell(Some(city_index + 1));
+    let is_state = state.len() == 2 && state.bytes().all(|byte| byte.is_ascii_alphabetic());
+    if is_state && record.get_width() == column_count + 1 {
+        let state = record.cells.remove(city_index + 1);
+        record.cells[city_index] += &format!(", {state}");
+    }
+}
+
+fn list_column_labels(header: Option<&Record>, rows: &[&Record]) -> Vec<String> {
+    let records = header.into_iter().chain(rows.iter().copied()).collect_vec();
+    let width = records
+        .iter()
+        .map(|record| record.get_width())
+        .max()
+        .unwrap_or(0);
+    let get_label = |index| {
+        let first_value = sample_column(&records, index)
+            .first()
+            .copied()
+            .unwrap_or_default();
+        first_value.chars().take(MAX_NAME_LENGTH).collect()
+    };
+    (0..width).map(get_label).collect()
+}

@@ -1,0 +1,126 @@
+use homestand_domain::errors::SetupError;
+use homestand_domain::import::{ColumnAmbiguity, ColumnMapping};
+
+use super::*;
+
+const HEADERLESS_ROSTER: &str = "Emma\tQuill\tHawks\t12U\tCatcher\t7\t2015-03-04";
+
+#[test]
+fn division_column_is_found_by_its_values() {
+    assert_eq!(
+        import_text("12U,Hawks\n10U,Owls"),
+        [["Hawks", "", "", "12U"], ["Owls", "", "", "10U"]]
+    );
+}
+
+#[test]
+fn first_row_with_heading_words_in_its_values_is_not_a_header() {
+    assert_eq!(
+        import_text("Team 1,Club,City,12U"),
+        [["Team 1", "Club", "City", "12U"]]
+    );
+}
+
+#[test]
+fn generic_name_heading_is_the_team_name() {
+    assert_eq!(
+        import_text("Name,Age\nHawks,12"),
+        [["Hawks", "", "", "12U"]]
+    );
+}
+
+#[test]
+fn team_heading_takes_precedence_over_a_generic_name() {
+    assert_eq!(
+        import_text("Name,Team,Division\nEmma Quill,Hawks,12U"),
+        [["Hawks", "", "", "12U"]]
+    );
+}
+
+#[test]
+fn generic_name_in_a_roster_is_not_mapped() {
+    let preview = preview_text("Name,Birthdate,Division\nEmma Quill,2015-03-04,12U");
+    assert_eq!(preview.ambiguity, Some(ColumnAmbiguity::MissingNameColumn));
+}
+
+#[test]
+fn headerless_roster_has_no_rows_until_columns_are_chosen() {
+    let preview = preview_text(HEADERLESS_ROSTER);
+    assert_eq!(
+        (preview.ambiguity, preview.rows),
+        (Some(ColumnAmbiguity::MissingHeader), vec![])
+    );
+}
+
+#[test]
+fn headerless_column_of_dates_is_ambiguous() {
+    let preview = preview_text("Emma Quill,2015-03-04,Hawks,12U");
+    assert_eq!(preview.ambiguity, Some(ColumnAmbiguity::MissingHeader));
+}
+
+#[test]
+fn import_of_ambiguous_columns_is_refused() {
+    let mut tournament = build_tournament_with_divisions(&["12U"]);
+    let expected = SetupError::AmbiguousColumns {
+        ambiguity: ColumnAmbiguity::MissingHeader,
+    };
+    assert_eq!(
+        import_request(&mut tournament, &build_request(HEADERLESS_ROSTER)),
+        Err(expected.into())
+    );
+}
+
+#[test]
+fn chosen_mapping_resolves_an_ambiguity() {
+    let mut tournament = build_tournament_with_divisions(&["10U", "12U"]);
+    let mut request = build_request(HEADERLESS_ROSTER);
+    request.column_mapping = Some(ColumnMapping {
+        name: Some(2),
+        division: Some(3),
+        ..ColumnMapping::default()
+    });
+    import_request(&mut tournament, &request).unwrap();
+    assert_eq!(list_teams(&tournament), [["Hawks", "", "", "12U"]]);
+}
+
+#[test]
+fn different_columns_with_one_name_heading_are_ambiguous() {
+    let preview = preview_text("Team Name,Team Name:,Division\nHawks,Owls,12U");
+    assert_eq!(
+        preview.ambiguity,
+        Some(ColumnAmbiguity::MultipleNameColumns)
+    );
+}
+
+#[test]
+fn different_columns_with_one_division_heading_are_ambiguous() {
+    let preview = preview_text("Team,Division,Division\nHawks,10U,12U");
+    assert_eq!(
+        preview.ambiguity,
+        Some(ColumnAmbiguity::MultipleDivisionColumns)
+    );
+}
+
+#[test]
+fn blank_column_with_a_repeated_heading_is_ignored() {
+    assert_eq!(
+        import_text("Team Name,Team Name,Division\n,Hawks,12U"),
+        [["Hawks", "", "", "12U"]]
+    );
+}
+
+#[test]
+fn columns_are_labelled_by_heading() {
+    assert_eq!(
+        preview_text("Team,Coach\nHawks,Lee").column_labels,
+        ["Team", "Coach"]
+    );
+}
+
+#[test]
+fn headerless_columns_are_labelled_by_their_first_value() {
+    assert_eq!(
+        preview_text("Hawks,,12U\nOwls,North,10U").column_labels,
+        ["Hawks", "North", "12U"]
+    );
+}
