@@ -47,8 +47,10 @@ impl Default for SchedulingConstraints {
 pub struct Period {
     pub date: Date,
     #[schema(value_type = String, example = "08:00")]
+    #[serde(with = "super::time_format")]
     pub start: Time,
     #[schema(value_type = String, example = "12:00")]
+    #[serde(with = "super::time_format")]
     pub end: Time,
 }
 

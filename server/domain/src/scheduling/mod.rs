@@ -11,9 +11,11 @@ mod graph;
 mod itinerary;
 mod plan;
 mod problem;
+mod remedies;
 mod report;
 mod restrictions;
 mod search;
+mod time_format;
 mod validator;
 
 pub use calendar::TURNOVER_MINUTES;
@@ -23,5 +25,6 @@ pub use constraints::{
     set_constraints,
 };
 pub use plan::{Plan, PlanInput, apply_plan, discard_games};
+pub use remedies::{Remedy, apply_remedy, find_remedies};
 pub use report::{PlanReport, PlanSummary, TeamDay, build_report};
 pub use validator::{find_free_time_slots, validate_games};

@@ -1,6 +1,6 @@
 //! The dry run and Apply.
 
-use std::sync::atomic::AtomicBool;
+use std::collections::HashSet;
 
 use itertools::Itertools;
 use jiff::Timestamp;
@@ -9,9 +9,10 @@ use sha2::{Digest, Sha256};
 use super::fields::assign_fields;
 use super::problem::SchedulingProblem;
 use super::{search, validate_games};
-use crate::errors::{DomainResult, EventError, SchedulingError};
+use crate::errors::{DomainResult, SchedulingError};
+use crate::events::AllowedStates;
 use crate::limits::Limit;
-use crate::model::{EventState, GameId, TimeSlot, Tournament};
+use crate::model::{GameId, TimeSlot, Tournament};
 use crate::{brackets, pools};
 
 /// A tournament with all of its games generated, and the scheduling problem that they pose.
@@ -58,8 +59,8 @@ impl PlanInput {
         Err(SchedulingError::StalePlan.into())
     }
 
-    /// Searches for the best plan. Returns `None` soon after `is_cancelled` is set.
-    pub fn compute_plan(&self, is_cancelled: &AtomicBool) -> Option<Plan> {
+    /// Searches for the best plan. Returns `None` soon after `is_cancelled` returns true.
+    pub fn compute_plan(&self, is_cancelled: &dyn Fn() -> bool) -> Option<Plan> {
         let assignments = search::find_best_assignments(&self.problem, is_cancelled)?;
         let time_slots = assign_fields(&self.tournament, &self.problem, &assignments);
         Some(Plan {
@@ -70,6 +71,11 @@ impl PlanInput {
         })
     }
 
+    /// Runs only the start of the search. If it returns true, `compute_plan` schedules every game.
+    pub(super) fn schedules_every_game(&self, is_cancelled: &dyn Fn() -> bool) -> bool {
+        search::schedules_every_game(&self.problem, is_cancelled)
+    }
+
     /// Returns the tournament as Apply stores it.
     pub fn build_tournament(&self, plan: &Plan) -> DomainResult<Tournament> {
         self.check_hash(&plan.hash)?;
@@ -77,15 +83,26 @@ impl PlanInput {
         for (&game, &(_, time_slot)) in self.problem.pending_games.iter().zip(&plan.time_slots) {
             tournament.games[game].time_slot = time_slot;
         }
-        validate_games(&tournament, &plan.list_game_ids())?;
+        let game_ids = plan.time_slots.iter().map(|(game_id, _)| *game_id);
+        validate_games(&tournament, &game_ids.collect_vec())?;
         Ok(tournament)
     }
 }
 
 impl Plan {
-    pub fn list_game_ids(&self) -> Vec<GameId> {
-        self.time_slots
+    pub fn iter_unscheduled_game_ids(&self) -> impl Iterator<Item = GameId> {
+        let unscheduled = self
+            .time_slots
             .iter()
+            .filter(|(_, time_slot)| time_slot.is_none());
+        unscheduled.map(|(game_id, _)| *game_id)
+    }
+
+    /// Returns the games that Apply adds to `tournament` or gives a time slot.
+    pub fn list_changed_game_ids(&self, tournament: &Tournament) -> Vec<GameId> {
+        let stored_ids: HashSet<_> = tournament.games.iter().map(|game| game.id).collect();
+        (self.time_slots.iter())
+            .filter(|(game_id, time_slot)| time_slot.is_some() || !stored_ids.contains(game_id))
             .map(|(game_id, _)| *game_id)
             .collect()
     }
@@ -99,10 +116,7 @@ pub fn apply_plan(tournament: &mut Tournament, plan: &Plan, now: Timestamp) -> D
 
 /// Deletes every game of a draft, with the rulings and placings that depend on them.
 pub fn discard_games(tournament: &mut Tournament) -> DomainResult<()> {
-    let state = tournament.event.state;
-    if state != EventState::Draft {
-        return Err(EventError::InvalidEventState { state }.into());
-    }
+    AllowedStates::Draft.check(tournament.event.state)?;
     tournament.games.clear();
     tournament.rulings.clear();
     tournament.placings.clear();

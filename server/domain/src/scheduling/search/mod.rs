@@ -2,15 +2,13 @@
 
 mod schedule;
 
-use std::sync::atomic::{AtomicBool, Ordering};
-
 use super::problem::{Assignment, SchedulingProblem, StartRule};
 use schedule::Schedule;
 
 /// Returns an assignment per game, or `None` if `is_cancelled` is set.
 pub fn find_best_assignments(
     problem: &SchedulingProblem,
-    is_cancelled: &AtomicBool,
+    is_cancelled: &dyn Fn() -> bool,
 ) -> Option<Vec<Option<Assignment>>> {
     let mut schedule = Schedule::new(problem);
     for &game in &problem.pending_games {
@@ -22,5 +20,11 @@ pub fn find_best_assignments(
             .find_map(|start| schedule.find_free_assignment(game, start));
         schedule.set_assignment(game, assignment);
     }
-    (!is_cancelled.load(Ordering::Relaxed)).then_some(schedule.assignments)
+    (!is_cancelled()).then_some(schedule.assignments)
+}
+
+pub fn schedules_every_game(problem: &SchedulingProblem, is_cancelled: &dyn Fn() -> bool) -> bool {
+    find_best_assignments(problem, is_cancelled).is_some_and(|assignments| {
+        assignments.iter().flatten().count() == problem.pending_games.len()
+    })
 }
