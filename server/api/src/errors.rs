@@ -2,6 +2,7 @@
 
 use std::sync::Arc;
 
+use axum::Extension;
 use axum::http::{HeaderValue, StatusCode, header};
 use axum::response::{IntoResponse, Response};
 use homestand_domain::errors::{DomainError, EventError, InputError, ResultError};
@@ -104,8 +105,8 @@ impl IntoResponse for ApiError {
             Self::Database(_) => RequestError::ServiceUnavailable,
             Self::Internal(_) => RequestError::InternalError,
         };
-        tracing::error!(error = %self, "request failed");
-        public_error.into_response()
+        // The cause reaches the request log and not the client.
+        (Extension(self), public_error).into_response()
     }
 }
 

@@ -23,7 +23,6 @@ async fn main() -> Result<()> {
     tracing_subscriber::fmt()
         .json()
         .flatten_event(true)
-        .with_span_list(false)
         .with_env_filter(log_filter)
         .init();
 

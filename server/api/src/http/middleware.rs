@@ -7,11 +7,11 @@ use axum::http::{HeaderName, HeaderValue, Method, header};
 use axum::middleware::Next;
 use axum::response::{IntoResponse, Response};
 use tower_http::cors::CorsLayer;
-use tracing::Instrument;
+use tracing::field::display;
 
 use crate::access::IDEMPOTENCY_KEY;
 use crate::config::Settings;
-use crate::errors::RequestError;
+use crate::errors::{ApiError, RequestError};
 
 const REQUEST_ID: HeaderName = HeaderName::from_static("x-request-id");
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(60);
@@ -30,28 +30,29 @@ const DEFAULT_HEADERS: [(HeaderName, &str); 5] = [
     (header::X_CONTENT_TYPE_OPTIONS, "nosniff"),
 ];
 
-/// Gives the request an id, a log span and a timeout, and the response its default headers.
+/// Gives the request an id, a timeout and one log entry, and the response its default headers.
 ///
 /// The log has the route pattern and never the URI, which can contain a slip token or a search.
 pub async fn supervise_request(request: Request, next: Next) -> Response {
     let request_id = format!("{:016x}", rand::random::<u64>());
-    let matched_path = request.extensions().get::<MatchedPath>();
-    let route = matched_path.map_or("(fallback)", MatchedPath::as_str);
-    let span = tracing::info_span!("request", request_id, method = %request.method(), route);
-    let is_read = request.method().is_safe();
+    let matched_path = request.extensions().get::<MatchedPath>().cloned();
+    let method = request.method().clone();
     let start = Instant::now();
 
-    let handler = next.run(request).instrument(span.clone());
-    let mut response = tokio::time::timeout(REQUEST_TIMEOUT, handler)
+    let mut response = tokio::time::timeout(REQUEST_TIMEOUT, next.run(request))
         .await
         .unwrap_or_else(|_| RequestError::ServiceUnavailable.into_response());
 
+    let route = matched_path.as_ref().map(MatchedPath::as_str);
     let status = response.status().as_u16();
     let duration_ms = start.elapsed().as_secs_f64() * 1000.0;
-    if is_read && status < 400 {
-        tracing::debug!(parent: &span, status, duration_ms, "request completed");
+    if status >= 500 {
+        let error = response.extensions().get::<ApiError>().map(display);
+        tracing::error!(request_id, %method, route, status, duration_ms, error, "request");
+    } else if status >= 400 || !method.is_safe() {
+        tracing::info!(request_id, %method, route, status, duration_ms, "request");
     } else {
-        tracing::info!(parent: &span, status, duration_ms, "request completed");
+        tracing::debug!(request_id, %method, route, status, duration_ms, "request");
     }
 
     let headers = response.headers_mut();

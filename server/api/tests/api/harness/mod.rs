@@ -4,11 +4,19 @@
 mod app;
 mod client;
 mod database;
+mod process;
+mod proxy;
+mod samples;
+mod smtp;
 mod socket;
 
 pub use app::*;
 pub use client::*;
 pub use database::*;
+pub use process::*;
+pub use proxy::*;
 pub use reqwest::{Method, StatusCode};
+pub use samples::*;
 pub use serde_json::{Value, json};
+pub use smtp::*;
 pub use socket::*;

@@ -1,1 +1,5 @@
-
+mod code;
+mod fields;
+mod previous_values;
+mod settings;
+mod state;

@@ -1,0 +1,2 @@
+mod database_outage;
+mod process_kill;

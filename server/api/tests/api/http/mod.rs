@@ -1,0 +1,3 @@
+mod headers;
+mod problems;
+mod rate_limits;
