@@ -10,6 +10,7 @@ mod poolmates;
 mod queries;
 mod seeds;
 mod slot_assignment;
+mod slot_writer;
 mod structure;
 mod tiers;
 

@@ -51,11 +51,15 @@ pub fn is_game_needed(tournament: &Tournament, game: &Game) -> bool {
 /// True when `game` has started, unless its result is the forfeit of a withdrawn team.
 pub fn is_played(tournament: &Tournament, game: &Game) -> bool {
     let forfeiting_side = game.score.and_then(|score| score.forfeited_by);
-    let is_withdrawal = forfeiting_side
-        .and_then(|side| game.get_participant(side).team_id)
-        .and_then(|team_id| tournament.get_team(team_id).ok())
-        .is_some_and(|team| team.is_withdrawn);
-    game.has_started() && !is_withdrawal
+    game.has_started() && !forfeiting_side.is_some_and(|side| has_withdrawn(tournament, game, side))
+}
+
+pub(super) fn has_withdrawn(tournament: &Tournament, game: &Game, side: Side) -> bool {
+    (game.get_participant(side).team_id).is_some_and(|team_id| {
+        tournament
+            .get_team(team_id)
+            .is_ok_and(|team| team.is_withdrawn)
+    })
 }
 
 /// Returns the games that must end before `game` starts. Cancelled games and the sources of
