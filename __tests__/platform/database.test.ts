@@ -8,9 +8,7 @@ import {createTestDatabase} from '../support/createTestServices';
 
 const FOLLOW = {
   id: 'hawks',
-  teamId: 'hawks',
   eventId: 'event-1',
-  eventCode: 'K7M4QX',
 };
 
 const ROWS = {
@@ -59,9 +57,9 @@ test('saving an existing id replaces the row', async () => {
   const {follows} = createTestDatabase();
   await follows.save([FOLLOW]);
 
-  await follows.save([{...FOLLOW, eventCode: 'P2R8TW'}]);
+  await follows.save([{...FOLLOW, eventId: 'event-2'}]);
 
-  expect(await follows.list()).toEqual([{...FOLLOW, eventCode: 'P2R8TW'}]);
+  expect(await follows.list()).toEqual([{...FOLLOW, eventId: 'event-2'}]);
 });
 
 test('removing ignores an unknown id', async () => {

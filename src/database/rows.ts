@@ -33,10 +33,9 @@ export interface StoredValueRow {
 }
 
 export interface FollowRow {
+  /** The followed team's id. */
   id: string;
-  teamId: string;
   eventId: string;
-  eventCode: string;
 }
 
 export interface InboxItemRow {

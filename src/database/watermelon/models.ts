@@ -69,13 +69,10 @@ export class StoredValue extends Model {
 export class Follow extends Model {
   static table = 'follows';
 
-  @field('team_id') teamId!: string;
   @field('event_id') eventId!: string;
-  @field('event_code') eventCode!: string;
 
   toRow(): FollowRow {
-    const {id, teamId, eventId, eventCode} = this;
-    return {id, teamId, eventId, eventCode};
+    return {id: this.id, eventId: this.eventId};
   }
 }
 

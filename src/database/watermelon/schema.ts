@@ -32,11 +32,7 @@ export const schema = appSchema({
     }),
     tableSchema({
       name: 'follows',
-      columns: [
-        {name: 'team_id', type: 'string'},
-        {name: 'event_id', type: 'string'},
-        {name: 'event_code', type: 'string'},
-      ],
+      columns: [{name: 'event_id', type: 'string'}],
     }),
     tableSchema({
       name: 'inbox_items',
