@@ -1,6 +1,6 @@
 import type {Problem} from '../../src/services/generated/api';
 
-/** A method and a path with named parameters, such as `PUT /games/:id/score`. */
+/** A method and a path with named parameters, such as `PUT /games/:id/score`. `*` matches any text. */
 export type RoutePattern =
   `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
@@ -44,7 +44,7 @@ export function matchRoute(
   pattern: string,
   route: string,
 ): PathParams | undefined {
-  const expression = pattern.replace(/:(\w+)/g, '([^/]+)');
+  const expression = pattern.replace('*', '.*').replace(/:\w+/g, '([^/]+)');
   const values = new RegExp(`^${expression}$`).exec(route)?.slice(1);
   const names = pattern.match(/:\w+/g) ?? [];
   return (

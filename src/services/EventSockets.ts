@@ -3,6 +3,9 @@ import {getRetryDelay} from '../utils/getRetryDelay';
 import {ListenerSet, type Unsubscribe} from '../utils/ListenerSet';
 import type {RevisionMessage} from './generated/api';
 
+/** The server repeats its last message every 25 seconds, so a longer silence is a dead connection. */
+const HEARTBEAT_TIMEOUT_MS = 60_000;
+
 /** Keeps one WebSocket open for each event that has a subscriber. */
 export class EventSockets {
   private readonly sockets = new Map<string, ReconnectingSocket>();
@@ -46,7 +49,7 @@ export class EventSockets {
 class ReconnectingSocket {
   readonly listeners = new ListenerSet<RevisionMessage>();
   private closeSocket?: () => void;
-  private retryTimer?: ReturnType<typeof setTimeout>;
+  private reconnectTimer?: ReturnType<typeof setTimeout>;
   private failureCount = 0;
 
   constructor(
@@ -56,20 +59,25 @@ class ReconnectingSocket {
 
   connect(): void {
     this.disconnect();
+    this.scheduleReconnection(HEARTBEAT_TIMEOUT_MS);
     this.closeSocket = this.openSocket(this.url, {
       onMessage: text => {
         this.failureCount = 0;
+        this.scheduleReconnection(HEARTBEAT_TIMEOUT_MS);
         this.listeners.emit(JSON.parse(text));
       },
-      onClose: () => {
-        const delayMs = getRetryDelay(this.failureCount++);
-        this.retryTimer = setTimeout(() => this.connect(), delayMs);
-      },
+      onClose: () =>
+        this.scheduleReconnection(getRetryDelay(this.failureCount++)),
     });
   }
 
   disconnect(): void {
-    clearTimeout(this.retryTimer);
+    clearTimeout(this.reconnectTimer);
     this.closeSocket?.();
+  }
+
+  private scheduleReconnection(delayMs: number): void {
+    clearTimeout(this.reconnectTimer);
+    this.reconnectTimer = setTimeout(() => this.connect(), delayMs);
   }
 }
