@@ -2,6 +2,8 @@ import {generatePDF} from 'react-native-html-to-pdf';
 import FileShare from 'react-native-share';
 
 const LETTER_SIZE_POINTS = {width: 612, height: 792};
+/** iOS ignores the margins of `@page`. */
+const MARGIN_POINTS = 36;
 const MAX_FILE_NAME_LENGTH = 60;
 
 /** Renders a PDF and opens the share sheet, which offers Print as well as saving and sending. */
@@ -12,6 +14,7 @@ export async function printHtml(html: string, title: string): Promise<void> {
       .replace(/\W+/g, '-')
       .slice(0, MAX_FILE_NAME_LENGTH),
     ...LETTER_SIZE_POINTS,
+    padding: MARGIN_POINTS,
     bgColor: '#ffffff',
     shouldPrintBackgrounds: true,
   });
