@@ -112,3 +112,12 @@ export function createTimestamp(
   const epochMs = localMs - getUtcOffsetMs(estimateMs, timeZone);
   return new Date(epochMs).toISOString().replace('.000Z', 'Z');
 }
+
+/** Returns "1:12 PM" on the day of `now` and "Jun 12, 1:12 PM" otherwise, in the device's time zone. */
+export function formatPastTime(timestamp: Timestamp, now: Timestamp): string {
+  const date = getLocalDate(timestamp, undefined);
+  const time = formatTime(timestamp, undefined);
+  return date === getLocalDate(now, undefined)
+    ? time
+    : `${formatDate(date, 'monthDay')}, ${time}`;
+}

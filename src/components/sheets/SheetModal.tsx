@@ -78,7 +78,8 @@ export default function SheetModal({
           <View className="flex-1 bg-scrim/60" />
         </Animated.View>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View className="flex-1">
+          {/* A browser scrolls a hidden overflow to reveal a focused input, which displaces the opening sheet. `detached` leaves the clipping to this view. */}
+          <View className="flex-1 web:overflow-clip">
             <Pressable
               role="button"
               aria-label={t('actions.dismiss')}
@@ -86,6 +87,8 @@ export default function SheetModal({
               className="flex-1 web:outline-none"
             />
             <BottomSheet
+              detached
+              enableOverDrag={false}
               accessible={false}
               accessibilityRole="none"
               accessibilityLabel={null}

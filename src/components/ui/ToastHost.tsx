@@ -20,7 +20,7 @@ function renderToast({
       role="status"
       aria-hidden={!isVisible}
       className={joinClasses(
-        'pointer-events-none mx-5 max-w-[480px] flex-row items-center gap-2 rounded-card px-4 py-3',
+        'pointer-events-none min-h-14 w-[92%] max-w-[580px] flex-row items-center gap-2 rounded-card px-4 py-3',
         isError ? 'bg-danger' : 'bg-foreground',
       )}>
       <Icon
@@ -48,7 +48,7 @@ export default function ToastHost(): ReactElement {
     <View style={styles.overlay}>
       <Toast
         config={TOAST_CONFIG}
-        topOffset={insets.top + 12}
+        topOffset={insets.top + 6}
         swipeable={false}
       />
     </View>

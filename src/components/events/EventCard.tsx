@@ -1,0 +1,97 @@
+import ArrowRight2 from 'iconsax-react-native/dist/esm/ArrowRight2';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {EventState, EventSummary} from '../../services/generated/api';
+import type {Tone} from '../../theme/tones';
+import {formatDate, formatDateRange} from '../../utils/dateFormat';
+import {joinDetails} from '../../utils/joinDetails';
+import Card from '../ui/Card';
+import Icon from '../ui/Icon';
+import Tag from '../ui/Tag';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+
+const STATE_TONES: Record<EventState, Tone> = {
+  draft: 'caution',
+  published: 'rule',
+  in_progress: 'accent',
+  complete: 'neutral',
+};
+
+interface Props {
+  event: Pick<
+    EventSummary,
+    'name' | 'city' | 'startDate' | 'endDate' | 'state'
+  >;
+  onPress: () => void;
+  /** A line below the dates. */
+  note?: string;
+  /** A tag after the event's state. */
+  extraTag?: ReactNode;
+  /** A control that replaces the chevron. */
+  trailing?: ReactNode;
+}
+
+/** Adds the year unless it is the current one, which distinguishes the editions of an annual event. */
+function formatEventDates(startDate: string, endDate: string): string {
+  const year = Number(endDate.slice(0, 4));
+  const dateRange = formatDateRange(startDate, endDate);
+  return year === new Date().getFullYear()
+    ? dateRange
+    : `${dateRange}, ${year}`;
+}
+
+export default function EventCard({
+  event,
+  onPress,
+  note,
+  extraTag,
+  trailing,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Card hasPadding={false} className="flex-row items-center pr-2">
+      <Touchable
+        onPress={() => onPress()}
+        className="flex-1 flex-row items-center gap-3.5 rounded-card py-4 pl-4 pr-2">
+        <View
+          aria-hidden
+          className="min-w-14 items-center rounded-field bg-background px-2 py-2.5">
+          <Text
+            variant="caption"
+            color="foreground-subtle"
+            className="uppercase">
+            {formatDate(event.startDate, 'month')}
+          </Text>
+          <Text variant="title">
+            {formatDate(event.startDate, 'dayOfMonth')}
+          </Text>
+        </View>
+        <View className="flex-1 gap-0.5">
+          <Text variant="headline">{event.name}</Text>
+          <Text variant="caption" color="foreground-subtle">
+            {joinDetails(
+              event.city,
+              formatEventDates(event.startDate, event.endDate),
+            )}
+          </Text>
+          {note ? (
+            <Text variant="captionStrong" color="accent-text">
+              {note}
+            </Text>
+          ) : null}
+          <View className="mt-0.5 flex-row flex-wrap gap-1.5">
+            <Tag
+              label={t(`eventStates.${event.state}`)}
+              tone={STATE_TONES[event.state]}
+            />
+            {extraTag}
+          </View>
+        </View>
+        {!trailing && <Icon icon={ArrowRight2} size={16} />}
+      </Touchable>
+      {trailing}
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useIsOnline} from '../../hooks/runtime/useIsOnline';
+import {describeError} from '../../refusals/describeError';
+import EmptyState from './EmptyState';
+
+interface Props {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export default function ErrorState({error, onRetry}: Props): ReactElement {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <EmptyState
+      artwork={isOnline ? 'error' : 'offline'}
+      title={t(isOnline ? 'states.errorTitle' : 'states.offlineTitle')}
+      message={describeError(error)}
+      action={{label: t('actions.retry'), onPress: onRetry}}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+// TODO: implement.
+export const useUnreadCount: (eventId: string) => number = () => 0;
