@@ -1,0 +1,91 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useShareLink} from '../../../hooks/ui/useShareLink';
+import type {EventView} from '../../../services/generated/api';
+import {joinDetails} from '../../../utils/joinDetails';
+import type {GameCounts} from '../scheduleProgress';
+import ProgressHero, {type HeroContent} from './ProgressHero';
+
+interface Props {
+  event: EventView;
+  gameCounts: GameCounts;
+}
+
+/** Shows the director's most urgent task above the progress of play. */
+export default function EventStatusHero({
+  event,
+  gameCounts,
+}: Props): ReactElement {
+  const {t} = useTranslation('dashboard', {keyPrefix: 'status'});
+  const navigation = useNavigation();
+  const shareLink = useShareLink();
+  // TODO: count pending rulings.
+  const rulingCount = 0;
+  const {totalCount, finalCount, unconfirmedCount, liveCount} = gameCounts;
+  const params = {eventId: event.id};
+  const reviewAction = {
+    label: t('review'),
+    onPress: () => navigation.navigate('PendingReviews', params),
+  };
+
+  function getContent(): HeroContent {
+    if (event.state === 'complete') {
+      return {
+        caption: t('completeCaption'),
+        title: t('completeTitle'),
+        action: {
+          label: t('placings'),
+          onPress: () =>
+            navigation.navigate('FinalPlacings', {code: event.code}),
+        },
+      };
+    }
+    if (unconfirmedCount + rulingCount > 0) {
+      return {
+        caption: t('pendingCaption'),
+        title: joinDetails(
+          unconfirmedCount > 0 && t('scores', {count: unconfirmedCount}),
+          rulingCount > 0 && t('rulings', {count: rulingCount}),
+        ),
+        action: reviewAction,
+      };
+    }
+    if (totalCount > 0 && finalCount === totalCount) {
+      return {
+        caption: t('finishedCaption'),
+        title: t('finishedTitle'),
+        action: {
+          label: t('close'),
+          onPress: () => navigation.navigate('CloseEvent', params),
+        },
+      };
+    }
+    if (event.state === 'published') {
+      return {
+        caption: t('codeCaption'),
+        title: event.code,
+        action: {
+          label: t('share'),
+          onPress: () => shareLink({title: event.name, url: event.shareUrl}),
+        },
+      };
+    }
+    return {
+      caption: t('pendingCaption'),
+      title: t('nothingPending'),
+      action: reviewAction,
+    };
+  }
+
+  return (
+    <ProgressHero
+      {...getContent()}
+      fraction={finalCount / Math.max(totalCount, 1)}
+      progressLabel={joinDetails(
+        t('progress', {finalCount, count: totalCount}),
+        liveCount > 0 && t('live', {count: liveCount}),
+      )}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import ScreenScrollView from '../../../components/layout/ScreenScrollView';
+import Banner from '../../../components/ui/Banner';
+import ListCard from '../../../components/ui/ListCard';
+import ListRow from '../../../components/ui/ListRow';
+import SectionHeader from '../../../components/ui/SectionHeader';
+import type {EventWithGames} from '../../../hooks/events/useEventWithGames';
+import {countGames, describeScheduleGap} from '../scheduleProgress';
+import {countUnassignedTeams, describeRules, formatCount} from '../setupSteps';
+import DashboardTiles from './DashboardTiles';
+import EventStatusHero from './EventStatusHero';
+
+interface Props extends EventWithGames {
+  onRefresh: () => Promise<void>;
+}
+
+export default function PublishedDashboard({
+  event,
+  games,
+  onRefresh,
+}: Props): ReactElement {
+  const {t} = useTranslation('dashboard', {keyPrefix: 'setup'});
+  const {navigate} = useNavigation();
+  const params = {eventId: event.id};
+  const isOpen = event.state !== 'complete';
+  const gameCounts = countGames(games);
+  const remainingCount = gameCounts.totalCount - gameCounts.finalCount;
+  const scheduleGap = describeScheduleGap(event, games);
+
+  return (
+    <ScreenScrollView onRefresh={onRefresh}>
+      <EventStatusHero event={event} gameCounts={gameCounts} />
+      {isOpen && scheduleGap && (
+        <Banner
+          tone="caution"
+          title={scheduleGap}
+          message={t('scheduleGap')}
+          action={{
+            label: t('scheduleGapAction'),
+            onPress: () => navigate('DryRun', params),
+          }}
+        />
+      )}
+      <DashboardTiles event={event} />
+      {isOpen && (
+        <>
+          <SectionHeader title={t('title')} />
+          <ListCard>
+            <ListRow
+              title={t('rules')}
+              value={describeRules(event)}
+              onPress={() => navigate('PresetDetail', params)}
+            />
+            <ListRow
+              title={t('divisions')}
+              value={
+                formatCount('unassignedTeams', countUnassignedTeams(event)) ??
+                formatCount('teams', event.teams.length)
+              }
+              onPress={() => navigate('Divisions', params)}
+            />
+            <ListRow
+              title={t('brackets')}
+              value={formatCount('tiers', event.tiers.length)}
+              onPress={() => navigate('Tiers', params)}
+            />
+            <ListRow
+              title={t('rulings')}
+              onPress={() => navigate('Rulings', params)}
+            />
+            <ListRow
+              title={t('constraints')}
+              onPress={() => navigate('SchedulingConstraints', params)}
+            />
+            <ListRow
+              title={t('dryRun')}
+              onPress={() => navigate('DryRun', params)}
+            />
+            <ListRow
+              title={t('close')}
+              value={
+                remainingCount > 0
+                  ? t('remainingGames', {count: remainingCount})
+                  : undefined
+              }
+              onPress={() => navigate('CloseEvent', params)}
+            />
+          </ListCard>
+        </>
+      )}
+      <ListCard>
+        <ListRow
+          title={t('publicPage')}
+          subtitle={t('publicPageDescription')}
+          onPress={() => navigate('EventHome', {code: event.code})}
+        />
+      </ListCard>
+    </ScreenScrollView>
+  );
+}

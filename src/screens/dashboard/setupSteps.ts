@@ -1,0 +1,129 @@
+import {t} from 'i18next';
+import type {EventView, GameView} from '../../services/generated/api';
+import {formatDateRange} from '../../utils/dateFormat';
+import {joinDetails} from '../../utils/joinDetails';
+import {describeScheduleGap} from './scheduleProgress';
+
+export interface SetupStep {
+  key: 'details' | 'rules' | 'teams' | 'pools' | 'brackets' | 'schedule';
+  routeName:
+    | 'EventSetup'
+    | 'PresetSelect'
+    | 'PresetDetail'
+    | 'ImportTeams'
+    | 'Divisions'
+    | 'Tiers'
+    | 'DryRun';
+  isComplete: boolean;
+  isOptional?: boolean;
+  /** Describes the step's progress. Undefined before the step is started. */
+  summary: string | undefined;
+}
+
+/** Counts the teams without a pool, except in a division that plays only a bracket. */
+export function countUnassignedTeams({teams, pools, tiers}: EventView): number {
+  const pooledDivisionIds = new Set(pools.map(pool => pool.divisionId));
+  const tieredDivisionIds = new Set(tiers.map(tier => tier.divisionId));
+  return teams.filter(
+    ({poolId, isWithdrawn, divisionId}) =>
+      !poolId &&
+      !isWithdrawn &&
+      (pooledDivisionIds.has(divisionId) || !tieredDivisionIds.has(divisionId)),
+  ).length;
+}
+
+export function formatCount(
+  key:
+    | 'fields'
+    | 'teams'
+    | 'divisions'
+    | 'pools'
+    | 'tiers'
+    | 'games'
+    | 'customRules'
+    | 'unassignedTeams',
+  count: number,
+): string | undefined {
+  return count > 0 ? t(`dashboard:counts.${key}`, {count}) : undefined;
+}
+
+export function describeRules(event: EventView): string | undefined {
+  return (
+    formatCount('customRules', event.customRuleCount) ??
+    (event.presetId ? t('dashboard:setup.presetSelected') : undefined)
+  );
+}
+
+export function buildSetupSteps(
+  event: EventView,
+  games: GameView[],
+): SetupStep[] {
+  const {teams, divisions, pools, tiers, venue} = event;
+  const unassignedCount = countUnassignedTeams(event);
+  const rulesSummary = describeRules(event);
+  const scheduleGap = describeScheduleGap(event, games);
+  const hasTeams = teams.length > 1;
+
+  return [
+    {
+      key: 'details',
+      routeName: 'EventSetup',
+      isComplete: venue.fields.length > 0,
+      summary: joinDetails(
+        formatDateRange(event.startDate, event.endDate),
+        formatCount('fields', venue.fields.length),
+      ),
+    },
+    {
+      key: 'rules',
+      routeName: rulesSummary ? 'PresetDetail' : 'PresetSelect',
+      isComplete: rulesSummary !== undefined,
+      isOptional: true,
+      summary: rulesSummary,
+    },
+    {
+      key: 'teams',
+      routeName: 'ImportTeams',
+      isComplete: hasTeams,
+      summary: hasTeams
+        ? joinDetails(
+            formatCount('teams', teams.length),
+            formatCount('divisions', divisions.length),
+          )
+        : undefined,
+    },
+    {
+      key: 'pools',
+      routeName: 'Divisions',
+      isComplete: hasTeams && unassignedCount === 0,
+      summary:
+        formatCount('unassignedTeams', unassignedCount) ??
+        formatCount('pools', pools.length),
+    },
+    {
+      key: 'brackets',
+      routeName: 'Tiers',
+      isComplete: tiers.length > 0,
+      isOptional: true,
+      summary: formatCount('tiers', tiers.length),
+    },
+    {
+      key: 'schedule',
+      routeName: 'DryRun',
+      isComplete: scheduleGap === undefined,
+      summary:
+        games.length > 0
+          ? (scheduleGap ?? formatCount('games', games.length))
+          : undefined,
+    },
+  ];
+}
+
+/** Returns the incomplete steps in order. An optional step counts as skipped once a later step is complete. */
+export function listRemainingSteps(steps: SetupStep[]): SetupStep[] {
+  const lastCompleteIndex = steps.findLastIndex(step => step.isComplete);
+  return steps.filter(
+    (step, index) =>
+      !step.isComplete && !(step.isOptional && index < lastCompleteIndex),
+  );
+}

@@ -1,0 +1,23 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Text from '../../../components/ui/Text';
+import {useCurrentTime} from '../../../hooks/ui/useCurrentTime';
+import {formatPastTime} from '../../../utils/dateFormat';
+
+const RECENT_UPDATE_MS = 60_000;
+
+export default function UpdatedLabel({
+  updatedAt,
+}: {
+  updatedAt: number;
+}): ReactElement {
+  const {t} = useTranslation('event');
+  const now = useCurrentTime();
+  return (
+    <Text variant="caption" color="foreground-subtle">
+      {now - updatedAt < RECENT_UPDATE_MS
+        ? t('schedule.updatedNow')
+        : t('schedule.updatedAt', {time: formatPastTime(updatedAt, now)})}
+    </Text>
+  );
+}

@@ -1,0 +1,6 @@
+import type {FC} from 'react';
+
+// TODO: implement.
+const StandingsScreen: FC = () => null;
+
+export default StandingsScreen;
