@@ -1,45 +1,35 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import './global.css';
+import './translations/i18n';
 
-import {NewAppScreen} from '@react-native/new-app-screen';
-import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StatusBar, useColorScheme} from 'react-native';
 import {
+  initialWindowMetrics,
   SafeAreaProvider,
-  useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import CrashBoundary from './src/components/states/CrashBoundary';
+import ToastHost from './src/components/ui/ToastHost';
+import AppNavigation from './src/navigation/AppNavigation';
+import type {PlatformServices} from './src/platform/PlatformServices';
+import AppRuntimeProvider from './src/runtime/AppRuntimeProvider';
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
+interface Props {
+  services: PlatformServices;
+  /** Overrides the URL that launched the app. */
+  initialPath?: string;
+}
 
+export default function App({services, initialPath}: Props): ReactElement {
+  const isDark = useColorScheme() === 'dark';
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <CrashBoundary onError={services.crashReporter.recordError}>
+        <AppRuntimeProvider services={services}>
+          <AppNavigation initialPath={initialPath} />
+        </AppRuntimeProvider>
+      </CrashBoundary>
+      <ToastHost />
     </SafeAreaProvider>
   );
 }
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

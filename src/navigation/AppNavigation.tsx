@@ -1,0 +1,51 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import {t} from 'i18next';
+import {useMemo, type ReactElement} from 'react';
+import {useColorScheme} from 'react-native';
+import {usePlatformServices} from '../hooks/runtime/usePlatformServices';
+import {useThemeColors} from '../theme/colors';
+import {joinDetails} from '../utils/joinDetails';
+import {createLinking} from './createLinking';
+import {navigationRef} from './navigationRef';
+import {getStackFromPath} from './paths';
+import RootNavigator from './RootNavigator';
+
+function formatPageTitle(options: {title?: string} | undefined): string {
+  return joinDetails(options?.title, t('appName'));
+}
+
+function useNavigationTheme(): Theme {
+  const isDark = useColorScheme() === 'dark';
+  const {background} = useThemeColors();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {...DefaultTheme.colors, background, card: background},
+    }),
+    [isDark, background],
+  );
+}
+
+export default function AppNavigation({
+  initialPath,
+}: {
+  initialPath?: string;
+}): ReactElement {
+  const services = usePlatformServices();
+  const linking = useMemo(() => createLinking(services), [services]);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={useNavigationTheme()}
+      linking={linking}
+      initialState={initialPath ? getStackFromPath(initialPath) : undefined}
+      documentTitle={{formatter: formatPageTitle}}>
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}
