@@ -9,7 +9,7 @@ use crate::model::{DivisionId, Sport, Tournament};
 
 #[derive(Clone, Debug, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct EventRulesView {
+pub struct EventRulesSheets {
     pub event: RulesSheet,
     pub divisions: Vec<RulesSheet>,
     /// The game length that a new division takes, by sport and age.
@@ -66,12 +66,12 @@ pub struct GameLengthByAge {
     pub game_length: GameLength,
 }
 
-pub fn build_event_rules_view(tournament: &Tournament) -> EventRulesView {
+pub fn build_rules_sheets(tournament: &Tournament) -> EventRulesSheets {
     let divisions = tournament.divisions.iter().map(|division| {
         let resolver = RuleResolver::for_division(tournament, division.id);
         build_sheet(&resolver, &division.rules, Some(division.id))
     });
-    EventRulesView {
+    EventRulesSheets {
         event: build_sheet(
             &RuleResolver::for_event(tournament),
             &tournament.event.rules,

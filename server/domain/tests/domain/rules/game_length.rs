@@ -34,7 +34,7 @@ fn untimed_games_reserve_two_hours() {
 fn view_lists_game_lengths_by_age_range_with_their_labels() {
     let (tournament, _) = build_event(Some("two_d_sports_youth_2025"), None);
 
-    let lengths = build_event_rules_view(&tournament)
+    let lengths = build_rules_sheets(&tournament)
         .new_division_game_lengths
         .into_iter();
     let actual: Vec<_> = lengths

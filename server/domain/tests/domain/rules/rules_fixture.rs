@@ -13,7 +13,7 @@ pub fn build_event(preset_id: Option<&str>, age: Option<u8>) -> (Tournament, Div
 }
 
 pub fn build_division_sheet(tournament: &Tournament) -> RulesSheet {
-    build_event_rules_view(tournament).divisions.remove(0)
+    build_rules_sheets(tournament).divisions.remove(0)
 }
 
 pub fn find_entry(sheet: RulesSheet, key: RuleKey) -> RuleEntry {

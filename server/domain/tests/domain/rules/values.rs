@@ -45,7 +45,7 @@ fn age_specific_rule_is_not_claimed_for_a_division_without_an_age() {
 fn event_sheet_lists_every_age_range() {
     let (tournament, _) = build_event(USSSA, None);
 
-    let values = find_entry(build_event_rules_view(&tournament).event, RuleKey::Innings).values;
+    let values = find_entry(build_rules_sheets(&tournament).event, RuleKey::Innings).values;
     let ranges: Vec<_> = values
         .iter()
         .map(|value| (value.min_age, value.max_age))
