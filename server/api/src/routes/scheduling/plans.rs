@@ -71,21 +71,22 @@ pub async fn apply_plan(
     Json(request): Json<ApplyPlanRequest>,
 ) -> ApiResult<Json<EventView>> {
     let snapshot = read_for_planning(&writer, event_id).await?;
+    // The hash of a replayed request is stale, because the first request changed the games.
+    if writer.is_committed().await? {
+        return Ok(Json(EventView::new(&snapshot, &writer.state.settings)));
+    }
     let now = writer.state.clock.now();
     let search = planner.run_search(move |planner, is_cancelled| {
         let input = PlanInput::new(&snapshot.tournament, now)?;
         input.check_hash(&request.plan_hash)?;
         planner.get_plan(&input, is_cancelled)
     });
-    let plan_result = search.await;
-
-    let mut transaction = writer.begin(event_id, AllowedStates::Open).await?;
-    // The hash of a replayed request is stale, because the first request changed the games.
-    if !transaction.is_replay() {
-        let plan = plan_result?;
-        transaction.apply(|tournament| scheduling::apply_plan(tournament, &plan, now))?;
-    }
-    let snapshot = transaction.commit().await?;
+    let plan = search.await?;
+    let snapshot = writer
+        .write(event_id, |tournament| {
+            scheduling::apply_plan(tournament, &plan, now)
+        })
+        .await?;
     Ok(Json(EventView::new(&snapshot, &writer.state.settings)))
 }
 
