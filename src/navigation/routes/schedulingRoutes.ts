@@ -1,3 +1,5 @@
 import type {RouteRegistry} from '../types';
 
-export const schedulingRoutes: RouteRegistry = {};
+export const schedulingRoutes: RouteRegistry = {
+  DryRun: () => import('../../screens/dryRun/DryRunScreen'),
+};

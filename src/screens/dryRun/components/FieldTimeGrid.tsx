@@ -1,0 +1,135 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View, useWindowDimensions} from 'react-native';
+
+import Text from '../../../components/ui/Text';
+import Touchable from '../../../components/ui/Touchable';
+import type {EventView, Field} from '../../../services/generated/api';
+import {getPaletteClass} from '../../../theme/monogram';
+import type {EventNames} from '../../../utils/eventLookup';
+import {groupBy} from '../../../utils/groupBy';
+import {joinClasses} from '../../../utils/joinClasses';
+import type {DayGrid, GridCell} from '../buildDayGrids';
+
+const ROW_HEIGHT = 44;
+const CELL_GAP = 3;
+/** Estimates the width of a division's name, so that a cell is wide enough to show it. */
+const CHARACTER_WIDTH = 7;
+const CELL_PADDING = 10;
+const MAX_LABEL_LENGTH = 14;
+
+interface Props {
+  event: EventView;
+  grid: DayGrid;
+  names: EventNames;
+  highlightedGameIds?: Set<string>;
+  onFieldPress: (field: Field) => void;
+}
+
+/** One row per field on a common time axis. It scrolls sideways when the cells would be too narrow. */
+export default function FieldTimeGrid({
+  event,
+  grid,
+  names,
+  highlightedGameIds,
+  onFieldPress,
+}: Props): ReactElement {
+  const {t} = useTranslation('scheduling');
+  const {fontScale} = useWindowDimensions();
+  const rowHeight = ROW_HEIGHT * Math.max(1, fontScale);
+  const cellsByField = groupBy(grid.cells, cell => cell.game.fieldId);
+
+  function getMinGridWidth({game, slotMinutes}: GridCell): number {
+    const labelLength = Math.min(
+      names.getDivisionName(game.divisionId).length,
+      MAX_LABEL_LENGTH,
+    );
+    const cellWidth = labelLength * CHARACTER_WIDTH * fontScale + CELL_PADDING;
+    return (cellWidth * grid.totalMinutes) / slotMinutes;
+  }
+
+  function renderCell({
+    game,
+    offsetMinutes,
+    slotMinutes,
+  }: GridCell): ReactElement {
+    const isMuted = highlightedGameIds?.has(game.id) === false;
+    const divisionIndex = event.divisions.findIndex(
+      ({id}) => id === game.divisionId,
+    );
+    return (
+      <View
+        key={game.id}
+        className="absolute inset-y-0"
+        style={{
+          left: `${(100 * offsetMinutes) / grid.totalMinutes}%`,
+          width: `${(100 * slotMinutes) / grid.totalMinutes}%`,
+          paddingRight: CELL_GAP,
+        }}>
+        <View
+          className={joinClasses(
+            'flex-1 justify-center rounded-[10px]',
+            isMuted
+              ? 'bg-outline'
+              : getPaletteClass(Math.max(0, divisionIndex)),
+          )}>
+          <Text
+            variant="captionStrong"
+            color={isMuted ? 'foreground-subtle' : 'on-accent'}
+            numberOfLines={1}
+            className="text-center">
+            {names.getDivisionName(game.divisionId)}
+          </Text>
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View className="flex-row gap-2">
+      <View aria-hidden className="max-w-[28%]">
+        {event.venue.fields.map(field => (
+          <View
+            key={field.id}
+            className="justify-center"
+            style={{height: rowHeight}}>
+            <Text variant="caption" color="foreground-subtle" numberOfLines={2}>
+              {field.name}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <ScrollView
+        horizontal
+        style={{flex: 1}}
+        contentContainerStyle={{flexGrow: 1}}>
+        <View
+          className="grow"
+          style={{minWidth: Math.max(...grid.cells.map(getMinGridWidth))}}>
+          {event.venue.fields.map(field => {
+            const cells = cellsByField.get(field.id) ?? [];
+            return (
+              <Touchable
+                key={field.id}
+                aria-label={t('grid.row', {
+                  field: field.name,
+                  count: cells.length,
+                })}
+                onPress={() => onFieldPress(field)}
+                className="py-1"
+                style={{height: rowHeight}}>
+                <View className="flex-1">
+                  <View
+                    className="flex-1 rounded-[10px] bg-background"
+                    style={{marginRight: CELL_GAP}}
+                  />
+                  {cells.map(renderCell)}
+                </View>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

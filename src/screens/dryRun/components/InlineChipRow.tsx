@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import ChipRow from '../../../components/layout/ChipRow';
+import Chip from '../../../components/ui/Chip';
+import {useContentPadding} from '../../../hooks/ui/useContentPadding';
+
+interface Props {
+  options: {id: string; name: string}[];
+  selectedId: string;
+  onSelect: (id: string) => void;
+}
+
+/** A ChipRow inside a padded scroll view. It renders nothing when there is no choice. */
+export default function InlineChipRow({
+  options,
+  selectedId,
+  onSelect,
+}: Props): ReactElement | null {
+  const {paddingHorizontal} = useContentPadding();
+  if (options.length < 2) {
+    return null;
+  }
+  return (
+    <View className="-mb-3" style={{marginHorizontal: -paddingHorizontal}}>
+      <ChipRow>
+        {options.map(({id, name}) => (
+          <Chip
+            key={id}
+            label={name}
+            isSelected={id === selectedId}
+            onPress={() => onSelect(id)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
