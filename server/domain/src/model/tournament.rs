@@ -1,6 +1,6 @@
 use super::{
-    Announcement, Division, DivisionId, Event, Field, FieldId, Game, GameId, Placing, Pool, PoolId,
-    Team, TeamId, Tier, TierId,
+    Announcement, AnnouncementId, Division, DivisionId, Event, Field, FieldId, Game, GameId,
+    Placing, Pool, PoolId, Team, TeamId, Tier, TierId,
 };
 use crate::errors::{DomainResult, InputError, ResourceKind};
 use crate::standings::Ruling;
@@ -61,6 +61,13 @@ impl Tournament {
     define_getters!(get_team, get_team_mut, TeamId, Team, teams);
     define_getters!(get_tier, get_tier_mut, TierId, Tier, tiers);
     define_getters!(get_game, get_game_mut, GameId, Game, games);
+    define_getters!(
+        get_announcement,
+        get_announcement_mut,
+        AnnouncementId,
+        Announcement,
+        announcements
+    );
 
     pub fn iter_division_pools(&self, division_id: DivisionId) -> impl Iterator<Item = &Pool> {
         self.pools

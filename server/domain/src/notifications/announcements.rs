@@ -1,6 +1,6 @@
 use jiff::Timestamp;
 
-use crate::errors::{DomainResult, InputError, ResourceKind};
+use crate::errors::{DomainResult, InputError};
 use crate::limits::Limit;
 use crate::model::{Announcement, AnnouncementId, Tournament};
 use crate::text::{parse_paragraphs, require_text};
@@ -14,12 +14,8 @@ pub fn create_announcement(
     text: &str,
     send_at: Option<Timestamp>,
     now: Timestamp,
-) -> DomainResult<Announcement> {
-    if tournament
-        .announcements
-        .iter()
-        .any(|announcement| announcement.id == id)
-    {
+) -> DomainResult<()> {
+    if tournament.get_announcement(id).is_ok() {
         return Err(InputError::DuplicateId { id: id.0 }.into());
     }
     Limit::AnnouncementCount.check(tournament.announcements.len() + 1)?;
@@ -34,20 +30,15 @@ pub fn create_announcement(
         send_at,
         sent_at: (send_at == now).then_some(now),
     };
-    tournament.announcements.push(announcement.clone());
-    Ok(announcement)
+    tournament.announcements.push(announcement);
+    Ok(())
 }
 
 pub fn delete_announcement(tournament: &mut Tournament, id: AnnouncementId) -> DomainResult<()> {
-    let index = tournament
+    tournament.get_announcement(id)?;
+    tournament
         .announcements
-        .iter()
-        .position(|announcement| announcement.id == id)
-        .ok_or(InputError::NotFound {
-            resource: ResourceKind::Announcement,
-            id: id.0,
-        })?;
-    tournament.announcements.remove(index);
+        .retain(|announcement| announcement.id != id);
     Ok(())
 }
 

@@ -4,6 +4,7 @@ use jiff::Timestamp;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
+use crate::brackets::is_game_needed;
 use crate::model::{
     EventState, Game, GameId, GameStatus, Participant, TeamId, TimeSlot, Tournament,
 };
@@ -56,7 +57,9 @@ pub struct NamedTimeSlot {
 
 /// Returns at most one notification per game that differs between `before` and `after`.
 pub fn derive_notifications(before: &Tournament, after: &Tournament) -> Vec<Notification> {
-    if before.event.state == EventState::Draft {
+    // A corrected time zone changes every instant but no time that families read.
+    let is_time_zone_change = before.event.venue.time_zone != after.event.venue.time_zone;
+    if before.event.state == EventState::Draft || is_time_zone_change {
         return Vec::new();
     }
     let previous_games: HashMap<GameId, &Game> =
@@ -83,7 +86,7 @@ fn derive_game_notification(
                 list_assigned_team_ids(previous, game),
             ),
         };
-    if recipient_team_ids.is_empty() {
+    if recipient_team_ids.is_empty() || !is_game_needed(tournament, game) {
         return None;
     }
     let previous_time_slot = previous

@@ -19,7 +19,8 @@ fn post_announcement(
         text,
         send_at.map(parse_venue_time),
         parse_venue_time(NOW),
-    )
+    )?;
+    Ok(tournament.announcements[0].clone())
 }
 
 fn build_tournament_with_noon_announcement() -> Tournament {
