@@ -1,6 +1,7 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import {TextInput} from 'react-native';
 
+import {FakePushGateway} from '../../dev/FakePushGateway';
 import type {InMemoryServer} from '../../dev/InMemoryServer';
 import {createWatermelonDatabase} from '../../src/database/watermelon/createWatermelonDatabase';
 import {migrations, schema} from '../../src/database/watermelon/schema';
@@ -68,6 +69,7 @@ export function createTestServices(server: InMemoryServer): PlatformServices {
       onAlertPress: jest.fn(() => () => {}),
     },
     backgroundFetch: {registerTask: jest.fn(() => () => {})},
+    createPushGateway: () => new FakePushGateway(),
     DateTimePicker: TextDateTimePicker,
     printHtml: jest.fn(async () => {}),
     shareLink: jest.fn(async () => 'shared'),

@@ -2,7 +2,9 @@ import type {AxiosAdapter} from 'axios';
 import type {ComponentType, ReactNode} from 'react';
 
 import type {LocalDatabase} from '../database/LocalDatabase';
+import type {EventSockets} from '../services/EventSockets';
 import type {Unsubscribe} from '../utils/ListenerSet';
+import type {PushGateway} from './PushGateway';
 
 /** Everything that differs by platform. Each entry point builds one and passes it to `App`. */
 export interface PlatformServices {
@@ -22,6 +24,10 @@ export interface PlatformServices {
   database: LocalDatabase;
   alerts: Alerts;
   backgroundFetch: BackgroundFetch;
+  createPushGateway: (
+    services: PlatformServices,
+    eventSockets: EventSockets,
+  ) => PushGateway;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Offers a complete HTML document for printing on Letter paper. */
   printHtml: (html: string, title: string) => Promise<void>;

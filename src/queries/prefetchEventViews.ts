@@ -4,10 +4,13 @@ import type {EventViewName} from '../services/eventViewService';
 import {createEventViewQuery} from './eventQueries';
 
 /** Views that stay readable offline once a spectator has opened the event. */
-export const PUBLIC_VIEW_NAMES: EventViewName[] = ['schedule'];
+export const PUBLIC_VIEW_NAMES: EventViewName[] = ['schedule', 'announcements'];
 
 /** Views that stay readable offline once the director has opened the event. */
-export const DIRECTOR_VIEW_NAMES: EventViewName[] = [...PUBLIC_VIEW_NAMES];
+export const DIRECTOR_VIEW_NAMES: EventViewName[] = [
+  ...PUBLIC_VIEW_NAMES,
+  'scheduled-announcements',
+];
 
 /** A hidden view is refreshed by age, not on every revision, to save data and server load. */
 const MAX_HIDDEN_VIEW_AGE_MS = 5 * 60_000;

@@ -7,6 +7,8 @@ import axios from 'axios';
 import {AppState} from 'react-native';
 
 import type {PlatformServices} from '../platform/PlatformServices';
+import {FollowList} from '../push/FollowList';
+import {receivePushMessage} from '../push/receivePushMessage';
 import {createQueryClient} from '../queries/createQueryClient';
 import {EventRefresher} from '../queries/EventRefresher';
 import {persistQueries} from '../queries/persistQueries';
@@ -24,6 +26,7 @@ export interface AppRuntime {
   writeQueue: WriteQueue;
   eventSockets: EventSockets;
   eventRefresher: EventRefresher;
+  followList: FollowList;
   stop: () => void;
 }
 
@@ -37,6 +40,8 @@ export async function startAppRuntime(
   const queryClient = createQueryClient();
   const writeQueue = new WriteQueue(database, queryClient);
   const eventSockets = new EventSockets(apiBaseUrl, services.openSocket);
+  const pushGateway = services.createPushGateway(services, eventSockets);
+  const followList = new FollowList(database, pushGateway);
 
   const subscriptions: Unsubscribe[] = [
     trackAppState(),
@@ -46,6 +51,8 @@ export async function startAppRuntime(
     await persistSession(services.credentialStore),
     persistQueries(queryClient, database.cachedQueries),
     await writeQueue.start(),
+    pushGateway.onMessage(message => receivePushMessage(services, message)),
+    await followList.start(),
     subscribeToResume(() => {
       writeQueue.flush();
       eventSockets.reconnectAll();
@@ -58,6 +65,7 @@ export async function startAppRuntime(
     writeQueue,
     eventSockets,
     eventRefresher: new EventRefresher(queryClient),
+    followList,
     stop() {
       subscriptions.forEach(unsubscribe => unsubscribe());
       queryClient.clear();

@@ -1,6 +1,23 @@
-import type {FC} from 'react';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 
-// TODO: implement.
-const FollowedTeamsSection: FC = () => null;
+import {useFollows} from '../../hooks/follows/useFollows';
+import SectionHeader from '../ui/SectionHeader';
+import FollowedTeamCard from './FollowedTeamCard';
 
-export default FollowedTeamsSection;
+export default function FollowedTeamsSection(): ReactElement | null {
+  const {t} = useTranslation('follows');
+  const follows = useFollows();
+
+  if (follows.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={t('yourTeams')} />
+      {follows.map(follow => (
+        <FollowedTeamCard key={follow.id} follow={follow} />
+      ))}
+    </>
+  );
+}

@@ -1,6 +1,41 @@
-import type {FC} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import ArrowRight2 from 'iconsax-react-native/dist/esm/ArrowRight2';
+import VolumeHigh from 'iconsax-react-native/dist/esm/VolumeHigh';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 
-// TODO: implement.
-const PinnedAnnouncement: FC<{event: object}> = () => null;
+import {useGetAnnouncements} from '../../hooks/announcements/useGetAnnouncements';
+import type {RootNavigation} from '../../navigation/types';
+import type {EventView} from '../../services/generated/api';
+import Icon from '../ui/Icon';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
 
-export default PinnedAnnouncement;
+/** The first lines of the latest announcement. A press opens the Inbox. */
+export default function PinnedAnnouncement({
+  event,
+}: {
+  event: EventView;
+}): ReactElement | null {
+  const {t} = useTranslation('inbox');
+  const navigation = useNavigation<RootNavigation>();
+  const announcement = useGetAnnouncements(event.id).data?.announcements[0];
+
+  if (!announcement) {
+    return null;
+  }
+  return (
+    <Touchable
+      aria-label={t('pinnedLabel', {text: announcement.text})}
+      onPress={() =>
+        navigation.navigate('EventHome', {code: event.code, screen: 'Inbox'})
+      }
+      className="min-h-11 flex-row items-center gap-2.5 rounded-field bg-accent-tint px-4 py-2">
+      <Icon icon={VolumeHigh} size={18} color="accent-text" isFilled />
+      <Text variant="caption" numberOfLines={2} className="flex-1">
+        {announcement.text}
+      </Text>
+      <Icon icon={ArrowRight2} size={14} color="accent-text" />
+    </Touchable>
+  );
+}

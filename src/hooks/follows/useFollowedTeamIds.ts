@@ -1,6 +1,14 @@
-const TEAM_IDS = new Set<string>();
+import {useMemo} from 'react';
 
-// TODO: implement.
-export const useFollowedTeamIds: (
-  eventId: string,
-) => ReadonlySet<string> = () => TEAM_IDS;
+import {useFollows} from './useFollows';
+
+export function useFollowedTeamIds(eventId: string): ReadonlySet<string> {
+  const follows = useFollows();
+  return useMemo(
+    () =>
+      new Set(
+        follows.filter(follow => follow.eventId === eventId).map(({id}) => id),
+      ),
+    [follows, eventId],
+  );
+}

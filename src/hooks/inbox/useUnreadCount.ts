@@ -1,2 +1,5 @@
-// TODO: implement.
-export const useUnreadCount: (eventId: string) => number = () => 0;
+import {useInboxItems} from './useInboxItems';
+
+export function useUnreadCount(eventId: string): number {
+  return useInboxItems(eventId)?.filter(item => !item.isRead).length ?? 0;
+}

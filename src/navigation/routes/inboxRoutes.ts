@@ -1,3 +1,6 @@
 import type {RouteRegistry} from '../types';
 
-export const inboxRoutes: RouteRegistry = {};
+export const inboxRoutes: RouteRegistry = {
+  Announcements: () =>
+    import('../../screens/announcements/AnnouncementsScreen'),
+};

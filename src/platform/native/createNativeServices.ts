@@ -4,6 +4,7 @@ import NetInfo from '@react-native-community/netinfo';
 import appManifest from '../../../app.json';
 import {createWatermelonDatabase} from '../../database/watermelon/createWatermelonDatabase';
 import {migrations, schema} from '../../database/watermelon/schema';
+import {createServerPushGateway} from '../../push/ServerPushGateway';
 import {openWebSocket} from '../openWebSocket';
 import type {PlatformServices} from '../PlatformServices';
 import {createCrashReporter} from './createCrashReporter';
@@ -42,6 +43,7 @@ export function createNativeServices(): PlatformServices {
     database,
     alerts: createNativeAlerts(database),
     backgroundFetch: createBackgroundFetch(),
+    createPushGateway: createServerPushGateway,
     DateTimePicker: NativeDateTimePicker,
     printHtml,
     shareLink,

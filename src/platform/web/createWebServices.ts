@@ -1,4 +1,5 @@
 import type {Unsubscribe} from '../../utils/ListenerSet';
+import {createServerPushGateway} from '../../push/ServerPushGateway';
 import {openWebSocket} from '../openWebSocket';
 import type {Alerts, PlatformServices} from '../PlatformServices';
 import {createIndexedDatabase} from './createIndexedDatabase';
@@ -27,6 +28,7 @@ export function createWebServices(): PlatformServices {
     database: createIndexedDatabase(),
     alerts: unsupportedAlerts,
     backgroundFetch: {registerTask: () => () => {}},
+    createPushGateway: createServerPushGateway,
     DateTimePicker: WebDateTimePicker,
     printHtml,
     shareLink,

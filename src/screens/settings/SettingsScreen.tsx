@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import FollowSettings from '../../components/follows/FollowSettings';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import SectionHeader from '../../components/ui/SectionHeader';
@@ -13,6 +14,7 @@ export default function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('title')}>
       <ScreenScrollView>
+        <FollowSettings />
         <SectionHeader title={t('account.heading')} />
         <AccountSettings />
         <SectionHeader title={t('privacy.heading')} />
