@@ -7,6 +7,7 @@ use super::header::Header;
 use super::positions::{DEFAULT_CITY_INDEX, DEFAULT_COLUMN_COUNT, map_columns_by_position};
 use super::table::{Record, sample_column};
 use super::types::{ColumnAmbiguity, ColumnMapping};
+use crate::setup::DivisionKey;
 use crate::text::MAX_NAME_LENGTH;
 
 pub(super) struct Layout {
@@ -53,7 +54,7 @@ pub(super) fn read_layout(
     }
 
     let header_record = header.as_ref().map(|header| &records[header.record_index]);
-    let (rows, section_headings) = select_rows(&records, header_record, divisions);
+    let (rows, _) = select_rows(&records, header_record, |text| divisions.is_division(text));
     let (mapping, ambiguity) = match (chosen_mapping, &header) {
         (Some(mapping), _) => (
             mapping,
@@ -65,6 +66,13 @@ pub(super) fn read_layout(
         (None, Some(header)) => header.map_columns(&rows, divisions),
         (None, None) => map_columns_by_position(&rows, divisions),
     };
+    let (rows, section_headings) =
+        select_rows(&records, header_record, |text| match mapping.division {
+            None => divisions.is_division(text),
+            // A value alone in the division column is a row with a blank team name.
+            Some(0) => false,
+            Some(_) => DivisionKey::parse(text).is_age_and_level(),
+        });
     let build_entry = |(row, section_heading): (&&Record, &str)| Entry {
         line_number: row.line_number,
         name: row.get_cell(mapping.name).to_owned(),
@@ -93,7 +101,7 @@ pub(super) fn read_layout(
 fn select_rows<'a>(
     records: &'a [Record],
     header: Option<&Record>,
-    divisions: &DivisionMatcher,
+    is_section_heading: impl Fn(&str) -> bool,
 ) -> (Vec<&'a Record>, Vec<&'a str>) {
     let mut section_heading = "";
     let mut rows = Vec::new();
@@ -101,8 +109,7 @@ fn select_rows<'a>(
         let is_header_or_title = header.is_some_and(|header| {
             record.line_number < header.line_number || record.iter_values().eq(header.iter_values())
         });
-        // A division alone in a later column is a row with a blank team name.
-        if record.get_width() == 1 && divisions.is_division(&record.cells[0]) {
+        if record.get_width() == 1 && is_section_heading(&record.cells[0]) {
             section_heading = record.cells[0].trim_end_matches(':');
         } else if !is_header_or_title {
             rows.push((record, section_heading));

@@ -71,7 +71,7 @@ pub(super) fn parse_records(text: &str) -> DomainResult<Vec<Record>> {
             return Err(SetupError::UnclosedQuote { line_number }.into());
         }
         Limit::ImportColumnCount.check(fields.len())?;
-        let cells = fields.iter().map(normalize_line).collect_vec();
+        let cells = fields.iter().map(normalize_cell).collect_vec();
         if cells.iter().any(|cell| !cell.is_empty()) {
             records.push(Record { line_number, cells });
         }
@@ -88,6 +88,13 @@ pub(super) fn sample_column<'a>(records: &[&'a Record], column_index: usize) -> 
         .take(SAMPLE_SIZE)
         .map(|record| record.get_cell(Some(column_index)));
     cells.filter(|cell| !cell.is_empty()).collect()
+}
+
+/// An empty quoted cell after a space is not matched by `SPACE_BEFORE_QUOTE_PATTERN`.
+fn normalize_cell(field: &str) -> String {
+    Some(normalize_line(field))
+        .filter(|cell| cell != "\"\"")
+        .unwrap_or_default()
 }
 
 /// Returns the delimiter that splits the most records.
