@@ -1,1 +1,4 @@
-export const setupWrites = {};
+import {divisionWrites} from './divisionWrites';
+import {teamWrites} from './teamWrites';
+
+export const setupWrites = {...divisionWrites, ...teamWrites};

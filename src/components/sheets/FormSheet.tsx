@@ -1,0 +1,50 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useFormState, type Control, type FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import Sheet from './Sheet';
+
+interface Props<Values extends FieldValues, Output> {
+  title: string;
+  subtitle?: string;
+  control: Control<Values, unknown, Output>;
+  saveLabel?: string;
+  isSaving: boolean;
+  deleteAction?: {label: string; onPress: () => void};
+  onSave: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A form's fields, root error and buttons. It is open while mounted. */
+export default function FormSheet<Values extends FieldValues, Output>({
+  control,
+  saveLabel,
+  isSaving,
+  deleteAction,
+  onSave,
+  children,
+  ...sheetProps
+}: Props<Values, Output>): ReactElement {
+  const {t} = useTranslation();
+  const {dirtyFields, errors} = useFormState({control});
+  return (
+    <Sheet
+      isOpen
+      hasUnsavedChanges={Object.keys(dirtyFields).length > 0}
+      {...sheetProps}>
+      {children}
+      {errors.root?.message ? (
+        <Banner tone="danger" message={errors.root.message} />
+      ) : null}
+      <Button
+        label={saveLabel ?? t('actions.save')}
+        isLoading={isSaving}
+        onPress={onSave}
+        className="mt-2"
+      />
+      {deleteAction && <Button variant="dangerTonal" {...deleteAction} />}
+    </Sheet>
+  );
+}
