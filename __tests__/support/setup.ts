@@ -15,4 +15,4 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 watermelonLogger.silence();
 
 // A lazily imported screen is transformed while a query waits for it.
-configure({asyncUtilTimeout: 15_000});
+configure({asyncUtilTimeout: 30_000});
