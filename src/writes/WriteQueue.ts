@@ -193,6 +193,7 @@ export class WriteQueue {
       });
       await cacheSentWrite(this.queryClient, write);
       await this.database.queuedWrites.remove([write.id]);
+      await this.loadWrites();
       this.submitters.get(write.id)?.resolve({status: 'sent', response: data});
       return true;
     } catch (error) {
@@ -217,13 +218,14 @@ export class WriteQueue {
     const isShown = submitter?.canShowRefusal() ?? false;
     const isCorrection = write.id === this.store.getState().editedWriteId;
 
-    if (isShown) {
-      submitter?.reject(error);
-    }
     if (isDiscarded || (isShown && !isCorrection)) {
       await queuedWrites.remove([write.id]);
     } else {
       await queuedWrites.save([{...write, refusal: error.problem}]);
+    }
+    await this.loadWrites();
+    if (isShown) {
+      submitter?.reject(error);
     }
   }
 }

@@ -10,7 +10,9 @@ export interface WriteQueueState {
 export function selectEditedWrite(
   state: WriteQueueState,
 ): QueuedWriteRow | undefined {
-  return state.writes.find(write => write.id === state.editedWriteId);
+  return state.writes.find(
+    write => write.id === state.editedWriteId && write.refusal,
+  );
 }
 
 /**
