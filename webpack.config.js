@@ -57,6 +57,15 @@ function createProductionPlugins() {
       navigateFallback: '/index.html',
       navigateFallbackDenylist: [/^\/(api|dev|s)\//],
     }),
+    // A second worker lets a slip reload offline without downloading the app.
+    new GenerateSW({
+      swDest: 'slip-worker.js',
+      clientsClaim: true,
+      skipWaiting: true,
+      inlineWorkboxRuntime: true,
+      include: [/\bslip\.(\w+\.)?(html|js|css)$/, /\.woff2$/],
+      navigateFallback: '/slip.html',
+    }),
     new CompressionPlugin({test}),
     new CompressionPlugin({test, algorithm: 'brotliCompress'}),
   ];

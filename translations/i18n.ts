@@ -5,7 +5,8 @@ import * as en from './en';
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en;
+    /** Only index.slip.ts loads the `slip` namespace. */
+    resources: typeof en & {slip: typeof import('./en/slip.json')};
   }
 }
 
