@@ -10,6 +10,7 @@ export const PUBLIC_VIEW_NAMES: EventViewName[] = ['schedule', 'announcements'];
 export const DIRECTOR_VIEW_NAMES: EventViewName[] = [
   ...PUBLIC_VIEW_NAMES,
   'scheduled-announcements',
+  'pending-reviews',
 ];
 
 /** A hidden view is refreshed by age, not on every revision, to save data and server load. */

@@ -1,3 +1,9 @@
 import type {RouteRegistry} from '../types';
 
-export const scoringRoutes: RouteRegistry = {};
+export const scoringRoutes: RouteRegistry = {
+  Games: () => import('../../screens/games/GamesScreen'),
+  ScoreEntry: () => import('../../screens/scoreEntry/ScoreEntryScreen'),
+  PendingReviews: () =>
+    import('../../screens/pendingReviews/PendingReviewsScreen'),
+  FieldSlips: () => import('../../screens/fieldSlips/FieldSlipsScreen'),
+};

@@ -1,0 +1,80 @@
+import Add from 'iconsax-react-native/dist/esm/Add';
+import Minus from 'iconsax-react-native/dist/esm/Minus';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {TextInput, View} from 'react-native';
+import TeamRow from '../../../components/teams/TeamRow';
+import IconButton from '../../../components/ui/IconButton';
+import Text from '../../../components/ui/Text';
+import type {Side} from '../../../services/generated/api';
+import {joinClasses} from '../../../utils/joinClasses';
+import {stepRuns} from '../../../utils/validation/scoreSchema';
+import type {ScoreFormControl} from '../useScoreForm';
+
+interface Props {
+  control: ScoreFormControl;
+  side: Side;
+  teamName: string;
+}
+
+export default function RunsField({
+  control,
+  side,
+  teamName,
+}: Props): ReactElement {
+  const {t} = useTranslation('scoreForm');
+  const {field, fieldState} = useController({control, name: `${side}Runs`});
+  const error = fieldState.error?.message;
+
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="grow basis-[7.5rem]">
+          <TeamRow name={teamName} subtitle={t(`sides.${side}`)} />
+        </View>
+        <View className="flex-row items-center gap-1.5">
+          <IconButton
+            icon={Minus}
+            label={t('runs.decrease', {team: teamName})}
+            variant="tonal"
+            onPress={() => field.onChange(stepRuns(field.value, -1))}
+          />
+          <TextInput
+            ref={field.ref}
+            aria-label={t('runs.label', {team: teamName})}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={error}
+            inputMode="numeric"
+            selectTextOnFocus
+            maxFontSizeMultiplier={1.4}
+            value={field.value}
+            onChangeText={field.onChange}
+            onBlur={field.onBlur}
+            className={joinClasses(
+              'min-h-14 w-[3.75rem] rounded-field border p-0 text-center font-bold text-display text-foreground',
+              error
+                ? 'border-danger-text'
+                : 'border-outline-strong/50 focus:border-foreground',
+            )}
+          />
+          <IconButton
+            icon={Add}
+            label={t('runs.increase', {team: teamName})}
+            variant="solid"
+            onPress={() => field.onChange(stepRuns(field.value, 1))}
+          />
+        </View>
+      </View>
+      {error ? (
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="danger-text">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
