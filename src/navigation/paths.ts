@@ -15,6 +15,7 @@ const DIRECTOR_PATHS = {
   EventSetup: 'manage/:eventId/setup',
   PresetSelect: 'manage/:eventId/presets',
   PresetDetail: 'manage/:eventId/rules',
+  TiebreakerEdit: 'manage/:eventId/rules/tiebreakers',
   Rulings: 'manage/:eventId/rulings',
   Divisions: 'manage/:eventId/divisions',
   ImportTeams: 'manage/:eventId/import',

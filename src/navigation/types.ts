@@ -39,6 +39,7 @@ export type RootStackParamList = {
   EventSetup: EventParams;
   PresetSelect: DivisionParams;
   PresetDetail: DivisionParams;
+  TiebreakerEdit: DivisionParams;
   Rulings: DivisionParams;
   Divisions: DivisionParams;
   ImportTeams: EventParams;

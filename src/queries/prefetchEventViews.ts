@@ -4,11 +4,17 @@ import type {EventViewName} from '../services/eventViewService';
 import {createEventViewQuery} from './eventQueries';
 
 /** Views that stay readable offline once a spectator has opened the event. */
-export const PUBLIC_VIEW_NAMES: EventViewName[] = ['schedule', 'announcements'];
+export const PUBLIC_VIEW_NAMES: EventViewName[] = [
+  'schedule',
+  'standings',
+  'rules',
+  'announcements',
+];
 
 /** Views that stay readable offline once the director has opened the event. */
 export const DIRECTOR_VIEW_NAMES: EventViewName[] = [
   ...PUBLIC_VIEW_NAMES,
+  'rulings',
   'scheduled-announcements',
   'pending-reviews',
 ];

@@ -1,3 +1,10 @@
 import type {RouteRegistry} from '../types';
 
-export const standingsRoutes: RouteRegistry = {};
+export const standingsRoutes: RouteRegistry = {
+  RulesSheet: () => import('../../screens/rules/RulesSheetScreen'),
+  PresetSelect: () => import('../../screens/rules/PresetSelectScreen'),
+  PresetDetail: () => import('../../screens/rules/PresetDetailScreen'),
+  TiebreakerEdit: () => import('../../screens/rules/TiebreakerEditScreen'),
+  Rulings: () => import('../../screens/standings/RulingsScreen'),
+  WhatIf: () => import('../../screens/standings/WhatIfScreen'),
+};

@@ -1,0 +1,64 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import FormNumberField from '../../../components/form/FormNumberField';
+import Text from '../../../components/ui/Text';
+import type {RunRuleThreshold} from '../../../services/generated/api';
+import {runRuleSchema} from '../../../utils/validation/ruleSchemas';
+import RuleFormSheet, {type RuleSheetProps} from './RuleFormSheet';
+
+const MIN_INNING_COUNT = 6;
+
+interface Props extends RuleSheetProps {
+  thresholds: RunRuleThreshold[];
+}
+
+export default function RunRuleSheet({
+  thresholds,
+  onSave,
+  ...sheetProps
+}: Props): ReactElement {
+  const {t} = useTranslation('rules');
+  const leadsByInning = new Map(
+    thresholds.map(({afterInning, runLead}) => [afterInning, runLead]),
+  );
+  const initialLeads = Array.from(
+    {length: Math.max(MIN_INNING_COUNT, ...leadsByInning.keys())},
+    (_, index) => leadsByInning.get(index + 1) ?? null,
+  );
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(runRuleSchema),
+    defaultValues: {runLeads: initialLeads},
+  });
+  const submitForm = handleSubmit(({runLeads}) =>
+    onSave({
+      key: 'run_rule',
+      value: runLeads.flatMap((runLead, index) =>
+        runLead === null ? [] : {runLead, afterInning: index + 1},
+      ),
+    }),
+  );
+
+  return (
+    <RuleFormSheet
+      hasUnsavedChanges={formState.isDirty}
+      onSubmit={submitForm}
+      {...sheetProps}>
+      <Text>{t('valueForm.runRuleHint')}</Text>
+      <View className="flex-row flex-wrap gap-3">
+        {initialLeads.map((_, index) => (
+          <FormNumberField
+            key={index}
+            control={control}
+            name={`runLeads.${index}`}
+            label={t('valueForm.runLead', {inning: index + 1})}
+            className="grow basis-2/5"
+          />
+        ))}
+      </View>
+    </RuleFormSheet>
+  );
+}
