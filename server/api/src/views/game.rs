@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use homestand_domain::brackets;
 use homestand_domain::model::{
     BracketPosition, DivisionId, EventId, FieldId, Game, GameId, GameStage, GameStatus, PoolId,
@@ -113,6 +115,18 @@ impl GameView {
             is_needed: brackets::is_game_needed(tournament, game),
             updated_at: game.updated_at,
         }
+    }
+
+    /// Returns every game, ordered by start and then by field, with unscheduled games last.
+    pub fn build_schedule(tournament: &Tournament) -> Vec<Self> {
+        let field_ids = tournament.event.venue.fields.iter().map(|field| field.id);
+        let field_indexes: HashMap<FieldId, usize> = field_ids.zip(0..).collect();
+        let mut games = Self::build_list(tournament, &tournament.games);
+        games.sort_by_cached_key(|game| {
+            let field_index = game.field_id.and_then(|id| field_indexes.get(&id));
+            (game.start.is_none(), game.start, field_index)
+        });
+        games
     }
 
     /// Keeps the order of `games`.

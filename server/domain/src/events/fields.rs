@@ -1,6 +1,7 @@
-use crate::errors::{DomainResult, EventError, InputError, ResourceKind, SetupError};
+use crate::errors::{DomainResult, EventError, InputError, ResourceKind};
 use crate::limits::Limit;
-use crate::model::{Field, FieldId, GameId, Tournament};
+use crate::model::{Field, FieldId, Tournament};
+use crate::setup::check_unreferenced;
 use crate::text::{build_comparison_key, parse_name};
 
 pub fn add_field(tournament: &mut Tournament, id: FieldId, name: &str) -> DomainResult<()> {
@@ -15,16 +16,9 @@ pub fn rename_field(tournament: &mut Tournament, id: FieldId, name: &str) -> Dom
 
 pub fn delete_field(tournament: &mut Tournament, id: FieldId) -> DomainResult<()> {
     tournament.get_field(id)?;
-    let game_ids: Vec<GameId> = tournament
-        .games
-        .iter()
-        .filter(|game| game.time_slot.is_some_and(|slot| slot.field_id == id))
-        .map(|game| game.id)
-        .collect();
-    if !game_ids.is_empty() {
-        let resource = ResourceKind::Field;
-        return Err(SetupError::InUse { resource, game_ids }.into());
-    }
+    check_unreferenced(tournament, ResourceKind::Field, |game| {
+        game.time_slot.is_some_and(|slot| slot.field_id == id)
+    })?;
     for division in &mut tournament.divisions {
         // An empty list would allow the division on every field, whatever its size.
         if division.field_ids == [id] {

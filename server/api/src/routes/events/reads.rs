@@ -1,6 +1,4 @@
-use std::collections::HashMap;
-
-use homestand_domain::model::{EventId, FieldId};
+use homestand_domain::model::EventId;
 use homestand_domain::text::parse_line;
 use jiff::tz::TimeZone;
 
@@ -92,7 +90,11 @@ pub async fn get_schedule(
     reader: EventReader,
     Path(event_id): Path<EventId>,
 ) -> ApiResult<Response> {
-    reader.respond_with_view(event_id, build_schedule).await
+    let build_view = |snapshot: &Snapshot| ScheduleView {
+        revision: snapshot.head.revision,
+        games: GameView::build_schedule(&snapshot.tournament),
+    };
+    reader.respond_with_view(event_id, build_view).await
 }
 
 async fn respond_with_event(
@@ -102,19 +104,4 @@ async fn respond_with_event(
     let state = reader.state.clone();
     let build_view = move |snapshot: &Snapshot| EventView::new(snapshot, &state.settings);
     reader.respond_with_view(event_id, build_view).await
-}
-
-fn build_schedule(snapshot: &Snapshot) -> ScheduleView {
-    let tournament = &snapshot.tournament;
-    let field_ids = tournament.event.venue.fields.iter().map(|field| field.id);
-    let field_indexes: HashMap<FieldId, usize> = field_ids.zip(0..).collect();
-    let mut games = GameView::build_list(tournament, &tournament.games);
-    games.sort_by_cached_key(|game| {
-        let field_index = game.field_id.and_then(|id| field_indexes.get(&id));
-        (game.start.is_none(), game.start, field_index)
-    });
-    ScheduleView {
-        revision: snapshot.head.revision,
-        games,
-    }
 }

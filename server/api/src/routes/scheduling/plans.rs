@@ -44,11 +44,9 @@ pub async fn run_dry_run(
         let plan = planner.get_plan(&input, is_cancelled)?;
         let planned = input.build_tournament(&plan)?;
         let report = scheduling::build_report(&planned)?;
-        let mut games = GameView::build_list(&planned, &planned.games);
-        games.sort_by_key(|game| (game.start.is_none(), game.start));
         Ok(Json(DryRunView {
             plan_hash: plan.hash.clone(),
-            games,
+            games: GameView::build_schedule(&planned),
             changed_game_ids: plan.list_changed_game_ids(&snapshot.tournament),
             conflicts: report.conflicts,
             summary: report.summary,
