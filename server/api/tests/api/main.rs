@@ -1,5 +1,6 @@
 //! Tests of the HTTP API against MySQL, in one binary. `TEST_DATABASE_URL` names the server.
 
+mod access;
 mod auth;
 mod brackets;
 mod events;

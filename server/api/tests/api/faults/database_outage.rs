@@ -90,3 +90,21 @@ async fn a_socket_outlasts_the_outage_and_receives_what_it_missed() {
 
     assert_eq!(socket.receive_message().await["revision"], 2);
 }
+
+#[tokio::test]
+async fn a_slip_is_unavailable_and_not_invalid() {
+    let (app, event, proxy) = start_behind_proxy().await;
+    let list = event
+        .owner
+        .get(format!("{}/slips", event.path))
+        .await
+        .expect_success();
+    let slip_path = format!("/slips/{}", list["slips"][0]["token"].as_str().unwrap());
+
+    proxy.begin_outage();
+
+    app.anonymous
+        .get(slip_path)
+        .await
+        .expect_problem(503, "service_unavailable");
+}

@@ -1,2 +1,3 @@
 mod database_outage;
 mod process_kill;
+mod two_instances;

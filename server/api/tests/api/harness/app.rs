@@ -1,3 +1,4 @@
+use std::sync::atomic::{AtomicUsize, Ordering};
 use std::sync::{Arc, Mutex};
 
 use homestand_api::auth::{accounts, sessions};
@@ -33,6 +34,8 @@ pub struct TestApp {
     /// A client of the routes under `/api/v1`, without a session.
     pub anonymous: ApiClient,
     pub database: Arc<TestDatabase>,
+    /// The number of SQL statements that the instance has run.
+    pub query_count: Arc<AtomicUsize>,
 }
 
 /// What a test can replace before the server starts.
@@ -72,7 +75,12 @@ impl TestApp {
         };
         configure(&mut options);
 
-        let connection = connect_database(&options.database_url).await.unwrap();
+        let mut connection = connect_database(&options.database_url).await.unwrap();
+        let query_count = Arc::new(AtomicUsize::new(0));
+        let counter = query_count.clone();
+        connection.set_metric_callback(move |_| {
+            counter.fetch_add(1, Ordering::Relaxed);
+        });
         let state = AppState::new(connection, options.mailer, clock.clone(), options.settings);
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let origin = format!("http://{}", listener.local_addr().unwrap());
@@ -85,6 +93,7 @@ impl TestApp {
             mailer,
             origin,
             anonymous,
+            query_count,
             database,
         }
     }

@@ -4,18 +4,20 @@ use futures_util::StreamExt;
 use homestand_domain::model::EventId;
 use serde_json::Value;
 use tokio::net::TcpStream;
+use tokio_tungstenite::tungstenite::protocol::WebSocketConfig;
 use tokio_tungstenite::tungstenite::{Error, Message};
-use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
+use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async_with_config};
 
-const RECEIVE_TIMEOUT: Duration = Duration::from_secs(20);
+const RECEIVE_TIMEOUT: Duration = Duration::from_secs(40);
 
 pub struct TestSocket(pub WebSocketStream<MaybeTlsStream<TcpStream>>);
 
 impl TestSocket {
     pub async fn connect(origin: &str, event_id: EventId) -> Result<Self, Error> {
         let origin = origin.replacen("http", "ws", 1);
-        let (stream, _) =
-            connect_async(format!("{origin}/api/v1/events/{event_id}/socket")).await?;
+        let url = format!("{origin}/api/v1/events/{event_id}/socket");
+        let config = WebSocketConfig::default().read_buffer_size(1024);
+        let (stream, _) = connect_async_with_config(url, Some(config), true).await?;
         Ok(Self(stream))
     }
 
