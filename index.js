@@ -1,4 +1,8 @@
+// Hermes has neither Intl.PluralRules nor crypto.getRandomValues.
+import 'intl-pluralrules';
 import 'react-native-get-random-values';
+// A headless fetch words alerts without loading App.
+import './translations/i18n';
 
 import {createNativeServices} from './src/platform/native/createNativeServices';
 import {registerHeadlessFetch} from './src/platform/native/nativeBackgroundFetch';

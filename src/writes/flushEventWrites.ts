@@ -6,10 +6,14 @@ export async function flushEventWrites(
   writeQueue: WriteQueue,
   eventId: string,
 ): Promise<void> {
-  await writeQueue.flush();
+  const hasUnsentWrite = (): boolean =>
+    writeQueue.store.getState().writes.some(write => write.eventId === eventId);
 
-  const {writes} = writeQueue.store.getState();
-  if (writes.some(write => write.eventId === eventId)) {
+  if (hasUnsentWrite()) {
+    await writeQueue.flush();
+  }
+  if (hasUnsentWrite()) {
+    const {writes} = writeQueue.store.getState();
     const isPaused = writes.some(write => write.refusal);
     throw new ApiError({
       code: isPaused ? 'unsent_writes' : 'connection_required',

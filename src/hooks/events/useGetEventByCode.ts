@@ -19,13 +19,14 @@ export function useGetEventByCode(code: string): QueryResult<EventView> {
     queryKey: ['eventIds', code.toUpperCase()],
     staleTime: Infinity,
     refetchOnReconnect: true,
-    async queryFn() {
+    async queryFn({signal}) {
       const event = await fetchEventByCode(code);
       // The response is the event view, so storing it saves a second request.
       const {queryKey} = createEventViewQuery(event.id, 'event');
-      queryClient.setQueryData<EventView>(queryKey, cachedEvent =>
-        cachedEvent ? undefined : event,
-      );
+      // Signing out aborts the query, and its response can be a draft.
+      if (!signal.aborted && !queryClient.getQueryData(queryKey)) {
+        queryClient.setQueryData(queryKey, event);
+      }
       return event.id;
     },
   });

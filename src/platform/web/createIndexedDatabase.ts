@@ -31,20 +31,27 @@ type WritableStore = IDBPObjectStore<
  * on a timer, so a reload loses recent rows and two tabs overwrite each other.
  */
 export function createIndexedDatabase(): LocalDatabase {
-  const connection = openDB(DATABASE_NAME, DATABASE_VERSION, {
-    upgrade(database) {
-      for (const storeName of STORE_NAMES) {
-        database.createObjectStore(storeName, {keyPath: 'id'});
-      }
-    },
-  });
+  let connection: Promise<IDBPDatabase> | undefined;
+
+  const getConnection = (): Promise<IDBPDatabase> =>
+    (connection ??= openDB(DATABASE_NAME, DATABASE_VERSION, {
+      upgrade(database) {
+        for (const storeName of STORE_NAMES) {
+          database.createObjectStore(storeName, {keyPath: 'id'});
+        }
+      },
+      // The browser can close the connection of a suspended tab.
+      terminated() {
+        connection = undefined;
+      },
+    }));
 
   return {
-    cachedQueries: createTable(connection, 'cachedQueries'),
-    queuedWrites: createTable(connection, 'queuedWrites'),
-    storedValues: createTable(connection, 'storedValues'),
-    follows: createTable(connection, 'follows'),
-    inboxItems: createTable(connection, 'inboxItems'),
+    cachedQueries: createTable(getConnection, 'cachedQueries'),
+    queuedWrites: createTable(getConnection, 'queuedWrites'),
+    storedValues: createTable(getConnection, 'storedValues'),
+    follows: createTable(getConnection, 'follows'),
+    inboxItems: createTable(getConnection, 'inboxItems'),
     // The Web Locks API exists only on HTTPS and loopback origins.
     runExclusively: window.isSecureContext
       ? runWithWebLock
@@ -56,7 +63,7 @@ const runWithWebLock: RunExclusively = async (lockName, task) =>
   await navigator.locks.request(lockName, task);
 
 function createTable<Row extends {id: string}>(
-  connection: Promise<IDBPDatabase>,
+  getConnection: () => Promise<IDBPDatabase>,
   storeName: StoreName,
 ): Table<Row> {
   const listeners = new ListenerSet();
@@ -66,15 +73,18 @@ function createTable<Row extends {id: string}>(
   async function runTransaction(
     createRequests: (store: WritableStore) => Promise<unknown>[],
   ): Promise<void> {
-    const transaction = (await connection).transaction(storeName, 'readwrite');
+    const transaction = (await getConnection()).transaction(
+      storeName,
+      'readwrite',
+    );
     await Promise.all([...createRequests(transaction.store), transaction.done]);
     channel.postMessage(null);
     listeners.emit();
   }
 
   return {
-    find: async id => (await connection).get(storeName, id),
-    list: async () => (await connection).getAll(storeName),
+    find: async id => (await getConnection()).get(storeName, id),
+    list: async () => (await getConnection()).getAll(storeName),
     save: rows => runTransaction(store => rows.map(row => store.put(row))),
     remove: ids => runTransaction(store => ids.map(id => store.delete(id))),
     subscribe: listeners.subscribe,

@@ -9,6 +9,7 @@ import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import ConfirmSheet from '../../components/sheets/ConfirmSheet';
 import EmptyState from '../../components/states/EmptyState';
 import Button from '../../components/ui/Button';
+import {showToast} from '../../components/ui/showToast';
 import {useAppRuntime} from '../../hooks/runtime/useAppRuntime';
 import {useWriteQueueState} from '../../hooks/writes/useWriteQueueState';
 import type {ScreenProps} from '../../navigation/types';
@@ -20,7 +21,15 @@ export default function PendingWritesScreen({
   const {t} = useTranslation(['writes', 'common']);
   const {writeQueue} = useAppRuntime();
   const writes = useWriteQueueState(state => state.writes);
-  const flushQueue = useMutation({mutationFn: () => writeQueue.flush()});
+  const flushQueue = useMutation({
+    mutationFn: () => writeQueue.flush(),
+    onSuccess() {
+      const [nextWrite] = writeQueue.store.getState().writes;
+      if (nextWrite && !nextWrite.refusal) {
+        showToast(t('stillUnsent'), 'info');
+      }
+    },
+  });
   const [discardedWriteId, setDiscardedWriteId] = useState<string>();
   const discardedWrite = writes.find(write => write.id === discardedWriteId);
   const canSend = writes.length > 0 && !writes.some(write => write.refusal);
