@@ -14,6 +14,7 @@ export const PUBLIC_VIEW_NAMES: EventViewName[] = [
 /** Views that stay readable offline once the director has opened the event. */
 export const DIRECTOR_VIEW_NAMES: EventViewName[] = [
   ...PUBLIC_VIEW_NAMES,
+  'constraints',
   'rulings',
   'scheduled-announcements',
   'pending-reviews',

@@ -4,29 +4,17 @@ import {z} from 'zod';
 
 import {normalizeSearchText} from '../normalizeSearchText';
 import {parseCoordinates} from '../parseCoordinates';
+import {createTextSchema} from './textSchema';
 
 export const MAX_FIELD_COUNT = 100;
 const MAX_DAY_COUNT = 14;
-const MAX_NAME_LENGTH = 100;
 const MAX_ADDRESS_LENGTH = 200;
 const MAX_PARKING_NOTES_LENGTH = 1000;
 const MAX_FEE = 1_000_000;
 
-function createTextSchema(maximum: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .superRefine((text, context) => {
-      const actual = [...text].length;
-      if (actual > maximum) {
-        context.addIssue(t('errors:textTooLong', {maximum, actual}));
-      }
-    });
-}
-
 function createRequiredTextSchema(
   errorKey: 'name' | 'venueName' | 'address' | 'city' | 'fieldName',
-  maximum = MAX_NAME_LENGTH,
+  maximum?: number,
 ): z.ZodString {
   return createTextSchema(maximum).min(1, {
     error: () => t(`eventSetup:errors.${errorKey}`),
@@ -97,7 +85,7 @@ export const eventSchema = z
     gateFee: feeSchema,
     venue: venueSchema,
     /** The fields of a new event. An existing event saves each of its fields separately. */
-    newFields: fieldsSchema,
+    newFields: fieldsSchema.optional(),
   })
   .superRefine(({startDate, endDate, dayStart, dayEnd}, context) => {
     const addIssue = (name: string, message: string): void =>

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import Stepper from '../../../components/fields/Stepper';
+import SourceLabel from '../../../components/rules/SourceLabel';
+import Card from '../../../components/ui/Card';
+import Text from '../../../components/ui/Text';
+import type {ConstraintSectionProps} from '../ConstraintSectionProps';
+
+const DEFAULT_GAME_COUNT = 2;
+const MAX_GAME_COUNT = 6;
+
+export default function ConsecutiveGamesSection({
+  constraints,
+  onChange,
+}: ConstraintSectionProps): ReactElement {
+  const {t} = useTranslation('scheduling');
+  const gameCount = constraints.maxConsecutiveGames;
+  return (
+    <Card className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="headline">{t('constraints.consecutive.title')}</Text>
+        <SourceLabel
+          source={gameCount === DEFAULT_GAME_COUNT ? 'default' : 'yours'}
+        />
+      </View>
+      <View className="flex-row items-center gap-3">
+        <Text variant="caption" color="foreground-subtle" className="flex-1">
+          {t('constraints.consecutive.hint')}
+        </Text>
+        <Stepper
+          label={t('constraints.consecutive.title')}
+          value={gameCount}
+          minimum={1}
+          maximum={MAX_GAME_COUNT}
+          onChange={maxConsecutiveGames => onChange({maxConsecutiveGames})}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+
+import {useEventNames} from '../../../hooks/events/useEventNames';
+import {formatTeamWithDivision, listTeamOptions} from '../constraintOptions';
+import type {ConstraintSectionProps} from '../ConstraintSectionProps';
+import {formatPeriod} from '../formatPeriod';
+import ConstraintList from './ConstraintList';
+import PeriodSheet from './PeriodSheet';
+
+export default function TeamUnavailabilitiesSection({
+  event,
+  constraints,
+  onChange,
+  onSave,
+}: ConstraintSectionProps): ReactElement {
+  const names = useEventNames(event.id);
+  const items = constraints.teamUnavailabilities;
+  return (
+    <ConstraintList
+      kind="unavailabilities"
+      items={items}
+      describeItem={({teamId, period}) => ({
+        title: formatTeamWithDivision(teamId, names),
+        subtitle: formatPeriod(period),
+      })}
+      onRemove={teamUnavailabilities => onChange({teamUnavailabilities})}
+      renderAddSheet={closeSheet => (
+        <PeriodSheet
+          kind="unavailabilities"
+          event={event}
+          subjectOptions={listTeamOptions(event)}
+          onSave={({subjectId, ...period}) =>
+            onSave({
+              teamUnavailabilities: [...items, {teamId: subjectId, period}],
+            })
+          }
+          onClose={closeSheet}
+        />
+      )}
+    />
+  );
+}

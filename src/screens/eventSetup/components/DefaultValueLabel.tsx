@@ -1,0 +1,16 @@
+import type {ReactElement} from 'react';
+
+import SourceLabel from '../../../components/rules/SourceLabel';
+
+interface Props<Value> {
+  value: Value;
+  defaultValue: Value;
+}
+
+/** Labels a pre-filled value as a default until the director changes it. */
+export default function DefaultValueLabel<Value>({
+  value,
+  defaultValue,
+}: Props<Value>): ReactElement {
+  return <SourceLabel source={value === defaultValue ? 'default' : 'yours'} />;
+}
