@@ -1,15 +1,12 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createServer} from '../support/fixtures';
+import {pressButton} from '../support/pressButton';
 import {
   createDatabaseWithWrites,
   createTeamWrite,
 } from '../support/queuedWrites';
 import {renderApp} from '../support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function expectSignedOut({credentialStore}) {
   await screen.findByText('Only directors need an account.');

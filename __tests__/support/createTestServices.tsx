@@ -10,17 +10,19 @@ import type {
   PlatformServices,
 } from '../../src/platform/PlatformServices';
 
+export function createInMemoryAdapter() {
+  return new LokiJSAdapter({
+    schema,
+    migrations,
+    useWebWorker: false,
+    useIncrementalIndexedDB: true,
+    extraLokiOptions: {autosave: false},
+  });
+}
+
 /** The phone's WatermelonDB tables, on the in-memory adapter. */
 export function createTestDatabase() {
-  return createWatermelonDatabase(
-    new LokiJSAdapter({
-      schema,
-      migrations,
-      useWebWorker: false,
-      useIncrementalIndexedDB: true,
-      extraLokiOptions: {autosave: false},
-    }),
-  );
+  return createWatermelonDatabase(createInMemoryAdapter());
 }
 
 function createCredentialStore() {
