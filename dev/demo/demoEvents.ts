@@ -3,6 +3,7 @@ import {createEvent, VENUE_TIME_ZONE} from './createEvent';
 import {getLocalTime} from '../../src/utils/dateFormat';
 import {BRACKET_DAY_EVENT, PAST_EVENT, POOL_DAY_EVENT} from './demoDefinitions';
 import type {DirectorClient} from './DirectorClient';
+import {addGameDayActivity} from './gameDayActivity';
 import {
   fetchGames,
   type GameResult,
@@ -41,6 +42,7 @@ export async function createBracketDayEvent(
   await playGames(director, event, game =>
     firstGames.some(({id}) => id === game.id),
   );
+  await addGameDayActivity(director, event);
   return event;
 }
 
@@ -50,6 +52,7 @@ export async function createPoolDayEvent(
 ): Promise<EventView> {
   const event = await createEvent(director, POOL_DAY_EVENT);
   await playGames(director, event, isMorningPoolGame);
+  await addGameDayActivity(director, event);
   return event;
 }
 
