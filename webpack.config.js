@@ -15,32 +15,42 @@ const UNCOMPILED_PACKAGES =
 /** The slip page renders DOM elements. NativeWind's JSX runtime would add react-native-web to it. */
 const SLIP_SOURCES = /(index\.slip\.tsx?$|[/\\]screens[/\\]slip[/\\])/;
 
-const REACT_NATIVE_PRESET = [
-  'module:@react-native/babel-preset',
-  {disableImportExportTransform: true, enableBabelRuntime: '^7.25.0'},
-];
+/** Removes types and JSX only. The React Native preset's ES5 output is larger and slower to build. */
+function createBabelLoader(mode, {presets = [], plugins}) {
+  return {
+    loader: 'babel-loader',
+    options: {
+      cacheCompression: false,
+      cacheDirectory: path.join(__dirname, '.cache/babel'),
+      configFile: false,
+      envName: mode,
+      sourceType: 'unambiguous',
+      presets: ['@babel/preset-typescript', ...presets],
+      plugins,
+    },
+  };
+}
 
 function createBabelRule(mode) {
-  const options = {configFile: false, envName: mode, sourceType: 'unambiguous'};
   return {
     test: /\.[jt]sx?$/,
     exclude: {and: [/node_modules/], not: [UNCOMPILED_PACKAGES]},
     oneOf: [
       {
         include: SLIP_SOURCES,
-        loader: 'babel-loader',
-        options: {...options, presets: [REACT_NATIVE_PRESET]},
+        use: createBabelLoader(mode, {
+          plugins: [
+            ['@babel/plugin-transform-react-jsx', {runtime: 'automatic'}],
+          ],
+        }),
       },
       {
-        loader: 'babel-loader',
-        options: {
-          ...options,
-          presets: [REACT_NATIVE_PRESET, 'nativewind/babel'],
+        use: createBabelLoader(mode, {
+          presets: ['nativewind/babel'],
           plugins: [
-            ['@babel/plugin-proposal-decorators', {legacy: true}],
             ['react-native-worklets/plugin', {omitNativeOnlyData: true}],
           ],
-        },
+        }),
       },
     ],
   };
