@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useGetPendingReviews} from '../../../hooks/results/useGetPendingReviews';
 import {useShareLink} from '../../../hooks/ui/useShareLink';
 import type {EventView} from '../../../services/generated/api';
 import {joinDetails} from '../../../utils/joinDetails';
@@ -20,8 +21,8 @@ export default function EventStatusHero({
   const {t} = useTranslation('dashboard', {keyPrefix: 'status'});
   const navigation = useNavigation();
   const shareLink = useShareLink();
-  // TODO: count pending rulings.
-  const rulingCount = 0;
+  const reviews = useGetPendingReviews(event.id).data?.reviews ?? [];
+  const rulingCount = reviews.filter(({kind}) => kind === 'ruling').length;
   const {totalCount, finalCount, unconfirmedCount, liveCount} = gameCounts;
   const params = {eventId: event.id};
   const reviewAction = {
