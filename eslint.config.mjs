@@ -50,6 +50,7 @@ export default typescript.config(
           paths: [
             {
               name: 'iconsax-react-native',
+              allowTypeImports: true,
               message:
                 'The index bundles every icon. Import iconsax-react-native/dist/esm/<Icon>.',
             },

@@ -1,4 +1,3 @@
-import Star1 from 'iconsax-react-native/dist/esm/Star1';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
@@ -9,6 +8,7 @@ import Button from '../ui/Button';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 import AlertPermissionSheet from './AlertPermissionSheet';
+import StarIcon from './StarIcon';
 
 const WAS_PERMISSION_EXPLAINED_KEY = 'wasAlertPermissionExplained';
 
@@ -56,7 +56,7 @@ export default function FollowButton({
         <Button
           label={t(isFollowed ? 'following' : 'follow')}
           accessibilityLabel={label}
-          icon={Star1}
+          icon={StarIcon}
           variant={isFollowed ? 'secondary' : 'primary'}
           className="grow"
           onPress={toggleFollow}
@@ -67,7 +67,7 @@ export default function FollowButton({
           onPress={toggleFollow}
           className="h-11 w-11 items-center justify-center">
           <Icon
-            icon={Star1}
+            icon={StarIcon}
             size={18}
             isFilled={isFollowed}
             color={isFollowed ? 'accent-text' : 'foreground-subtle'}

@@ -3,20 +3,23 @@ import {useTranslation} from 'react-i18next';
 
 import {useFollows} from '../../hooks/follows/useFollows';
 import SectionHeader from '../ui/SectionHeader';
-import FollowedTeamCard from './FollowedTeamCard';
+import FollowedEventTeams from './FollowedEventTeams';
 
 export default function FollowedTeamsSection(): ReactElement | null {
   const {t} = useTranslation('follows');
-  const follows = useFollows();
+  const eventIds = [...new Set(useFollows().map(({eventId}) => eventId))];
 
-  if (follows.length === 0) {
+  if (eventIds.length === 0) {
     return null;
   }
   return (
     <>
       <SectionHeader title={t('yourTeams')} />
-      {follows.map(follow => (
-        <FollowedTeamCard key={follow.id} follow={follow} />
+      {eventIds.map(id => (
+        <FollowedEventTeams key={id} eventId={id} hasNextGame />
+      ))}
+      {eventIds.map(id => (
+        <FollowedEventTeams key={id} eventId={id} hasNextGame={false} />
       ))}
     </>
   );
