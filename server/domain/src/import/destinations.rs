@@ -1,7 +1,9 @@
 //! The division that each entry is imported into.
 
 use std::collections::HashMap;
+use std::sync::LazyLock;
 
+use regex::Regex;
 use uuid::Uuid;
 
 use super::divisions::{DivisionMatcher, format_division_name};
@@ -11,6 +13,11 @@ use crate::errors::DomainResult;
 use crate::model::{Division, DivisionId, Sport, Tournament};
 use crate::setup::{DivisionKey, infer_event_sport, infer_sport};
 use crate::text::build_comparison_key;
+
+/// Matches the age in a team name such as "Hawks 12U".
+static AGE_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(r"(?i-u)\b([0-9]{1,2}u|u[0-9]{1,2})\b").expect("AGE_PATTERN is valid")
+});
 
 /// Equal for all spellings of one unknown division. The string separates names without words.
 type GroupKey = (DivisionKey, Option<String>);
@@ -30,6 +37,8 @@ pub(super) struct DestinationResolver<'a> {
     divisions: &'a DivisionMatcher<'a>,
     /// Receives every team of a table that names no division.
     default_division: Option<&'a Division>,
+    /// True if the table names no division, but every team name has an age.
+    uses_name_ages: bool,
     event_sport: Option<Sport>,
     import_id: Uuid,
     targets: HashMap<GroupKey, DivisionTarget>,
@@ -55,6 +64,10 @@ impl<'a> DestinationResolver<'a> {
                 [division] if names_no_division => Some(division),
                 _ => None,
             },
+            uses_name_ages: names_no_division
+                && entries
+                    .iter()
+                    .all(|entry| AGE_PATTERN.is_match(&entry.name)),
             event_sport: infer_event_sport(tournament),
             import_id,
             targets: choices
@@ -67,7 +80,14 @@ impl<'a> DestinationResolver<'a> {
     }
 
     pub fn resolve_destination(&mut self, entry: &Entry) -> DomainResult<Destination> {
-        let name = select_division_name(entry);
+        let name = match self
+            .uses_name_ages
+            .then(|| AGE_PATTERN.find(&entry.name))
+            .flatten()
+        {
+            Some(age) => format_division_name(age.as_str()),
+            None => select_division_name(entry),
+        };
         if let Some(division) = self.find_division(&name, entry) {
             return Ok(Destination::from_division(division, None));
         }
@@ -92,10 +112,12 @@ impl<'a> DestinationResolver<'a> {
             .find_division(name)
             .or(self.default_division)
             .or_else(|| {
-                let ages = DivisionKey::parse(name).ages;
                 [&entry.division, &entry.section_heading]
                     .into_iter()
-                    .filter(|other_name| DivisionKey::parse(other_name).ages == ages)
+                    .filter(|other_name| !other_name.is_empty() && *other_name != name)
+                    .filter(|other_name| {
+                        DivisionKey::parse(other_name).ages == DivisionKey::parse(name).ages
+                    })
                     .find_map(|other_name| self.divisions.find_division(other_name))
             })
     }
@@ -133,7 +155,8 @@ fn select_division_name(entry: &Entry) -> String {
         return format_division_name(&entry.section_heading);
     }
     let name_with_level = format!("{} {}", entry.division, entry.level);
-    let adds_level = DivisionKey::parse(&name_with_level) != DivisionKey::parse(&entry.division);
+    let adds_level = !entry.level.is_empty()
+        && DivisionKey::parse(&name_with_level) != DivisionKey::parse(&entry.division);
     format_division_name(if adds_level {
         &name_with_level
     } else {

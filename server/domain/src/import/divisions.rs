@@ -4,7 +4,10 @@ use itertools::Itertools;
 
 use crate::model::{Division, DivisionId, Tournament};
 use crate::setup::DivisionKey;
-use crate::text::{MAX_NAME_LENGTH, build_comparison_key};
+use crate::text::build_comparison_key;
+
+/// The number of values that decide whether a column holds divisions.
+const DIVISION_SAMPLE_SIZE: usize = 20;
 
 struct IndexedDivision<'a> {
     division: &'a Division,
@@ -58,11 +61,11 @@ impl<'a> DivisionMatcher<'a> {
 
     /// True for a division of the event, and for an age with an optional level.
     pub fn is_division(&self, text: &str) -> bool {
-        text.chars().count() <= MAX_NAME_LENGTH
-            && (DivisionKey::parse(text).is_age_and_level() || self.find_division(text).is_some())
+        DivisionKey::parse(text).is_age_and_level() || self.find_division(text).is_some()
     }
 
     pub fn is_division_column(&self, values: &[&str]) -> bool {
+        let values = &values[..values.len().min(DIVISION_SAMPLE_SIZE)];
         let division_count = values
             .iter()
             .filter(|value| self.is_division(value))

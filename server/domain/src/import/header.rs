@@ -1,6 +1,7 @@
 //! Detection of the header, and the column mapping that it states.
 
 use std::cmp::Reverse;
+use std::iter::zip;
 
 use itertools::Itertools;
 
@@ -32,23 +33,30 @@ impl Header {
             .take(MAX_HEADER_INDEX)
             .enumerate()
             .filter(|(_, record)| is_single_column || !is_single_value(record))
-            .filter_map(|(record_index, record)| {
-                let headings = record
-                    .cells
-                    .iter()
-                    .map(|cell| Heading::parse(cell))
-                    .collect();
-                let header = Self {
-                    record_index,
-                    headings,
-                };
-                let has_division = record.iter_values().any(|cell| divisions.is_division(cell));
-                let is_header = header.has_column(&headings::TEAM_NAME)
-                    || header.has_column(&headings::GENERIC_NAME)
-                    || (header.count_known_headings() >= 2 && !has_division);
-                is_header.then_some(header)
-            })
+            .filter_map(|(record_index, record)| Self::parse(record_index, record, divisions))
             .min_by_key(|header| Reverse(header.count_known_headings()))
+    }
+
+    /// Returns `None` for a record that has too few known headings, or a division as a value.
+    fn parse(record_index: usize, record: &Record, divisions: &DivisionMatcher) -> Option<Self> {
+        let headings = record
+            .cells
+            .iter()
+            .map(|cell| Heading::parse(cell))
+            .collect();
+        let header = Self {
+            record_index,
+            headings,
+        };
+        let has_headings = header.has_column(&headings::TEAM_NAME)
+            || header.has_column(&headings::GENERIC_NAME)
+            || header.count_known_headings() >= 2;
+        let is_division_value = |(cell, heading): (&String, &Heading)| {
+            !heading.is_known_name() && divisions.is_division(cell)
+        };
+        let is_header =
+            has_headings && !zip(&record.cells, &header.headings).any(is_division_value);
+        is_header.then_some(header)
     }
 
     pub fn is_roster(&self) -> bool {
@@ -67,7 +75,9 @@ impl Header {
         // In a roster, "Name", "City" and "Age" are a child's.
         let is_roster = self.is_roster();
         let mut name_columns = self.list_columns(&headings::TEAM_NAME, rows);
-        if name_columns.is_empty() && !is_roster {
+        let has_age = self.headings.iter().any(Heading::is_bare_age);
+        let may_list_children = is_roster || (has_age && !self.has_column(&headings::CLUB));
+        if name_columns.is_empty() && !may_list_children {
             name_columns = self.list_columns(&headings::GENERIC_NAME, rows);
         }
         let city_vocabulary = if is_roster {

@@ -13,7 +13,15 @@ pub(super) struct Vocabulary {
 }
 
 pub(super) const TEAM_NAME: Vocabulary = Vocabulary {
-    names: &["teamname", "team", "teamnames", "teams", "squad"],
+    names: &[
+        "teamname",
+        "team",
+        "teamnames",
+        "teams",
+        "squad",
+        "teamclub",
+        "clubteam",
+    ],
     phrases: &[
         "team name",
         "teams name",
@@ -127,6 +135,7 @@ const UNRELATED_WORDS: &[&str] = &[
     "id",
     "logo",
     "manager",
+    "number",
     "parent",
     "phone",
     "player",
@@ -149,6 +158,9 @@ const ROSTER_PHRASES: &[&str] = &[
     "childs",
     "dob",
     "graduation year",
+    "guardian",
+    "parent",
+    "parents",
     "jersey number",
     "participant",
     "player first",
@@ -156,12 +168,16 @@ const ROSTER_PHRASES: &[&str] = &[
     "players name",
 ];
 
-/// A heading as lowercase words without punctuation.
+/// A heading as lowercase words, without punctuation or a hint in parentheses.
 pub(super) struct Heading(String);
 
 impl Heading {
     pub fn parse(cell: &str) -> Self {
-        Self(format!(" {} ", build_word_key(cell)))
+        let (heading, _hint) = cell.split_once('(').unwrap_or((cell, ""));
+        Self(format!(
+            " {} ",
+            build_word_key(&heading.replace('#', " number "))
+        ))
     }
 
     /// Returns `None` for no match. A lower rank is a better match.

@@ -4,11 +4,12 @@ use itertools::Itertools;
 
 use super::divisions::DivisionMatcher;
 use super::header::Header;
-use super::positions::{DEFAULT_CITY_INDEX, DEFAULT_COLUMN_COUNT, map_columns_by_position};
-use super::table::{Record, sample_column};
+use super::positions::{
+    DEFAULT_CITY_INDEX, DEFAULT_COLUMN_COUNT, count_columns, is_state_code, map_columns_by_position,
+};
+use super::table::Record;
 use super::types::{ColumnAmbiguity, ColumnMapping};
 use crate::setup::DivisionKey;
-use crate::text::MAX_NAME_LENGTH;
 
 pub(super) struct Layout {
     pub column_labels: Vec<String>,
@@ -73,6 +74,7 @@ pub(super) fn read_layout(
             Some(0) => false,
             Some(_) => DivisionKey::parse(text).is_age_and_level(),
         });
+    let max_width = header_record.map_or_else(|| count_columns(&rows), |record| record.cells.len());
     let build_entry = |(row, section_heading): (&&Record, &str)| Entry {
         line_number: row.line_number,
         name: row.get_cell(mapping.name).to_owned(),
@@ -82,7 +84,7 @@ pub(super) fn read_layout(
         level: row.get_cell(mapping.level).to_owned(),
         status: row.get_cell(mapping.status).to_owned(),
         section_heading: section_heading.to_owned(),
-        has_extra_cells: header.is_some() && row.get_width() > column_count,
+        has_extra_cells: row.get_width() > max_width,
     };
     Layout {
         column_labels: list_column_labels(header_record, &rows),
@@ -120,8 +122,7 @@ fn select_rows<'a>(
 
 /// Repairs a row in which an unquoted "Austin, TX" was split into two cells.
 fn join_city_and_state(record: &mut Record, city_index: usize, column_count: usize) {
-    let state = record.get_cell(Some(city_index + 1));
-    let is_state = state.len() == 2 && state.bytes().all(|byte| byte.is_ascii_alphabetic());
+    let is_state = is_state_code(record.get_cell(Some(city_index + 1)));
     if is_state && record.get_width() == column_count + 1 {
         let state = record.cells.remove(city_index + 1);
         record.cells[city_index] += &format!(", {state}");
@@ -136,11 +137,11 @@ fn list_column_labels(header: Option<&Record>, rows: &[&Record]) -> Vec<String> 
         .max()
         .unwrap_or(0);
     let get_label = |index| {
-        let first_value = sample_column(&records, index)
-            .first()
-            .copied()
-            .unwrap_or_default();
-        first_value.chars().take(MAX_NAME_LENGTH).collect()
+        let mut cells = records.iter().map(|record| record.get_cell(Some(index)));
+        cells
+            .find(|cell| !cell.is_empty())
+            .unwrap_or_default()
+            .to_owned()
     };
     (0..width).map(get_label).collect()
 }

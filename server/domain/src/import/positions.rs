@@ -18,7 +18,7 @@ pub(super) fn map_columns_by_position(
     rows: &[&Record],
     divisions: &DivisionMatcher,
 ) -> (ColumnMapping, Option<ColumnAmbiguity>) {
-    let width = rows.iter().map(|row| row.get_width()).max().unwrap_or(0);
+    let width = count_columns(rows);
     let is_margin = |index: &usize| {
         let values = sample_column(rows, *index);
         if values.is_empty() {
@@ -46,14 +46,39 @@ pub(super) fn map_columns_by_position(
     let has_only_names = indexes
         .iter()
         .all(|index| is_name_column(&sample_column(rows, *index)));
-    if indexes.len() >= DEFAULT_COLUMN_COUNT || !has_only_names {
+    let is_city = |index: &usize| is_city_column(&sample_column(rows, *index));
+    let has_early_city = indexes.iter().rev().skip(1).any(is_city);
+    if indexes.len() >= DEFAULT_COLUMN_COUNT || !has_only_names || has_early_city {
         return (mapping, Some(ColumnAmbiguity::MissingHeader));
     }
-    let mut indexes = indexes.into_iter();
-    mapping.name = indexes.next();
-    mapping.club = indexes.next();
-    mapping.city = indexes.next();
+    mapping.name = indexes.first().copied();
+    (mapping.club, mapping.city) = match indexes[..] {
+        [_, city] if is_city(&city) => (None, Some(city)),
+        _ => (indexes.get(1).copied(), indexes.get(2).copied()),
+    };
     (mapping, None)
+}
+
+/// Ignores the cells that a minority of rows has after the default columns.
+pub(super) fn count_columns(rows: &[&Record]) -> usize {
+    let widths = rows.iter().map(|row| row.get_width());
+    let count_wider_rows = |minimum| widths.clone().filter(|width| *width > minimum).count();
+    let max_width = widths.clone().max().unwrap_or(0);
+    if count_wider_rows(DEFAULT_COLUMN_COUNT) * 2 < count_wider_rows(1) {
+        return max_width.min(DEFAULT_COLUMN_COUNT);
+    }
+    max_width
+}
+
+/// True for a two-letter state or province code. "AA" is a level.
+pub(super) fn is_state_code(text: &str) -> bool {
+    text.len() == 2 && text != "AA" && text.bytes().all(|byte| byte.is_ascii_alphabetic())
+}
+
+/// True if most values have the form "Austin, TX".
+fn is_city_column(values: &[&str]) -> bool {
+    let states = values.iter().filter_map(|value| value.rsplit_once(", "));
+    states.filter(|(_, state)| is_state_code(state)).count() * 2 > values.len()
 }
 
 fn is_row_numbering(values: &[&str]) -> bool {

@@ -8,16 +8,20 @@ use regex::Regex;
 
 use crate::errors::{DomainResult, SetupError};
 use crate::limits::Limit;
-use crate::text::normalize_line;
+use crate::text::{MAX_NAME_LENGTH, normalize_line};
 
 /// In ascending priority: cells often contain commas, and rarely tabs.
-const DELIMITERS: [u8; 3] = *b",;\t";
+const DELIMITERS: [u8; 4] = *b"|,;\t";
 /// The number of leading records from which the layout is inferred.
 pub(super) const SAMPLE_SIZE: usize = 200;
 
 /// Matches the spaces in `a, "b, c"`, after which `csv` would read the quote as text.
 static SPACE_BEFORE_QUOTE_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
     Regex::new(r#"(?m)(^|[,;\t]) +("[^"])"#).expect("SPACE_BEFORE_QUOTE_PATTERN is valid")
+});
+
+static LIST_MARKER_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(r"(?m)^ *([0-9]{1,3}[.)]|[-*•]) +").expect("LIST_MARKER_PATTERN is valid")
 });
 
 /// A row that has at least one value. Cells are normalized to one line.
@@ -54,9 +58,12 @@ pub(super) fn parse_records(text: &str) -> DomainResult<Vec<Record>> {
         .replace("\r\n", "\n")
         .replace('\r', "\n")
         + "\n";
+    let text = LIST_MARKER_PATTERN.replace_all(&text, "");
     let text = SPACE_BEFORE_QUOTE_PATTERN.replace_all(&text, "$1$2");
+    let delimiter = detect_delimiter(&text);
+    Limit::ImportRowCount.check(count_rows(&text, delimiter))?;
 
-    let mut reader = build_reader(&text, detect_delimiter(&text));
+    let mut reader = build_reader(&text, delimiter);
     let mut fields = StringRecord::new();
     let mut records = Vec::new();
     let mut start = reader.position().clone();
@@ -77,7 +84,6 @@ pub(super) fn parse_records(text: &str) -> DomainResult<Vec<Record>> {
         }
         start = end;
     }
-    Limit::ImportRowCount.check(records.len())?;
     Ok(records)
 }
 
@@ -90,11 +96,20 @@ pub(super) fn sample_column<'a>(records: &[&'a Record], column_index: usize) -> 
     cells.filter(|cell| !cell.is_empty()).collect()
 }
 
-/// An empty quoted cell after a space is not matched by `SPACE_BEFORE_QUOTE_PATTERN`.
+/// Truncates a cell to one character past the longest valid name, which bounds all later work.
 fn normalize_cell(field: &str) -> String {
-    Some(normalize_line(field))
-        .filter(|cell| cell != "\"\"")
-        .unwrap_or_default()
+    match normalize_line(field).as_str() {
+        // `SPACE_BEFORE_QUOTE_PATTERN` does not match before an empty quoted cell.
+        "\"\"" => String::new(),
+        cell => cell.chars().take(MAX_NAME_LENGTH + 1).collect(),
+    }
+}
+
+fn count_rows(text: &str, delimiter: u8) -> usize {
+    let is_value = |byte: u8| byte != delimiter && !byte.is_ascii_whitespace();
+    text.lines()
+        .filter(|line| line.bytes().any(is_value))
+        .count()
 }
 
 /// Returns the delimiter that splits the most records.

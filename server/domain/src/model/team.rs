@@ -8,6 +8,7 @@ use super::{DivisionId, PoolId, TeamId};
 pub struct Team {
     pub id: TeamId,
     pub division_id: DivisionId,
+    #[schema(required)]
     pub pool_id: Option<PoolId>,
     pub name: String,
     pub club: String,

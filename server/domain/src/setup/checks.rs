@@ -34,7 +34,7 @@ pub(super) fn check_reassignable(
 }
 
 /// Normalizes a name that must differ from `other_names` in more than case, accents or spacing.
-pub(super) fn parse_unique_name<'a>(
+pub fn parse_unique_name<'a>(
     text: &str,
     mut other_names: impl Iterator<Item = &'a String>,
 ) -> DomainResult<String> {

@@ -14,8 +14,8 @@ pub(super) const AGE_RANGE: RangeInclusive<u8> = 4..=23;
 
 /// Words that distinguish no two divisions.
 const IGNORED_WORDS: &[&str] = &[
-    "age", "ages", "and", "class", "div", "division", "group", "old", "olds", "s", "u", "under",
-    "year", "years", "yo", "yr", "yrs",
+    "0", "age", "ages", "and", "class", "div", "division", "group", "old", "olds", "s", "u",
+    "under", "year", "years", "yo", "younger", "yr", "yrs",
 ];
 /// Words after which a number is an ordinal, as in "D4" or "Flight 5".
 const ORDINAL_PREFIXES: &[&str] = &["d", "div", "division", "flight", "grade", "level"];
@@ -127,9 +127,12 @@ pub fn infer_event_sport(tournament: &Tournament) -> Option<Sport> {
 fn split_words(name: &str) -> Vec<String> {
     let text = build_comparison_key(name).replace('\'', "");
     let mut words = WORD_PATTERN.find_iter(&text).map(|word| word.as_str());
-    let phrase = SYNONYMS.iter().fold(words.join(" "), |phrase, (from, to)| {
-        phrase.replace(from, to)
-    });
+    let mut phrase = words.join(" ");
+    for (from, to) in SYNONYMS {
+        if phrase.contains(from) {
+            phrase = phrase.replace(from, to);
+        }
+    }
     phrase.split_whitespace().map(str::to_owned).collect()
 }
 

@@ -24,7 +24,7 @@ fn first_row_with_heading_words_in_its_values_is_not_a_header() {
 #[test]
 fn generic_name_heading_is_the_team_name() {
     assert_eq!(
-        import_text("Name,Age\nHawks,12"),
+        import_text("Name,Age Group\nHawks,12.0"),
         [["Hawks", "", "", "12U"]]
     );
 }
@@ -123,4 +123,38 @@ fn headerless_columns_are_labelled_by_their_first_value() {
         preview_text("Hawks,,12U\nOwls,North,10U").column_labels,
         ["Hawks", "North", "12U"]
     );
+}
+
+#[test]
+fn generic_name_beside_an_age_is_not_mapped() {
+    let preview = preview_text("Name,Age\nEmma Quill,12");
+    assert_eq!(preview.ambiguity, Some(ColumnAmbiguity::MissingNameColumn));
+}
+
+#[test]
+fn team_named_like_a_heading_is_not_a_header() {
+    assert_eq!(
+        preview_text("Hawks,12U\nSquad,12U\nTeam Name Pending,10U").team_count,
+        3
+    );
+}
+
+#[test]
+fn heading_ignores_its_hint_but_not_a_number_sign() {
+    let text = "Team #,Team (as it should appear),Division (10U/12U)\n7,Hawks,12U";
+    assert_eq!(import_text(text), [["Hawks", "", "", "12U"]]);
+}
+
+#[test]
+fn headerless_city_is_recognized_by_its_state() {
+    assert_eq!(
+        import_text("Hawks\tAustin, TX\t12U"),
+        [["Hawks", "", "Austin, TX", "12U"]]
+    );
+}
+
+#[test]
+fn headerless_city_before_the_other_columns_is_ambiguous() {
+    let preview = preview_text("Austin, TX\tNorth Club\tHawks\t12U");
+    assert_eq!(preview.ambiguity, Some(ColumnAmbiguity::MissingHeader));
 }

@@ -179,3 +179,19 @@ fn existing_pools_are_not_rearranged() {
     .unwrap();
     assert_eq!(find_team(&tournament, "Hawks").pool_id, None);
 }
+
+#[test]
+fn ages_in_every_team_name_select_the_divisions() {
+    assert_eq!(
+        import_text("Hawks 12U\nU10 Owls"),
+        [["Hawks 12U", "", "", "12U"], ["U10 Owls", "", "", "10U"]]
+    );
+}
+
+#[test]
+fn age_in_only_some_team_names_selects_no_division() {
+    assert_eq!(
+        list_unknown_divisions(&preview_text("Hawks 12U\nOwls")),
+        [("", 2)]
+    );
+}

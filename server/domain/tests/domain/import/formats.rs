@@ -177,3 +177,15 @@ fn text_past_a_limit_is_refused() {
         );
     }
 }
+
+#[test]
+fn list_markers_are_ignored() {
+    assert_clean_result("1. Hawks;North Club;Austin, TX;12U\n• Águilas;;Waco;10U");
+}
+
+#[test]
+fn vertical_bars_separate_cells() {
+    assert_clean_result(
+        "| Team | Club | City | Division |\n|-|-|-|-|\n| Hawks | North Club | Austin, TX | 12U |\n| Águilas | | Waco | 10U |",
+    );
+}

@@ -135,3 +135,19 @@ fn director_cannot_include_a_duplicate() {
 fn director_can_exclude_a_valid_row() {
     assert_eq!(import_with_choice("Hawks\nOwls", 1, false), ["Owls"]);
 }
+
+#[test]
+fn one_headerless_row_with_extra_cells_is_flagged() {
+    assert_eq!(
+        list_errors(&preview_text(
+            "Hawks,,,12U\nOwls,,,12U,paid late\nFoxes,,,10U"
+        )),
+        [(2, ExtraCells)]
+    );
+}
+
+#[test]
+fn oversized_cell_is_truncated_in_the_preview() {
+    let preview = preview_text(&format!("{},,,12U", "x".repeat(100_000)));
+    assert_eq!(preview.rows[0].name.len(), 101);
+}
