@@ -1,0 +1,118 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Banner from '../../../components/ui/Banner';
+import Text from '../../../components/ui/Text';
+import type {
+  DivisionView,
+  EventView,
+  Team,
+} from '../../../services/generated/api';
+import type {DivisionGames} from '../hooks/useDivisionGames';
+
+interface Props {
+  event: EventView;
+  division: DivisionView;
+  /** The division's teams that are not withdrawn. */
+  teams: Team[];
+  poolCount: number;
+  games: DivisionGames;
+}
+
+/** Says what the director can or must do next in the division. */
+export default function DivisionNotice({
+  event,
+  division,
+  teams,
+  poolCount,
+  games,
+}: Props): ReactElement | null {
+  const {t} = useTranslation('teams');
+  const navigation = useNavigation();
+  const dryRunAction = {
+    label: t('notices.openDryRun'),
+    onPress: () => navigation.navigate('DryRun', {eventId: event.id}),
+  };
+
+  if (event.state === 'complete') {
+    return <Banner tone="neutral" message={t('notices.closed')} />;
+  }
+  if (poolCount === 0 || teams.length === 0) {
+    return null;
+  }
+  if (!games.hasActiveGames) {
+    return (
+      <Text variant="caption" color="foreground-subtle" className="px-1">
+        {t('notices.dragHint')}
+      </Text>
+    );
+  }
+
+  const lateTeams = teams.filter(
+    team => games.getTeamGames(team.id).length === 0,
+  );
+  if (lateTeams.length > 0) {
+    const hasPools = lateTeams.every(team => team.poolId);
+    return (
+      <Banner
+        tone="caution"
+        title={t('notices.missingGamesTitle', {
+          count: lateTeams.length,
+          name: lateTeams[0]?.name,
+        })}
+        message={t(
+          hasPools
+            ? 'notices.missingGamesMessage'
+            : 'notices.missingPoolMessage',
+        )}
+        action={hasPools ? dryRunAction : undefined}
+      />
+    );
+  }
+
+  const shortTeams = listTeamsBelowGameCount(
+    teams,
+    games,
+    division.poolGameCount ?? 0,
+  );
+  if (shortTeams.length > 0) {
+    return (
+      <Banner
+        tone="caution"
+        title={t('notices.shortTitle', {
+          count: shortTeams.length,
+          name: shortTeams[0]?.name,
+        })}
+        message={t('notices.missingGamesMessage')}
+        action={dryRunAction}
+      />
+    );
+  }
+  return event.state === 'draft' ? (
+    <Banner
+      title={t('notices.builtTitle')}
+      message={t('notices.builtMessage')}
+      action={dryRunAction}
+    />
+  ) : null;
+}
+
+/** Ignores the cancelled games against withdrawn teams. */
+function listTeamsBelowGameCount(
+  teams: Team[],
+  games: DivisionGames,
+  gameCount: number,
+): Team[] {
+  const teamIds = new Set<string | null>(teams.map(team => team.id));
+  return teams.filter(team => {
+    const poolGames = games
+      .getTeamGames(team.id)
+      .filter(
+        game =>
+          game.kind === 'pool' &&
+          (game.status !== 'cancelled' ||
+            (teamIds.has(game.homeTeamId) && teamIds.has(game.awayTeamId))),
+      );
+    return poolGames.length < gameCount;
+  });
+}

@@ -1,0 +1,41 @@
+import {useGetEvent} from '../../../hooks/events/useGetEvent';
+import {useRefusedInput} from '../../../hooks/writes/useRefusedInput';
+import type {SheetState} from '../sheets/SetupSheet';
+
+/** Returns the sheet in which the director corrects the refused write that they came to edit. */
+export function useRefusedWriteSheet(eventId: string): SheetState | undefined {
+  const event = useGetEvent(eventId).data;
+  const newDivision = useRefusedInput('createDivision');
+  const divisionEdit = useRefusedInput('updateDivision');
+  const newPool = useRefusedInput('createPool');
+  const poolEdit = useRefusedInput('renamePool');
+  const newTeam = useRefusedInput('createTeam');
+  const teamEdit = useRefusedInput('updateTeam');
+  const replacement = useRefusedInput('replaceTeam');
+  const assignment = useRefusedInput('assignTeam');
+
+  const division = event?.divisions.find(
+    ({id}) => id === divisionEdit?.divisionId,
+  );
+  const pool = event?.pools.find(({id}) => id === poolEdit?.id);
+  const poolDivisionId = (newPool ?? pool)?.divisionId;
+  const teamId = (teamEdit ?? replacement ?? assignment)?.team.id;
+  const team = event?.teams.find(({id}) => id === teamId);
+
+  if (division && divisionEdit?.changes.poolGameCount !== undefined) {
+    return {kind: 'poolGames', division};
+  }
+  if (newDivision || division) {
+    return {kind: 'division', division};
+  }
+  if (poolDivisionId) {
+    return {kind: 'pool', divisionId: poolDivisionId, pool};
+  }
+  if (newTeam) {
+    return {kind: 'createTeam', divisionId: newTeam.divisionId};
+  }
+  if (team && assignment) {
+    return {kind: 'moveTeam', team};
+  }
+  return team && {kind: replacement ? 'replaceTeam' : 'editTeam', team};
+}

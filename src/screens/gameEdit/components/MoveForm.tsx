@@ -1,0 +1,149 @@
+import ArrowSwapVertical from 'iconsax-react-native/dist/esm/ArrowSwapVertical';
+import {Fragment, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import GameCard from '../../../components/games/GameCard';
+import ActionBar from '../../../components/layout/ActionBar';
+import ScreenScrollView from '../../../components/layout/ScreenScrollView';
+import Banner from '../../../components/ui/Banner';
+import Button from '../../../components/ui/Button';
+import {useEventNames} from '../../../hooks/events/useEventNames';
+import {usePreviewMoves} from '../../../hooks/moves/usePreviewMoves';
+import {useUnsavedChangesGuard} from '../../../hooks/ui/useUnsavedChangesGuard';
+import {useQueuedWrite} from '../../../hooks/writes/useQueuedWrite';
+import type {EventView, GameView} from '../../../services/generated/api';
+import {hasFinalScore} from '../../../utils/gameResult';
+import {describeAudience} from '../describeAudience';
+import {showOutcomeToast} from '../showOutcomeToast';
+import {createDraft} from '../timeSlotDraft';
+import {useMoveDrafts} from '../useMoveDrafts';
+import MoveFeedback from './MoveFeedback';
+import OtherGameActions from './OtherGameActions';
+import StandingsInclusionSection from './StandingsInclusionSection';
+import TimeSlotFields from './TimeSlotFields';
+
+interface Props {
+  event: EventView;
+  /** The one or two games to edit. */
+  games: GameView[];
+  eventGames: GameView[];
+  onSecondGameChoose: (gameId: string) => void;
+}
+
+export default function MoveForm({
+  event,
+  games,
+  eventGames,
+  onSecondGameChoose,
+}: Props): ReactElement {
+  const {t} = useTranslation('moves');
+  const {timeZone} = event.venue;
+  const names = useEventNames(event.id);
+  const isClosed = event.state === 'complete';
+  const movableGames = games.filter(game => !isClosed && !hasFinalScore(game));
+  const [firstGame, secondGame] = movableGames;
+  const onlyGame = games.length === 1 ? games[0] : undefined;
+
+  const {moves, hasIncompleteDraft, hasUnsavedChanges, getDraft, setDraft} =
+    useMoveDrafts(movableGames, timeZone);
+  const {guardSheet, leaveScreen} = useUnsavedChangesGuard(hasUnsavedChanges);
+  const preview = usePreviewMoves(event.id, moves);
+  const moveGames = useQueuedWrite('moveGames', event.id);
+  const movedGames = movableGames.filter(game =>
+    moves.some(move => move.gameId === game.id),
+  );
+
+  function swapGames(first: GameView, second: GameView): void {
+    setDraft(first, createDraft(second, timeZone));
+    setDraft(second, createDraft(first, timeZone));
+    onSecondGameChoose(second.id);
+  }
+
+  function saveMoves(): void {
+    moveGames.mutate(
+      {moves},
+      {
+        onSuccess(outcome) {
+          showOutcomeToast(outcome, t('saved', {count: moves.length}));
+          leaveScreen();
+        },
+      },
+    );
+  }
+
+  return (
+    <>
+      <ScreenScrollView>
+        {firstGame?.start && secondGame?.start && (
+          <Button
+            label={t('swap.action')}
+            icon={ArrowSwapVertical}
+            variant="surface"
+            onPress={() => swapGames(firstGame, secondGame)}
+          />
+        )}
+        {games.map(game => (
+          <Fragment key={game.id}>
+            <GameCard game={game} names={names} timeZone={timeZone} showsDay />
+            {movableGames.includes(game) ? (
+              <TimeSlotFields
+                event={event}
+                subject={{gameId: game.id}}
+                currentTimeSlot={game}
+                value={getDraft(game)}
+                onChange={draft => setDraft(game, draft)}
+              />
+            ) : (
+              <Banner
+                tone="neutral"
+                message={t(isClosed ? 'locked.closed' : 'locked.final')}
+              />
+            )}
+          </Fragment>
+        ))}
+        {onlyGame && firstGame && (
+          <OtherGameActions
+            event={event}
+            game={onlyGame}
+            eventGames={eventGames}
+            onSwap={other => swapGames(onlyGame, other)}
+            onSaved={() => leaveScreen()}
+          />
+        )}
+        {onlyGame?.kind === 'pool' && !isClosed && (
+          <StandingsInclusionSection game={onlyGame} />
+        )}
+      </ScreenScrollView>
+      {firstGame && (
+        <>
+          <MoveFeedback
+            eventId={event.id}
+            error={preview.error}
+            conflicts={preview.data?.conflicts}
+            audience={describeAudience(
+              event,
+              movedGames.length > 0 ? movedGames : movableGames,
+            )}
+          />
+          <ActionBar>
+            <Button
+              label={
+                onlyGame?.status === 'cancelled'
+                  ? t('restore')
+                  : t('save', {count: Math.max(moves.length, 1)})
+              }
+              isDisabled={
+                moves.length === 0 ||
+                hasIncompleteDraft ||
+                preview.error?.isTransient === false
+              }
+              isLoading={moveGames.isPending}
+              onPress={saveMoves}
+              className="grow"
+            />
+          </ActionBar>
+        </>
+      )}
+      {guardSheet}
+    </>
+  );
+}
