@@ -24,6 +24,7 @@ export default async function startTestServer() {
   const environment = {
     DATABASE_URL: databaseUrl.href,
     PUBLIC_URL: process.env.E2E_SERVER_URL,
+    RUST_LOG: 'info',
     WEB_ROOT: path.join(PROJECT_ROOT, 'dist'),
   };
   const server = await startDevServer(port, environment, [
