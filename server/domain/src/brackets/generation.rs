@@ -31,7 +31,7 @@ pub fn generate_missing_games(tournament: &Tournament) -> DomainResult<Vec<Game>
 }
 
 /// Returns the games of one tier, or none if it has too few or too many entrants.
-pub fn generate_tier_games(tournament: &Tournament, entrants: &TierEntrants) -> Vec<Game> {
+pub(super) fn generate_tier_games(tournament: &Tournament, entrants: &TierEntrants) -> Vec<Game> {
     if find_size_issue(entrants).is_some() {
         return Vec::new();
     }

@@ -17,12 +17,15 @@ mod tiers;
 pub use advancement::{CorrectionPolicy, advance_teams};
 pub use claims::{EntrantGroup, SeedingIssue, list_seeding_issues};
 pub use entrants::{TierEntrants, list_entrants};
-pub use generation::{generate_missing_games, generate_tier_games};
+pub use generation::generate_missing_games;
 pub use labels::format_slot_label;
 pub use poolmates::find_poolmate_games;
 pub use queries::{
     get_bracket_position, get_confirmed_winning_side, is_game_needed, is_played, iter_slots,
     list_source_game_ids, list_tier_games,
 };
-pub use slot_assignment::{assign_slot, release_slot};
-pub use tiers::{add_tier, delete_tier, discard_tier_games, replace_seeded_team, update_tier};
+pub use slot_assignment::{assign_slot, is_assignable, release_slot};
+pub use tiers::{
+    add_tier, delete_tier, discard_tier_games, move_tier, preview_tier, replace_seeded_team,
+    update_tier,
+};

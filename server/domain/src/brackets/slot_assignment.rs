@@ -5,6 +5,10 @@ use super::queries::{is_game_needed, is_played, iter_slots};
 use crate::errors::{BracketError, DomainResult};
 use crate::model::{BracketSlot, Game, GameId, GameStatus, Side, TeamId, Tournament};
 
+pub fn is_assignable(tournament: &Tournament, game: &Game) -> bool {
+    is_game_needed(tournament, game) && !is_played(tournament, game)
+}
+
 /// Locks `team_id` into one side of a game that has not been played. If the team holds another
 /// seed, the team that it displaces takes that seed.
 pub fn assign_slot(
@@ -16,7 +20,7 @@ pub fn assign_slot(
 ) -> DomainResult<()> {
     let game = tournament.get_game(game_id)?;
     let team = tournament.get_team(team_id)?;
-    if is_played(tournament, game) || !is_game_needed(tournament, game) {
+    if !is_assignable(tournament, game) {
         return Err(BracketError::SlotNotAssignable { game_id }.into());
     }
     if team.is_withdrawn || team.division_id != game.division_id {

@@ -3,10 +3,13 @@
 use itertools::Itertools;
 
 use super::claims::MIN_TIER_SIZE;
+use super::entrants::list_entrants;
+use super::generation::generate_tier_games;
 use super::queries::{is_played, list_tier_games};
-use crate::errors::{BracketError, DomainResult, InputError, ResourceKind, SetupError};
+use crate::errors::{BracketError, DomainResult, InputError, ResourceKind};
 use crate::limits::{Limit, check_range};
 use crate::model::{SlotSource, TeamId, Tier, TierId, TierSeeding, Tournament};
+use crate::setup::check_unreferenced;
 use crate::text::{build_comparison_key, parse_name};
 
 const MAX_TIER_SIZE: u8 = Limit::TierSize.get_maximum() as u8;
@@ -15,7 +18,6 @@ const MAX_OVERALL_RANK: u16 = Limit::TeamCount.get_maximum() as u16;
 
 /// Adds `tier` below the other tiers of its division.
 pub fn add_tier(tournament: &mut Tournament, tier: Tier) -> DomainResult<()> {
-    Limit::TierCount.check(tournament.tiers.len() + 1)?;
     let tier = normalize_tier(tournament, tier)?;
     tournament.tiers.push(tier);
     Ok(())
@@ -30,6 +32,39 @@ pub fn update_tier(tournament: &mut Tournament, tier: Tier) -> DomainResult<()> 
     }
     *tournament.get_tier_mut(stored.id)? = tier;
     Ok(())
+}
+
+/// Gives a tier the index `order` among the tiers of its division, or the last index.
+pub fn move_tier(tournament: &mut Tournament, tier_id: TierId, order: usize) -> DomainResult<()> {
+    let tier = tournament.get_tier(tier_id)?.clone();
+    let tiers = &mut tournament.tiers;
+    tiers.retain(|other| other.id != tier_id);
+    let index = tiers
+        .iter()
+        .positions(|other| other.division_id == tier.division_id)
+        .nth(order);
+    tiers.insert(index.unwrap_or(tiers.len()), tier);
+    Ok(())
+}
+
+/// Returns a copy of `tournament` in which `tier` is saved and has newly generated games.
+pub fn preview_tier(tournament: &Tournament, mut tier: Tier) -> DomainResult<Tournament> {
+    let (tier_id, division_id) = (tier.id, tier.division_id);
+    normalize_entrants(tournament, &mut tier)?;
+    let mut preview = tournament.clone();
+    preview
+        .games
+        .retain(|game| game.get_tier_id() != Some(tier_id));
+    match preview.get_tier_mut(tier_id) {
+        Ok(stored) => *stored = tier,
+        Err(_) => preview.tiers.push(tier),
+    }
+    let games = (list_entrants(&preview, division_id).iter())
+        .filter(|entrants| entrants.tier.id == tier_id)
+        .flat_map(|entrants| generate_tier_games(&preview, entrants))
+        .collect_vec();
+    preview.games.extend(games);
+    Ok(preview)
 }
 
 pub fn delete_tier(tournament: &mut Tournament, tier_id: TierId) -> DomainResult<()> {
@@ -80,15 +115,9 @@ pub fn replace_seeded_team(tournament: &mut Tournament, old_team_id: TeamId, new
 }
 
 fn check_unused(tournament: &Tournament, tier_id: TierId) -> DomainResult<()> {
-    let games = list_tier_games(tournament, tier_id);
-    if games.is_empty() {
-        return Ok(());
-    }
-    Err(SetupError::InUse {
-        resource: ResourceKind::Tier,
-        game_ids: games.iter().map(|game| game.id).collect(),
-    }
-    .into())
+    check_unreferenced(tournament, ResourceKind::Tier, |game| {
+        game.get_tier_id() == Some(tier_id)
+    })
 }
 
 fn normalize_tier(tournament: &Tournament, mut tier: Tier) -> DomainResult<Tier> {
@@ -110,7 +139,7 @@ fn normalize_tier(tournament: &Tournament, mut tier: Tier) -> DomainResult<Tier>
 }
 
 /// Validates `tier.size` and `tier.seeding`, and removes repeated ranks and teams.
-pub(super) fn normalize_entrants(tournament: &Tournament, tier: &mut Tier) -> DomainResult<()> {
+fn normalize_entrants(tournament: &Tournament, tier: &mut Tier) -> DomainResult<()> {
     if let Some(size) = tier.size {
         Limit::TierSize.check(size.into())?;
         check_range("size", size, MIN_TIER_SIZE..=MAX_TIER_SIZE)?;

@@ -71,7 +71,7 @@ pub enum BracketSection {
 }
 
 /// How one side of a bracket game receives its team.
-#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize)]
+#[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct BracketSlot {
     pub source: SlotSource,

@@ -6,17 +6,15 @@ use itertools::Itertools;
 
 use super::proposal::{PlacingGroup, propose_placings};
 use crate::brackets::is_game_needed;
-use crate::errors::{BracketError, DomainResult, EventError, InputError, MissingPlacing};
+use crate::errors::{BracketError, DomainResult, InputError, MissingPlacing};
+use crate::events::AllowedStates;
 use crate::limits::{Limit, check_range};
 use crate::model::{EventState, GameId, GameStatus, Placing, TeamId, Tournament};
 
 /// Completes the event. `manual_placings` replace or add to those that the results decide, team
 /// by team. Unfinished games are cancelled without a score.
 pub fn close_event(tournament: &mut Tournament, manual_placings: &[Placing]) -> DomainResult<()> {
-    let state = tournament.event.state;
-    if !matches!(state, EventState::Published | EventState::InProgress) {
-        return Err(EventError::InvalidEventState { state }.into());
-    }
+    AllowedStates::Active.check(tournament.event.state)?;
     let game_ids = list_unconfirmed_game_ids(tournament);
     if !game_ids.is_empty() {
         return Err(BracketError::UnconfirmedScores { game_ids }.into());

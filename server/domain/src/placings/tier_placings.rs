@@ -8,7 +8,23 @@ use super::ProposedPlacing;
 use crate::brackets::{
     get_bracket_position, get_confirmed_winning_side, is_game_needed, iter_slots, list_tier_games,
 };
-use crate::model::{Game, Participant, Side, SlotSource, TeamId, TierId, Tournament};
+use crate::model::{EventState, Game, Participant, Side, SlotSource, TeamId, TierId, Tournament};
+
+/// Returns the recorded champions of a complete event, and otherwise the winner of the last final.
+pub fn list_champions(tournament: &Tournament, tier_id: TierId) -> Vec<TeamId> {
+    if tournament.event.state == EventState::Complete {
+        return (tournament.placings.iter())
+            .filter(|placing| placing.tier_id == Some(tier_id) && placing.rank == 1)
+            .map(|placing| placing.team_id)
+            .collect();
+    }
+    let finishes = list_finishes(tournament, tier_id);
+    finishes
+        .first()
+        .and_then(|(_, team_id)| *team_id)
+        .into_iter()
+        .collect()
+}
 
 /// `seeded` supplies the teams that are suggested for undecided placings.
 pub(super) fn propose_tier_placings(
@@ -16,9 +32,7 @@ pub(super) fn propose_tier_placings(
     seeded: &Tournament,
     tier_id: TierId,
 ) -> Vec<ProposedPlacing> {
-    let mut games = list_tier_games(tournament, tier_id);
-    games.retain(|game| is_game_needed(tournament, game));
-    let mut finishes = list_finishes(&games);
+    let mut finishes = list_finishes(tournament, tier_id);
 
     // A team that the director assigned again after its elimination keeps its best finish.
     let mut decided_team_ids = HashSet::new();
@@ -39,8 +53,10 @@ pub(super) fn propose_tier_placings(
         .collect()
 }
 
-/// Returns every rank that `games` award, best first, with its team if the game is decided.
-fn list_finishes(games: &[&Game]) -> Vec<(u16, Option<TeamId>)> {
+/// Returns every rank that a tier awards, best first, with its team if the game is decided.
+fn list_finishes(tournament: &Tournament, tier_id: TierId) -> Vec<(u16, Option<TeamId>)> {
+    let mut games = list_tier_games(tournament, tier_id);
+    games.retain(|game| is_game_needed(tournament, game));
     let rounds = (games.iter().rev()).chunk_by(|game| {
         get_bracket_position(game).map(|position| (position.section, position.round))
     });
@@ -51,8 +67,8 @@ fn list_finishes(games: &[&Game]) -> Vec<(u16, Option<TeamId>)> {
             let winning_side = get_confirmed_winning_side(game);
             let get_team = |side: Option<Side>| game.get_participant(side?).team_id;
             let game_id = game.id;
-            let winner_slot = find_slot(games, &SlotSource::WinnerOf { game_id });
-            let loser_slot = find_slot(games, &SlotSource::LoserOf { game_id });
+            let winner_slot = find_slot(&games, &SlotSource::WinnerOf { game_id });
+            let loser_slot = find_slot(&games, &SlotSource::LoserOf { game_id });
             match (winner_slot, loser_slot) {
                 // A final or a third-place game.
                 (None, _) => finishes.extend([

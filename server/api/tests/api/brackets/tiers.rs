@@ -1,0 +1,107 @@
+use super::fixtures::*;
+use crate::harness::*;
+
+#[tokio::test]
+async fn tier_with_only_the_minimum_fields_is_single_elimination() {
+    let app = TestApp::start().await;
+    let tournament = build_pooled_division(&[3, 3]);
+    let director = app.store_tournament(&tournament).await;
+    let body = json!({"name": "Gold", "placingsFrom": [{"poolRank": 1}, {"poolRank": 2}]});
+
+    let path = format!("/divisions/{}/tiers", tournament.divisions[0].id);
+    let tier = director.post(path, body.clone()).await.expect_success();
+
+    assert_eq!(tier["placingsFrom"], body["placingsFrom"]);
+    assert_eq!(tier["format"], json!(SINGLE_ELIMINATION));
+}
+
+#[tokio::test]
+async fn preview_shows_games_and_overlaps_and_stores_nothing() {
+    let app = TestApp::start().await;
+    let tournament = build_pooled_bracket(&[2, 2], seed_by_pool_ranks(&[1, 2]));
+    let director = app.store_tournament(&tournament).await;
+    let body = json!({"name": "", "placingsFrom": [{"poolRank": 2}]});
+
+    let path = format!("/divisions/{}/tier-preview", tournament.divisions[0].id);
+    let preview = director.post(path, body).await.expect_success();
+
+    assert_eq!(preview["tiers"][1]["games"][0]["awaySource"], "2nd Pool B");
+    assert_eq!(preview["issues"][0]["kind"], "overlap");
+    assert_eq!(
+        app.load_tournament(tournament.event.id).await.tiers,
+        tournament.tiers
+    );
+}
+
+#[tokio::test]
+async fn change_of_format_requires_discarding_the_games() {
+    let app = TestApp::start().await;
+    let tournament = build_seeded_bracket(4, SINGLE_ELIMINATION);
+    let director = app.store_tournament(&tournament).await;
+    let path = format!("/tiers/{}", tournament.tiers[0].id);
+
+    let refused = director
+        .patch(&path, json!({"format": DOUBLE_ELIMINATION}))
+        .await;
+    let accepted = director
+        .patch(
+            &path,
+            json!({"format": DOUBLE_ELIMINATION, "discardsGames": true}),
+        )
+        .await;
+
+    refused.expect_problem(409, "in_use");
+    assert_eq!(
+        accepted.expect_success()["format"],
+        json!(DOUBLE_ELIMINATION)
+    );
+    assert_eq!(app.load_tournament(tournament.event.id).await.games, []);
+}
+
+#[tokio::test]
+async fn edit_of_a_changed_name_is_stale() {
+    let app = TestApp::start().await;
+    let tournament = build_seeded_bracket(2, SINGLE_ELIMINATION);
+    let director = app.store_tournament(&tournament).await;
+    let body = json!({"name": "Platinum", "previous": {"name": "Silver"}});
+
+    let response = director
+        .patch(format!("/tiers/{}", tournament.tiers[0].id), body)
+        .await;
+
+    response.expect_problem(409, "stale_write");
+}
+
+#[tokio::test]
+async fn new_order_is_stored() {
+    let app = TestApp::start().await;
+    let mut tournament = build_pooled_bracket(&[2, 2], seed_by_pool_ranks(&[2]));
+    let tier_id = add_tier(&mut tournament, "Platinum", seed_by_pool_ranks(&[1])).id;
+    let director = app.store_tournament(&tournament).await;
+
+    director
+        .patch(format!("/tiers/{tier_id}"), json!({"order": 0}))
+        .await
+        .expect_success();
+
+    assert_eq!(
+        app.load_tournament(tournament.event.id).await.tiers[0].id,
+        tier_id
+    );
+}
+
+#[tokio::test]
+async fn tier_can_be_deleted_after_its_games() {
+    let app = TestApp::start().await;
+    let tournament = build_seeded_bracket(2, SINGLE_ELIMINATION);
+    let director = app.store_tournament(&tournament).await;
+    let path = format!("/tiers/{}", tournament.tiers[0].id);
+
+    director
+        .delete(format!("{path}/games"))
+        .await
+        .expect_success();
+    director.delete(path).await.expect_success();
+
+    assert_eq!(app.load_tournament(tournament.event.id).await.tiers, []);
+}
