@@ -29,7 +29,7 @@ export type RootStackParamList = {
   Game: CodeParams & {gameId: string};
   RulesSheet: CodeParams & {divisionId?: string};
   WhatIf: CodeParams & {poolId: string};
-  FinalPlacings: CodeParams;
+  FinalPlacings: CodeParams & {divisionId?: string};
 
   MyEvents: undefined;
   EventCreate: undefined;

@@ -8,6 +8,7 @@ export const PUBLIC_VIEW_NAMES: EventViewName[] = [
   'schedule',
   'standings',
   'rules',
+  'brackets',
   'announcements',
 ];
 

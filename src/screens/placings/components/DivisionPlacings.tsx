@@ -1,0 +1,88 @@
+import {useNavigation} from '@react-navigation/native';
+import {Fragment, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import DivisionChips from '../../../components/divisions/DivisionChips';
+import ScreenScrollView from '../../../components/layout/ScreenScrollView';
+import EmptyState from '../../../components/states/EmptyState';
+import HeroSkeleton from '../../../components/states/HeroSkeleton';
+import QueryState from '../../../components/states/QueryState';
+import ListCard from '../../../components/ui/ListCard';
+import {useEventNames} from '../../../hooks/events/useEventNames';
+import {useSelectedDivision} from '../../../hooks/events/useSelectedDivision';
+import {useGetPlacings} from '../../../hooks/placings/useGetPlacings';
+import type {EventView} from '../../../services/generated/api';
+import {formatGroupName} from '../../../utils/brackets/formatTier';
+import {groupBy} from '../../../utils/groupBy';
+import ChampionsCard from './ChampionsCard';
+import PlacingRow from './PlacingRow';
+
+interface Props {
+  event: EventView;
+  /** Defaults to the division that the event's tabs show. */
+  divisionId: string | undefined;
+  onDivisionChange: (divisionId: string) => void;
+}
+
+export default function DivisionPlacings({
+  event,
+  divisionId,
+  onDivisionChange,
+}: Props): ReactElement {
+  const {t} = useTranslation('placings');
+  const navigation = useNavigation();
+  const names = useEventNames(event.id);
+  const placingsQuery = useGetPlacings(event.id);
+  const {division: tabDivision} = useSelectedDivision(event);
+  const selectedId =
+    (event.divisions.find(({id}) => id === divisionId) ?? tabDivision)?.id ??
+    '';
+  const groups = groupBy(
+    placingsQuery.data?.placings.filter(
+      placing => placing.divisionId === selectedId,
+    ) ?? [],
+    placing => formatGroupName(placing, names),
+  );
+
+  return (
+    <>
+      <DivisionChips
+        divisions={event.divisions}
+        selectedId={selectedId}
+        onSelect={onDivisionChange}
+      />
+      <QueryState query={placingsQuery} skeleton={<HeroSkeleton />}>
+        {() => (
+          <ScreenScrollView key={selectedId} onRefresh={placingsQuery.refetch}>
+            {[...groups].map(([groupName, placings]) => (
+              <Fragment key={groupName}>
+                <ChampionsCard
+                  event={event}
+                  divisionId={selectedId}
+                  groupName={groupName}
+                  teamNames={placings
+                    .filter(({place}) => place === 1)
+                    .map(({teamId}) => names.getTeamName(teamId))}
+                />
+                <ListCard>
+                  {placings.map(({place, teamId}) => (
+                    <PlacingRow
+                      key={teamId}
+                      rank={place}
+                      teamName={names.getTeamName(teamId)}
+                      onPress={() =>
+                        navigation.navigate('Team', {code: event.code, teamId})
+                      }
+                    />
+                  ))}
+                </ListCard>
+              </Fragment>
+            ))}
+            {groups.size === 0 && (
+              <EmptyState artwork="trophy" title={t('final.emptyDivision')} />
+            )}
+          </ScreenScrollView>
+        )}
+      </QueryState>
+    </>
+  );
+}
