@@ -1,0 +1,72 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {createServer, EVENT_CODE} from '../support/fixtures';
+import {renderApp} from '../support/renderApp';
+import {
+  createBracketServer,
+  createBracketsView,
+  GOLD_TIER,
+} from './bracketFixtures';
+
+const BRACKETS_PATH = `/e/${EVENT_CODE}/brackets`;
+
+function createCompleteServer() {
+  const placings = [
+    {teamId: 'hawks', place: 1},
+    {teamId: 'owls', place: 1},
+    {teamId: 'foxes', place: 3},
+  ].map(placing => ({...placing, divisionId: 'division-1', tierId: 'gold'}));
+  return createServer(
+    {state: 'complete', tiers: [GOLD_TIER]},
+    {placings: {revision: 1, placings}},
+  );
+}
+
+test('acceptance check 3: a slot without a result names its source game', async () => {
+  await renderApp(BRACKETS_PATH, {server: createBracketServer()});
+
+  expect(await screen.findByText('Winner of W1-3')).toBeOnTheScreen();
+});
+
+test('a game shows its time and field', async () => {
+  await renderApp(BRACKETS_PATH, {server: createBracketServer()});
+
+  expect(await screen.findByText('Sat 10:00 AM · Field 2')).toBeOnTheScreen();
+});
+
+test('a tier without games says that it is not drawn', async () => {
+  const server = createBracketServer(createBracketsView({games: []}));
+  await renderApp(BRACKETS_PATH, {server});
+
+  expect(await screen.findByText(/hasn’t been drawn/)).toBeOnTheScreen();
+});
+
+test('a division without tiers offers the standings', async () => {
+  const server = createBracketServer(undefined, {tiers: []});
+  await renderApp(BRACKETS_PATH, {server});
+
+  expect(
+    await screen.findByRole('button', {name: 'See standings'}),
+  ).toBeOnTheScreen();
+});
+
+test('the schedule of a complete event opens its final placings', async () => {
+  await renderApp(`/e/${EVENT_CODE}`, {server: createCompleteServer()});
+
+  fireEvent.press(await screen.findByText('Champions and final placings'));
+
+  expect(await screen.findByLabelText('3rd place, Foxes')).toBeOnTheScreen();
+});
+
+test('sharing co-champions names both and links to their division', async () => {
+  const {services} = await renderApp(`/e/${EVENT_CODE}/placings`, {
+    server: createCompleteServer(),
+  });
+
+  fireEvent.press(await screen.findByLabelText('Share the 12U Gold champions'));
+
+  expect(services.shareLink).toHaveBeenCalledWith({
+    title: 'Hawks and Owls: 12U Gold co-champions at Lakeside Summer Slam',
+    url: `https://homestand.example/e/${EVENT_CODE}/placings?divisionId=division-1`,
+  });
+});

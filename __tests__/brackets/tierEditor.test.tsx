@@ -1,0 +1,159 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import type {SeedingIssue} from '../../src/services/generated/api';
+import {EVENT_ID} from '../support/fixtures';
+import {renderApp} from '../support/renderApp';
+import {
+  createBracketServer,
+  createBracketsView,
+  GOLD_TIER,
+} from './bracketFixtures';
+
+const TIERS_PATH = `/manage/${EVENT_ID}/brackets`;
+const NEW_TIER_PATH = `${TIERS_PATH}/division-1/tier`;
+const GOLD_TIER_PATH = `${NEW_TIER_PATH}?tierId=gold`;
+const UNCLAIMED_FOURTH: SeedingIssue = {
+  kind: 'unclaimed',
+  entrants: {kind: 'pool_rank', poolRank: 4, teamCount: 1},
+};
+
+async function pressSave() {
+  fireEvent.press(await screen.findByText('Save bracket'));
+}
+
+test('names a place that two tiers take', async () => {
+  const overlap: SeedingIssue = {
+    kind: 'overlap',
+    entrants: {kind: 'pool_rank', poolRank: 3, teamCount: 2},
+    tierIds: ['gold', 'silver'],
+  };
+  const tiers = [GOLD_TIER, {...GOLD_TIER, id: 'silver', name: 'Silver'}];
+  const server = createBracketServer(createBracketsView({}, [overlap]), {
+    tiers,
+  });
+  await renderApp(TIERS_PATH, {server, isSignedIn: true});
+
+  expect(
+    await screen.findByText('Gold and Silver each take 3rd place (2 teams).'),
+  ).toBeOnTheScreen();
+});
+
+test('the preview names a place that no tier takes', async () => {
+  const server = createBracketServer(
+    createBracketsView({}, [UNCLAIMED_FOURTH]),
+  );
+  await renderApp(GOLD_TIER_PATH, {server, isSignedIn: true});
+
+  expect(
+    await screen.findByText('No bracket takes 4th place (1 team).'),
+  ).toBeOnTheScreen();
+});
+
+test('a second tier defaults to the next name and the unclaimed places', async () => {
+  const server = createBracketServer(
+    createBracketsView({}, [UNCLAIMED_FOURTH]),
+  );
+  server.setResponse('POST /divisions/:id/tiers', GOLD_TIER);
+  await renderApp(NEW_TIER_PATH, {server, isSignedIn: true});
+
+  await pressSave();
+
+  await waitFor(() =>
+    expect(
+      server.findRequests('POST /divisions/:id/tiers')[0]?.body,
+    ).toMatchObject({
+      name: 'Silver',
+      seeding: {kind: 'pool_ranks', poolRanks: [4]},
+    }),
+  );
+});
+
+test('a division without pools is seeded in the order that the director sets', async () => {
+  const server = createBracketServer(undefined, {tiers: [], pools: []});
+  server.setResponse('POST /divisions/:id/tiers', GOLD_TIER);
+  await renderApp(NEW_TIER_PATH, {server, isSignedIn: true});
+
+  fireEvent.press(await screen.findByLabelText('Move Owls up'));
+  await pressSave();
+
+  await waitFor(() =>
+    expect(
+      server.findRequests('POST /divisions/:id/tiers')[0]?.body,
+    ).toMatchObject({
+      seeding: {
+        kind: 'seed_order',
+        teamIds: ['owls', 'hawks', 'foxes', 'bears'],
+      },
+    }),
+  );
+});
+
+test('a size out of range shows its message beside the field', async () => {
+  await renderApp(GOLD_TIER_PATH, {
+    server: createBracketServer(),
+    isSignedIn: true,
+  });
+
+  fireEvent.changeText(await screen.findByLabelText('Bracket size'), '65');
+  await pressSave();
+
+  expect(
+    await screen.findByText('Enter 2 to 64, or leave it empty.'),
+  ).toBeOnTheScreen();
+});
+
+test('renaming a tier keeps its games', async () => {
+  const server = createBracketServer();
+  await renderApp(GOLD_TIER_PATH, {server, isSignedIn: true});
+
+  fireEvent.changeText(await screen.findByLabelText('Bracket name'), 'Elite');
+  await pressSave();
+
+  await waitFor(() =>
+    expect(server.findRequests('PATCH /tiers/:id')[0]?.body).toMatchObject({
+      name: 'Elite',
+      discardsGames: false,
+    }),
+  );
+});
+
+test('a new format discards the games after a confirmation', async () => {
+  const server = createBracketServer();
+  await renderApp(GOLD_TIER_PATH, {server, isSignedIn: true});
+
+  fireEvent.press(await screen.findByText('Double'));
+  await pressSave();
+  fireEvent.press(await screen.findByText('Save and redraw'));
+
+  await waitFor(() =>
+    expect(server.findRequests('PATCH /tiers/:id')).toMatchObject([
+      {body: {format: {kind: 'double_elimination'}, discardsGames: true}},
+    ]),
+  );
+});
+
+test('a tier added offline appears in the list', async () => {
+  const server = createBracketServer(
+    createBracketsView({}, [UNCLAIMED_FOURTH]),
+  );
+  const {setOnline} = await renderApp(TIERS_PATH, {server, isSignedIn: true});
+  fireEvent.press(await screen.findByText('Add a bracket'));
+  await setOnline(false);
+
+  await pressSave();
+
+  expect(await screen.findByLabelText('Options for Silver')).toBeOnTheScreen();
+});
+
+test('deleting a tier removes its games first', async () => {
+  const server = createBracketServer();
+  server.setResponse('DELETE /tiers/:id/games', {});
+  await renderApp(TIERS_PATH, {server, isSignedIn: true});
+
+  fireEvent.press(await screen.findByLabelText('Options for Gold'));
+  fireEvent.press(await screen.findByText('Delete bracket'));
+  fireEvent.press(await screen.findByText('Delete Gold'));
+
+  expect(await screen.findByText('No brackets in 12U yet')).toBeOnTheScreen();
+  expect(server.findRequests('DELETE /tiers/:id/games')).toHaveLength(1);
+});

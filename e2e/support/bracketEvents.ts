@@ -1,0 +1,55 @@
+import type {DivisionDefinition} from '../../dev/demo/createEvent';
+
+const TOWNS = [
+  'Austin',
+  'Bastrop',
+  'Cedar Park',
+  'Dripping Springs',
+  'Elgin',
+  'Hutto',
+  'Kyle',
+  'Leander',
+];
+const MASCOTS = [
+  'Hawks',
+  'Owls',
+  'Foxes',
+  'Bears',
+  'Storm',
+  'Blaze',
+  'Comets',
+  'Outlaws',
+];
+
+export const SIXTY_FOUR_TEAM_DIVISION: DivisionDefinition = {
+  name: '12U',
+  poolGameCount: 2,
+  pools: TOWNS.map(town => MASCOTS.map(mascot => `${town} ${mascot}`)),
+  tiers: [
+    {
+      name: 'Championship',
+      poolRanks: [1, 2, 3, 4, 5, 6, 7, 8],
+      format: {kind: 'single_elimination', hasThirdPlaceGame: true},
+    },
+  ],
+};
+
+export const DOUBLE_ELIMINATION_DIVISION: DivisionDefinition = {
+  name: '14U',
+  pools: [
+    [
+      'Northwest Williamson County Thunderbirds',
+      'Stingrays',
+      'Breakers',
+      'Pelicans',
+    ],
+    ['Greater San Antonio Diamond Elite Select', 'Sandpipers', 'Marlins'],
+  ],
+  tiers: [
+    {
+      name: 'Gold',
+      poolRanks: [1, 2, 3, 4],
+      format: {kind: 'double_elimination'},
+    },
+  ],
+};
