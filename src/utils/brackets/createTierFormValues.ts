@@ -74,6 +74,11 @@ export function createTierFormValues(
         tier => tier.divisionId === divisionId && tier.name === name,
       ),
   );
+  const format = {
+    kind: 'single_elimination' as const,
+    hasThirdPlaceGame: false,
+    ...settings.format,
+  };
   return {
     name: settings.name ?? unusedName ?? '',
     size: settings.size ?? null,
@@ -81,10 +86,6 @@ export function createTierFormValues(
       ...suggestSeeding(event, divisionId, issues),
       ...settings.seeding,
     },
-    format: {
-      kind: 'single_elimination',
-      hasThirdPlaceGame: false,
-      ...settings.format,
-    },
+    format,
   };
 }

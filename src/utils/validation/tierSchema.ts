@@ -59,7 +59,10 @@ export const tierStructureSchema = z.object({
 });
 
 export const tierSchema = tierStructureSchema.extend({
-  name: z.string().trim().min(1, {error: () => t('brackets:editor.errors.name')}),
+  name: z
+    .string()
+    .trim()
+    .min(1, {error: () => t('brackets:editor.errors.name')}),
 });
 
 export type TierFormValues = z.infer<typeof tierSchema>;

@@ -50,8 +50,8 @@ export default function SeedOrderField({control, teams}: Props): ReactElement {
                   name={name}
                   index={index}
                   itemCount={teamIds.length}
-                  onMove={(fromIndex, toIndex) =>
-                    field.onChange(moveItem(teamIds, fromIndex, toIndex))
+                  onMove={toIndex =>
+                    field.onChange(moveItem(teamIds, index, toIndex))
                   }
                 />
               }
