@@ -18,6 +18,7 @@ import {useCurrentTime} from '../../../hooks/ui/useCurrentTime';
 import type {Team} from '../../../services/generated/api';
 import {findActiveGame, includesTeam} from '../../../utils/gameSelectors';
 import {joinDetails} from '../../../utils/joinDetails';
+import BracketPathSection from './BracketPathSection';
 import CalendarButton from './CalendarButton';
 
 interface Props extends EventWithGames {
@@ -89,6 +90,7 @@ export default function TeamDetails({event, games, team}: Props): ReactElement {
         <Fragment key={game.id}>{renderGame(game)}</Fragment>
       ))}
       <TeamStandingsSection event={event} teamId={team.id} />
+      <BracketPathSection event={event} team={team} names={names} />
     </>
   );
 }

@@ -14,7 +14,10 @@ export default function UpdatedLabel({
   const {t} = useTranslation('event');
   const now = useCurrentTime();
   return (
-    <Text variant="caption" color="foreground-subtle">
+    <Text
+      variant="caption"
+      color="foreground-subtle"
+      className="min-w-[3.5rem] flex-1 py-1 text-right">
       {now - updatedAt < RECENT_UPDATE_MS
         ? t('schedule.updatedNow')
         : t('schedule.updatedAt', {time: formatPastTime(updatedAt, now)})}
