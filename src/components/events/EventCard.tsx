@@ -61,10 +61,14 @@ export default function EventCard({
           <Text
             variant="caption"
             color="foreground-subtle"
-            className="uppercase">
+            allowFontScaling={false}
+            className="uppercase web:text-[12px] web:leading-[17px]">
             {formatDate(event.startDate, 'month')}
           </Text>
-          <Text variant="title">
+          <Text
+            variant="title"
+            allowFontScaling={false}
+            className="web:text-[18px] web:leading-[24px]">
             {formatDate(event.startDate, 'dayOfMonth')}
           </Text>
         </View>

@@ -27,7 +27,7 @@ export default function HeroTimeSlot({
   }
   return (
     <Text variant="display" color="on-hero">
-      {formatTime(game.start, timeZone)} ·{' '}
+      {formatTime(game.start, timeZone)}&nbsp;·{' '}
       <Text variant="display" color="accent">
         {names.getFieldName(game.fieldId)}
       </Text>

@@ -11,7 +11,7 @@ export default function ChipRow({children}: PropsWithChildren): ReactElement {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{gap: 8, paddingHorizontal}}>
+        contentContainerStyle={{gap: 6, paddingHorizontal}}>
         {children}
       </ScrollView>
     </View>

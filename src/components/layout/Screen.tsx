@@ -11,8 +11,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useContentPadding} from '../../hooks/ui/useContentPadding';
 import IconButton from '../ui/IconButton';
-import Text from '../ui/Text';
 import ScreenFrame from './ScreenFrame';
+import ScreenTitle from './ScreenTitle';
 
 /** An element that a group of routes shows under each of its headers. */
 export const HeaderNoticeContext = createContext<ReactNode>(null);
@@ -47,26 +47,7 @@ export default function Screen({
             label={t('actions.back')}
             onPress={() => navigation.goBack()}
           />
-          <View className="flex-1">
-            {title ? (
-              <Text
-                role="heading"
-                variant="title"
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.4}>
-                {title}
-              </Text>
-            ) : null}
-            {subtitle ? (
-              <Text
-                variant="caption"
-                color="foreground-subtle"
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.4}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
+          <ScreenTitle title={title} subtitle={subtitle} />
           {headerRight}
         </View>
         {headerNotice}

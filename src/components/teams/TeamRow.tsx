@@ -33,7 +33,7 @@ export default function TeamRow({
   const content = (
     <>
       <TeamMonogram teamName={isPlaceholder ? undefined : name} />
-      <View className="shrink py-0.5">
+      <View className="shrink py-1">
         <Text
           variant={isPlaceholder ? 'body' : 'headline'}
           color={isPlaceholder || isMuted ? 'foreground-subtle' : 'foreground'}>

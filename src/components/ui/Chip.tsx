@@ -39,7 +39,8 @@ export default function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       className={joinClasses(
-        'min-h-11 min-w-11 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+        'min-h-11 min-w-11 max-w-64 flex-row items-center justify-center gap-1 rounded-full border',
+        kind === 'choice' ? 'px-3.5' : 'px-3',
         isSelected
           ? 'border-foreground bg-foreground'
           : 'border-outline bg-surface',

@@ -3,7 +3,8 @@ import {Text as NativeText, type TextProps} from 'react-native';
 import {joinClasses} from '../../utils/joinClasses';
 
 const VARIANT_CLASSES = {
-  display: 'font-bold text-display tracking-[-0.5px]',
+  display:
+    'font-bold text-display tracking-[-0.5px] web:text-[length:min(1.75rem,42px)] web:leading-[1.215]',
   title: 'font-bold text-title tracking-[-0.2px]',
   headline: 'font-semibold text-headline',
   input: 'font-medium text-input',
@@ -28,6 +29,9 @@ const COLOR_CLASSES = {
   'on-hero-subtle': 'text-on-hero-subtle',
 };
 
+/** Display text is large already, and a word of it must fit a 320-point screen. */
+const MAX_DISPLAY_FONT_SCALE = 1.5;
+
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 interface Props extends TextProps {
@@ -43,6 +47,9 @@ export default function Text({
 }: Props): ReactElement {
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined
+      }
       className={joinClasses(
         VARIANT_CLASSES[variant],
         COLOR_CLASSES[color],
