@@ -69,6 +69,19 @@ test('an event that was never opened loads when the device reconnects', async ()
   expect(await screen.findByText('Hawks')).toBeOnTheScreen();
 });
 
+test('an error stays on screen during an automatic retry', async () => {
+  const server = createServer();
+  server.isReachable = false;
+  const {setOnline} = await renderApp(EVENT_PATH, {server});
+  await screen.findByText(/can’t reach Homestand/);
+  server.setResponse('GET /*', () => new Promise(() => {}));
+
+  await setOnline(true);
+
+  await waitFor(() => expect(server.findRequests('GET /*')).toHaveLength(1));
+  expect(screen.getByText(/can’t reach Homestand/)).toBeOnTheScreen();
+});
+
 test('a change on the server appears without a refresh', async () => {
   const {server} = await openEvent();
 

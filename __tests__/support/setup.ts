@@ -1,6 +1,8 @@
 import watermelonLogger from '@nozbe/watermelondb/utils/common/logger';
-import {configure} from '@testing-library/react-native';
+import {notifyManager, timeoutManager} from '@tanstack/react-query';
+import {act, configure} from '@testing-library/react-native';
 
+import {useFilterStore} from '../../src/store/filterStore';
 import '../../translations/i18n';
 
 jest.mock(
@@ -13,6 +15,22 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 
 watermelonLogger.silence();
+
+notifyManager.setNotifyFunction(notify => act(notify));
+
+// React Query's garbage collection timers would keep the process alive for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    timer.unref?.();
+    return timer;
+  },
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: timer => clearInterval(timer),
+});
+
+beforeEach(() => useFilterStore.setState(useFilterStore.getInitialState()));
 
 // A lazily imported screen is transformed while a query waits for it.
 configure({asyncUtilTimeout: 30_000});

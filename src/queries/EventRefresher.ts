@@ -1,4 +1,4 @@
-import type {QueryClient} from '@tanstack/react-query';
+import {timeoutManager, type QueryClient} from '@tanstack/react-query';
 
 import {getEventQueryKey} from './eventQueries';
 
@@ -31,7 +31,9 @@ export class EventRefresher {
       state.remainingAttempts -= 1;
       await Promise.all([
         this.invalidateOlderViews(eventId, state.revision),
-        new Promise(resolve => setTimeout(resolve, MIN_REFRESH_INTERVAL_MS)),
+        new Promise(resolve =>
+          timeoutManager.setTimeout(resolve, MIN_REFRESH_INTERVAL_MS),
+        ),
       ]);
     }
     this.activeRefreshes.delete(eventId);

@@ -12,6 +12,10 @@ import {schedulingRefusals} from './schedulingRefusals';
 import {setupRefusals} from './setupRefusals';
 import type {RefusalMessages} from './RefusalMessages';
 
+/** Only the slip page receives these codes, and it words them itself. */
+type SlipCode =
+  'game_already_final' | 'game_not_on_slip' | 'score_confirmed' | 'stale_teams';
+
 const refusalMessages: RefusalMessages = {
   ...bracketRefusals,
   ...eventRefusals,
@@ -21,7 +25,7 @@ const refusalMessages: RefusalMessages = {
   ...rulesRefusals,
   ...schedulingRefusals,
   ...setupRefusals,
-};
+} satisfies Required<Omit<RefusalMessages, SlipCode>>;
 
 /** Returns the sentence that tells the user why `error` happened. */
 export function describeError(error: unknown, lookup?: EventLookup): string {

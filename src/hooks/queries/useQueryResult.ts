@@ -1,5 +1,5 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 
 import {isNotFoundError, type ApiError} from '../../services/ApiError';
 import {useDelayedFlag} from '../runtime/useDelayedFlag';
@@ -24,7 +24,8 @@ export interface QueryResult<Data> {
 export function useQueryResult<Data>(
   query: UseQueryResult<Data>,
 ): QueryResult<Data> {
-  const {data, error, dataUpdatedAt, refetch: refetchQuery} = query;
+  const {data, dataUpdatedAt, refetch: refetchQuery} = query;
+  const error = useLastError(query);
   const isOnline = useIsOnline();
   const isSlow = useDelayedFlag(query.isFetching, SLOW_RESPONSE_MS);
   const hasData = data !== undefined;
@@ -42,4 +43,17 @@ export function useQueryResult<Data>(
     updatedAt: dataUpdatedAt,
     refetch,
   };
+}
+
+/** React Query clears the error while it refetches a query without data, which would show the skeleton again. */
+function useLastError({
+  error,
+  errorUpdateCount,
+  isPending,
+}: UseQueryResult<unknown>): ApiError | null {
+  const [lastError, setLastError] = useState(error);
+  if (error && error !== lastError) {
+    setLastError(error);
+  }
+  return isPending && errorUpdateCount > 0 ? lastError : error;
 }
