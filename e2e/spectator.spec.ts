@@ -1,0 +1,134 @@
+import {createEvent} from '../dev/demo/createEvent';
+import {fetchGames} from '../dev/demo/playGames';
+import {expectNoSeriousAxeViolation} from './support/accessibility';
+import {expect, test} from './support/fixtures';
+import {doubleTextSize} from './support/textSize';
+
+const MAX_FIRST_VISIT_BYTES = 400_000;
+const LONG_TEAM_NAME = 'Northwest Travis County Thunderbirds Red';
+const EVENT = {
+  startDayOffset: 1,
+  divisions: [
+    {
+      name: '12U',
+      pools: [['Hawks', 'Owls', 'Foxes', LONG_TEAM_NAME]],
+      tiers: [{name: 'Gold', poolRanks: [1, 2]}],
+    },
+  ],
+};
+
+test('a first visit to an event transfers at most 400 kB of JavaScript', async ({
+  page,
+  director,
+}) => {
+  const event = await createEvent(director, EVENT);
+  await page.goto(`/e/${event.code}`);
+  await expect(page.getByTestId('game-card').first()).toBeVisible();
+
+  const byteCount = await page.evaluate(() =>
+    (performance.getEntriesByType('resource') as PerformanceResourceTiming[])
+      .filter(entry => entry.name.endsWith('.js'))
+      .reduce((sum, entry) => sum + entry.encodedBodySize, 0),
+  );
+
+  console.log(`First visit: ${byteCount} bytes of JavaScript`);
+  expect(byteCount).toBeGreaterThan(0);
+  expect(byteCount).toBeLessThanOrEqual(MAX_FIRST_VISIT_BYTES);
+});
+
+test('a tab keeps its URL and title after a reload', async ({
+  page,
+  director,
+}) => {
+  const event = await createEvent(director, EVENT);
+  await page.goto(`/e/${event.code}`);
+  await page.getByRole('tab', {name: 'Venue'}).click();
+  await expect(page).toHaveURL(`/e/${event.code}/venue`);
+
+  await page.reload();
+
+  await expect(page.getByRole('button', {name: 'Directions'})).toBeVisible();
+  await expect(page).toHaveTitle(`Venue · ${event.name} · Homestand`);
+});
+
+test('Back from a deep link to a team opens its event', async ({
+  page,
+  director,
+}) => {
+  const event = await createEvent(director, EVENT);
+  await page.goto(`/e/${event.code}/teams/${event.teams[0].id}`);
+  await expect(page.getByRole('heading', {name: 'Hawks'})).toBeVisible();
+
+  await page.getByRole('button', {name: 'Back'}).click();
+
+  await expect(
+    page.getByRole('tab', {name: 'Schedule', selected: true}),
+  ).toBeVisible();
+  await expect(page).toHaveURL(`/e/${event.code}`);
+});
+
+test('the schedule opens at the current games', async ({page, director}) => {
+  const event = await createEvent(director, {...EVENT, fieldCount: 1});
+  const lastGame = (await fetchGames(director, event)).findLast(
+    game => game.start,
+  );
+  await page.clock.setFixedTime(lastGame.start);
+
+  await page.goto(`/e/${event.code}`);
+
+  await expect(page.getByText('12U Gold W1-1')).toBeInViewport();
+});
+
+test('game cards fit 320 points at 200% text', async ({page, director}) => {
+  const event = await createEvent(director, EVENT);
+  await page.setViewportSize({width: 320, height: 640});
+  await page.goto(`/e/${event.code}`);
+  const card = page
+    .getByTestId('game-card')
+    .filter({hasText: LONG_TEAM_NAME})
+    .first();
+  await card.waitFor();
+
+  await doubleTextSize(page);
+
+  expect(
+    await card.evaluate(element => element.scrollWidth - element.clientWidth),
+  ).toBe(0);
+});
+
+test('spectator screens have no serious accessibility violation', async ({
+  page,
+  director,
+}) => {
+  const event = await createEvent(director, EVENT);
+  await page.goto('/');
+  await page.getByRole('searchbox').fill(event.code);
+  await page.getByText('1 tournament').waitFor();
+  await expectNoSeriousAxeViolation(page);
+
+  await page.getByRole('button', {name: event.name}).click();
+  await page.getByTestId('game-card').first().waitFor();
+  await expectNoSeriousAxeViolation(page);
+
+  await page.getByRole('button', {name: 'Field', exact: true}).click();
+  await expect(page.getByRole('radio', {name: 'All fields'})).toBeInViewport();
+  await expectNoSeriousAxeViolation(page);
+  await page.keyboard.press('Escape');
+
+  await page.emulateMedia({colorScheme: 'dark'});
+  await page.getByRole('tab', {name: 'Venue'}).click();
+  await page.getByText('Rules sheet').waitFor();
+  await expectNoSeriousAxeViolation(page);
+
+  await page.getByRole('tab', {name: 'Schedule'}).click();
+  await page
+    .getByRole('button', {name: /Hawks versus|versus Hawks/})
+    .first()
+    .click();
+  await page.getByText('Away', {exact: true}).waitFor();
+  await expectNoSeriousAxeViolation(page);
+
+  await page.getByRole('button', {name: 'Hawks', exact: true}).click();
+  await page.getByText('Bracket path').waitFor();
+  await expectNoSeriousAxeViolation(page);
+});
