@@ -16,7 +16,7 @@ import {openWebSocket} from './src/platform/openWebSocket';
 import SlipScreen from './src/screens/slip/SlipScreen';
 import {apiClient} from './src/services/apiClient';
 import {EventSockets} from './src/services/EventSockets';
-import {useSlipStore} from './src/store/slipStore';
+import {reloadSlipStore} from './src/store/slipStore';
 import scoreForm from './translations/en/scoreForm.json';
 import slip from './translations/en/slip.json';
 
@@ -26,7 +26,7 @@ i18next.use(initReactI18next).init({
   interpolation: {escapeValue: false},
 });
 
-window.addEventListener('storage', () => useSlipStore.persist.rehydrate());
+window.addEventListener('storage', reloadSlipStore);
 
 if (!__DEV__) {
   navigator.serviceWorker?.register('/slip-worker.js', {scope: '/s/'});

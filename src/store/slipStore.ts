@@ -9,6 +9,8 @@ import type {
 import {createId} from '../utils/createId';
 import type {ScoreFormValues} from '../utils/validation/scoreSchema';
 
+const MAX_RESPONSE_DELAY_MS = 20_000;
+
 /** A start or score that the server has not accepted. */
 export interface SlipSubmission {
   /** The game as the umpire saw it. */
@@ -51,11 +53,16 @@ export const useSlipStore = create<SlipState>()(
   ),
 );
 
+export function reloadSlipStore(): void {
+  // `persist` is undefined in a browser that blocks storage.
+  useSlipStore.persist?.rehydrate();
+}
+
 /** Each scan of a slip opens a new tab, so every update starts from the stored state. */
 function updateState(
   getChanges: (state: SlipState) => Partial<SlipState>,
 ): void {
-  useSlipStore.persist.rehydrate();
+  reloadSlipStore();
   useSlipStore.setState(getChanges);
 }
 
@@ -120,14 +127,16 @@ export function listUnsentSubmissions(
   );
 }
 
-/** Caches `view` unless a later revision of it is cached, and returns the later of the two. */
+/** Caches and returns `view`, or returns the cached view if `view` arrived out of order. */
 export function cacheSlipView(token: string, view: SlipView): SlipView {
   const {cachedSlip} = useSlipStore.getState();
-  const isOutdated =
-    cachedSlip?.token === token && cachedSlip.view.revision > view.revision;
-  const latestView = isOutdated ? cachedSlip.view : view;
-  updateState(() => ({
-    cachedSlip: {token, view: latestView, updatedAt: Date.now()},
-  }));
-  return latestView;
+  if (
+    cachedSlip?.token === token &&
+    cachedSlip.view.revision > view.revision &&
+    Date.now() - cachedSlip.updatedAt < MAX_RESPONSE_DELAY_MS
+  ) {
+    return cachedSlip.view;
+  }
+  updateState(() => ({cachedSlip: {token, view, updatedAt: Date.now()}}));
+  return view;
 }

@@ -1,4 +1,6 @@
+import {usePreventRemove} from '@react-navigation/native';
 import Add from 'iconsax-react-native/dist/esm/Add';
+import ArrowSwapVertical from 'iconsax-react-native/dist/esm/ArrowSwapVertical';
 import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -26,6 +28,8 @@ export default function GamesScreen({
   const canEdit =
     query.data?.event.state !== 'complete' && Boolean(query.data?.games.length);
 
+  usePreventRemove(selectedIds !== undefined, () => setSelectedIds(undefined));
+
   const toggleGame = useCallback((gameId: string) => {
     setSelectedIds((ids = []) =>
       ids.includes(gameId)
@@ -50,10 +54,9 @@ export default function GamesScreen({
         canEdit &&
         !selectedIds && (
           <View className="flex-row gap-2">
-            <Button
+            <IconButton
+              icon={ArrowSwapVertical}
               label={t('games.select')}
-              variant="surface"
-              size="small"
               onPress={() => setSelectedIds([])}
             />
             <IconButton

@@ -4,7 +4,7 @@ import * as z from 'zod/mini';
 import type {GameView, ScoreInput} from '../../services/generated/api';
 import {formatInnings, parseInnings} from '../innings';
 
-export const MAX_RUNS = 99;
+const MAX_RUNS = 99;
 const MAX_DEFENSIVE_OUTS = 99;
 
 export interface ScoreFormValues {
@@ -73,9 +73,9 @@ export function stepRuns(text: string, step: number): string {
   return String(Math.min(Math.max((parseRuns(text) || 0) + step, 0), MAX_RUNS));
 }
 
-/** Returns NaN unless `text` is a whole number. */
+/** Returns NaN unless `text` is a whole number from 0 to 99. */
 export function parseRuns(text: string): number {
-  return /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
+  return /^\s*0*\d{1,2}\s*$/.test(text) ? Number(text) : NaN;
 }
 
 function createCountSchema(

@@ -1,4 +1,5 @@
 import Clock from 'iconsax-react-native/dist/esm/Clock';
+import Record from 'iconsax-react-native/dist/esm/Record';
 import TickCircle from 'iconsax-react-native/dist/esm/TickCircle';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -40,12 +41,11 @@ function DirectorGameCard({
         {...cardProps}
         isSelected={isSelected}
         tag={
-          <Icon
-            icon={TickCircle}
-            size={26}
-            isFilled={isSelected}
-            color={isSelected ? 'accent-text' : 'outline-strong'}
-          />
+          isSelected ? (
+            <Icon icon={TickCircle} size={26} color="accent-text" isFilled />
+          ) : (
+            <Icon icon={Record} size={26} color="outline-strong" />
+          )
         }
         onPress={() => onToggle(game.id)}
       />

@@ -8,6 +8,7 @@ import TeamRow from '../../../components/teams/TeamRow';
 import IconButton from '../../../components/ui/IconButton';
 import Text from '../../../components/ui/Text';
 import type {Side} from '../../../services/generated/api';
+import {getRunsLabelClass} from '../../../theme/getRunsLabelClass';
 import {joinClasses} from '../../../utils/joinClasses';
 import {stepRuns} from '../../../utils/validation/scoreSchema';
 import type {ScoreFormControl} from '../useScoreForm';
@@ -30,7 +31,7 @@ export default function RunsField({
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className="grow basis-[7.5rem]">
+        <View className={getRunsLabelClass(teamName)}>
           <TeamRow name={teamName} subtitle={t(`sides.${side}`)} />
         </View>
         <View className="flex-row items-center gap-1.5">

@@ -1,9 +1,10 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import GameStatusTag from '../../../components/games/GameStatusTag';
 import ActionBar from '../../../components/layout/ActionBar';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
+import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import Button from '../../../components/ui/Button';
 import Card from '../../../components/ui/Card';
 import Divider from '../../../components/ui/Divider';
@@ -11,7 +12,11 @@ import {showToast} from '../../../components/ui/showToast';
 import Text from '../../../components/ui/Text';
 import {useChangeResult} from '../../../hooks/results/useChangeResult';
 import {useUnsavedChangesGuard} from '../../../hooks/ui/useUnsavedChangesGuard';
-import type {DivisionView, GameView} from '../../../services/generated/api';
+import type {
+  DivisionView,
+  GameView,
+  ScoreInput,
+} from '../../../services/generated/api';
 import type {EventNames} from '../../../utils/eventLookup';
 import {formatStage} from '../../../utils/gameFormat';
 import {hasFinalScore} from '../../../utils/gameResult';
@@ -49,8 +54,20 @@ export default function ScoreEntryForm({
     leaveScreen();
   });
 
-  function saveScore(isFinal: boolean): void {
-    submitScore(isFinal, score => changeResult({kind: 'score', score}));
+  // 0–0 is also the initial value, so saving it as a final needs confirmation.
+  const [scorelessFinal, setScorelessFinal] = useState<ScoreInput>();
+
+  function saveScore(score: ScoreInput): void {
+    setScorelessFinal(undefined);
+    changeResult({kind: 'score', score});
+  }
+
+  function saveFinalScore(score: ScoreInput): void {
+    if (score.homeRuns + score.awayRuns === 0) {
+      setScorelessFinal(score);
+    } else {
+      saveScore(score);
+    }
   }
 
   return (
@@ -72,7 +89,7 @@ export default function ScoreEntryForm({
               label={t('scoreForm:updateLiveScore')}
               variant="secondary"
               isDisabled={isPending}
-              onPress={() => saveScore(false)}
+              onPress={() => submitScore(false, saveScore)}
             />
           )}
         </Card>
@@ -90,7 +107,7 @@ export default function ScoreEntryForm({
         <Button
           label={t('scoreEntry.saveFinal')}
           isLoading={isPending}
-          onPress={() => saveScore(true)}
+          onPress={() => submitScore(true, saveFinalScore)}
           className="grow"
         />
       </ActionBar>
@@ -100,6 +117,16 @@ export default function ScoreEntryForm({
           affectedGames={correction.affectedGames}
           onSave={saveCorrection}
           onClose={cancelCorrection}
+        />
+      )}
+      {scorelessFinal && (
+        <ConfirmSheet
+          isOpen
+          title={t('scoreEntry.scoreless.title')}
+          message={t('scoreEntry.scoreless.message')}
+          confirmLabel={t('scoreEntry.scoreless.confirm')}
+          onConfirm={() => saveScore(scorelessFinal)}
+          onClose={() => setScorelessFinal(undefined)}
         />
       )}
       {guardSheet}

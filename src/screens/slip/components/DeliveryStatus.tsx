@@ -6,25 +6,31 @@ import SlipIcon from './SlipIcon';
 
 interface Props {
   game: SlipGame;
+  hasDraft?: boolean;
 }
 
 /** Says whether the server has what the card shows. */
-export default function DeliveryStatus({game}: Props): ReactElement | null {
+export default function DeliveryStatus({
+  game,
+  hasDraft = false,
+}: Props): ReactElement | null {
   const {t} = useTranslation('slip');
-  if (game.status === 'scheduled' || game.status === 'cancelled') {
+  const submittedState = game.isUnsent ? 'unsent' : game.status;
+  const state = hasDraft ? 'draft' : submittedState;
+  if (state === 'scheduled' || state === 'cancelled') {
     return null;
   }
-  const state = game.isUnsent ? 'unsent' : game.status;
+  const isSent = !hasDraft && !game.isUnsent;
   return (
     <div
       role="status"
       className={joinClasses(
         'flex items-center gap-3 rounded-field px-4 py-3',
-        game.isUnsent
-          ? 'bg-caution-tint text-caution-text'
-          : 'bg-accent-tint text-accent-text',
+        isSent
+          ? 'bg-accent-tint text-accent-text'
+          : 'bg-caution-tint text-caution-text',
       )}>
-      <SlipIcon name={game.isUnsent ? 'clock' : 'check'} />
+      <SlipIcon name={isSent ? 'check' : 'clock'} />
       <div>
         <p className="font-semibold text-headline">
           {t(`delivery.${state}.title`)}

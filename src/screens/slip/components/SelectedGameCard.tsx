@@ -37,7 +37,7 @@ export default function SelectedGameCard({
       {isEditing ? (
         <>
           <SlipScoreForm key={getDraftKey(game)} game={game} draft={draft} />
-          {!draft && <DeliveryStatus game={game} />}
+          <DeliveryStatus game={game} hasDraft={draft !== undefined} />
         </>
       ) : (
         <>

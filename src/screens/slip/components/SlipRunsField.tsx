@@ -1,6 +1,7 @@
 import {useId, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Side} from '../../../services/generated/api';
+import {getRunsLabelClass} from '../../../theme/getRunsLabelClass';
 import {joinClasses} from '../../../utils/joinClasses';
 import {stepRuns} from '../../../utils/validation/scoreSchema';
 import type {SlipField} from '../hooks/useSlipScoreForm';
@@ -27,9 +28,13 @@ export default function SlipRunsField({
   const errorId = useId();
   return (
     <div className="flex flex-wrap items-center justify-end gap-2 py-3 first:pt-0 last:pb-1">
-      <div className="flex grow basis-[7.5rem] items-center gap-2.5">
+      <div
+        className={joinClasses(
+          'flex max-w-full items-center gap-2.5 break-words',
+          getRunsLabelClass(teamName),
+        )}>
         <SlipMonogram teamName={teamName} />
-        <div>
+        <div className="min-w-0">
           <p className="font-semibold text-headline">{teamName}</p>
           <p className="text-caption text-foreground-subtle">
             {t(`sides.${side}`)}
