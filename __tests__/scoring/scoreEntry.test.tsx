@@ -171,6 +171,32 @@ test.each([
   expect(await findRequestBody(server)).toMatchObject({correctionPolicy});
 });
 
+test('offers the policies when a first result affects a started game', async () => {
+  const {server} = await openScoreEntry();
+  setCorrectionPreview(server, true);
+  server.setRefusal(SCORE_ROUTE, 409, {
+    code: 'started_games_affected',
+    gameIds: ['game-2'],
+  });
+  await typeRuns('4', '6');
+  await pressButton('Save final score');
+  expect(await screen.findByText('Keep as played')).toBeOnTheScreen();
+});
+
+test('shows a refusal and keeps the typed runs', async () => {
+  const {server} = await openScoreEntry();
+  server.setRefusal(SCORE_ROUTE, 409, {
+    code: 'cancelled_game',
+    gameId: 'game-1',
+  });
+  await typeRuns('4', '6');
+  await pressButton('Save final score');
+  expect(
+    await screen.findByText(/cancelled, so it can’t have a score/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Owls runs')).toHaveDisplayValue('6');
+});
+
 test('queues a correction offline and sends it on reconnection', async () => {
   const {server, setOnline} = await openScoreEntry(CONFIRMED);
   await typeRuns('7', '4');

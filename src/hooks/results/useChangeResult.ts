@@ -1,6 +1,9 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 
+import {describeError} from '../../refusals/describeError';
+import {showErrorToast} from '../../refusals/showErrorToast';
+import {findProblem, type ApiError} from '../../services/ApiError';
 import type {
   AffectedGame,
   CorrectionPolicy,
@@ -10,6 +13,7 @@ import type {
   ResultOptions,
 } from '../../services/generated/api';
 import {fetchCorrectionPreview} from '../../services/resultService';
+import {useEventLookup} from '../events/useEventLookup';
 import {useQueuedWrite} from '../writes/useQueuedWrite';
 
 /** A change that waits for the director's approval, because it affects later games. */
@@ -33,19 +37,35 @@ export function useChangeResult(
   onSaved: (change: ResultChange) => void,
 ): ChangeResultState {
   const [correction, setCorrection] = useState<Correction>();
-  const write = useQueuedWrite('changeResult', game.eventId);
   const preview = useMutation({
     mutationFn: (change: ResultChange) =>
       fetchCorrectionPreview(game.id, change),
-    // Without a preview the change is still safe to queue: the server refuses it if it affects a started game.
-    onSettled(result, _error, change) {
-      if (result?.affectedGames.length) {
-        setCorrection({change, affectedGames: result.affectedGames});
-      } else {
-        saveChange(change);
-      }
-    },
   });
+  const write = useQueuedWrite('changeResult', game.eventId, {
+    onError: () => {},
+  });
+  const lookup = useEventLookup(game.eventId);
+
+  /** Sets `correction` if `change` affects later games. Otherwise, or without an answer, calls `onUnaffected`. */
+  function previewChange(change: ResultChange, onUnaffected: () => void): void {
+    preview.mutate(change, {
+      onSettled: result =>
+        result?.affectedGames.length
+          ? setCorrection({change, affectedGames: result.affectedGames})
+          : onUnaffected(),
+    });
+  }
+
+  /** A first result can also affect a started game, as when a cleared pool score is entered again. */
+  function handleRefusal(error: ApiError, change: ResultChange): void {
+    const showError = (): void =>
+      showErrorToast(error, describeError(error, lookup));
+    if (findProblem(error, 'started_games_affected')) {
+      previewChange(change, showError);
+    } else {
+      showError();
+    }
+  }
 
   function saveChange(
     change: ResultChange,
@@ -55,13 +75,19 @@ export function useChangeResult(
     const previous = getReplacedValues(game, change);
     write.mutate(
       {gameId: game.id, change, correctionPolicy, previous, forfeitRuns},
-      {onSuccess: () => onSaved(change)},
+      {
+        onSuccess: () => onSaved(change),
+        onError: error => handleRefusal(error, change),
+      },
     );
   }
 
   return {
+    // A correction is safe to queue without a preview: the server refuses it if it affects a started game.
     changeResult: change =>
-      game.status === 'final' ? preview.mutate(change) : saveChange(change),
+      game.status === 'final'
+        ? previewChange(change, () => saveChange(change))
+        : saveChange(change),
     isPending: preview.isPending || write.isPending,
     correction,
     saveCorrection: policy =>
