@@ -62,7 +62,8 @@ impl PlanInput {
     /// Searches for the best plan. Returns `None` soon after `is_cancelled` returns true.
     pub fn compute_plan(&self, is_cancelled: &dyn Fn() -> bool) -> Option<Plan> {
         let assignments = search::find_best_assignments(&self.problem, is_cancelled)?;
-        let time_slots = assign_fields(&self.tournament, &self.problem, &assignments);
+        let stored_time_slots = self.tournament.games.iter().map(|game| game.time_slot);
+        let time_slots = assign_fields(&self.problem, &assignments, stored_time_slots.collect());
         Some(Plan {
             hash: self.hash.clone(),
             time_slots: (self.problem.pending_games.iter())

@@ -1,1 +1,10 @@
-
+mod after_publish;
+mod constraints;
+mod fixtures;
+mod instances;
+mod objective;
+mod plans;
+mod properties;
+mod remedies;
+mod report;
+mod validator;
