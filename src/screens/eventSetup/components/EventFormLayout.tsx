@@ -39,7 +39,6 @@ export default function EventFormLayout({
           control={form.control}
           name="name"
           label={t('name')}
-          placeholder={t('namePlaceholder')}
           autoCapitalize="words"
         />
         <ScheduleSection form={form} />

@@ -48,7 +48,7 @@ export default function ScheduleSection({form}: Props): ReactElement {
           value={startDate.field.value}
           error={startDate.fieldState.error?.message}
           onChange={changeStartDate}
-          className="grow basis-40"
+          className="grow basis-48"
         />
         <FormDateTimeField
           control={control}
@@ -56,7 +56,7 @@ export default function ScheduleSection({form}: Props): ReactElement {
           mode="date"
           label={t('schedule.endDate')}
           minimumDate={values.startDate || undefined}
-          className="grow basis-40"
+          className="grow basis-48"
         />
       </View>
       <View className="flex-row flex-wrap gap-3">

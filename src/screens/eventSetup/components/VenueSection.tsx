@@ -28,7 +28,6 @@ export default function VenueSection({form}: Props): ReactElement {
         control={control}
         name="venue.name"
         label={t('venue.name')}
-        placeholder={t('venue.namePlaceholder')}
         autoCapitalize="words"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('venue.address')}
