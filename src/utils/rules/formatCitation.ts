@@ -39,7 +39,7 @@ export function formatTiebreakerCitation({
   }
   const {body, citation} = set;
   return joinDetails(
-    isEdited ? t('rules:citation.adaptedFrom', {body}) : body,
+    isEdited ? t('rules:citation.differsFrom', {body}) : body,
     formatCitation(citation),
   );
 }

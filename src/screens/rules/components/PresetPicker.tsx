@@ -61,11 +61,6 @@ export default function PresetPicker({
     presets.find(({id}) => id === presetId)?.body ?? noPresetName;
 
   function savePreset(): void {
-    // Selecting the stored preset again would replace the event's copy with the catalogue's.
-    if (presetId === storedPresetId) {
-      onSaved();
-      return;
-    }
     selectPreset.mutate(
       {
         divisionId: division?.id ?? null,

@@ -1,0 +1,119 @@
+import {createEvent} from '../../dev/demo/createEvent';
+import type {DirectorClient} from '../../dev/demo/DirectorClient';
+import {postResults} from '../../dev/demo/playGames';
+import {captureScreen} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+import {failRequests, stallRequests} from '../support/network';
+
+const LONG_NAME = 'Northwest Williamson County Thunderbolts';
+const STANDINGS_URL = '**/api/v1/events/*/standings';
+
+/** Pool A has a three-way tie, Pool B has a game left, and no score separates Pool C. */
+async function createTiedEvent(
+  director: DirectorClient,
+  tiebreakerSetId = 'little_league_baseball_2002',
+) {
+  const event = await createEvent(director, {
+    fieldCount: 4,
+    divisions: [
+      {
+        name: '12U',
+        tiebreakerSetId,
+        pools: [
+          ['River Hawks', 'Blue Sox', 'Prairie Fire', 'North Stars'],
+          [LONG_NAME, 'Lake Storm', 'Iron Owls'],
+          ['Red Foxes', 'Thunderbirds', 'Sand Cranes'],
+        ],
+        tiers: [{name: 'Gold', poolRanks: [1, 2]}],
+      },
+      {name: '14U', pools: []},
+    ],
+  });
+  await postResults(director, event, [
+    {'River Hawks': 7, 'Blue Sox': 3},
+    {'Blue Sox': 6, 'Prairie Fire': 5},
+    {'Prairie Fire': 5, 'River Hawks': 4},
+    {'River Hawks': 6, 'North Stars': 1},
+    {'Blue Sox': 9, 'North Stars': 2},
+    {'Prairie Fire': 10, 'North Stars': 2},
+    {[LONG_NAME]: 5, 'Lake Storm': 2},
+    {'Lake Storm': 4, 'Iron Owls': 1},
+    {'Red Foxes': 1, Thunderbirds: 0},
+    {Thunderbirds: 1, 'Sand Cranes': 0},
+    {'Sand Cranes': 1, 'Red Foxes': 0},
+  ]);
+  return event;
+}
+
+test('standings', async ({page, director}) => {
+  const event = await createTiedEvent(director);
+  await page.goto(`/e/${event.code}/standings`);
+  await page.getByText('Pool A').waitFor();
+  await captureScreen(page, 'standings/full');
+  await page.getByText('Rules and tiebreakers').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'standings/coin-flip-needed');
+  await page.getByRole('radio', {name: '14U'}).click();
+  await captureScreen(page, 'standings/empty');
+  await page.getByRole('radio', {name: '12U'}).click();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'standings/offline');
+  await page.context().setOffline(false);
+  await page.getByRole('button', {name: /tie for Blue Sox/}).click();
+  await page.getByText('Why Blue Sox are 2nd').waitFor();
+  await captureScreen(page, 'standings/tiebreaker-sheet');
+});
+
+test('standings before they load', async ({page, director}) => {
+  const event = await createTiedEvent(director);
+  await stallRequests(page, STANDINGS_URL);
+  await page.goto(`/e/${event.code}/standings`);
+  await page.getByRole('radio', {name: '12U'}).waitFor();
+  await captureScreen(page, 'standings/loading');
+  await failRequests(page, STANDINGS_URL);
+  await page.reload();
+  await page.getByRole('button', {name: 'Try again'}).waitFor();
+  await captureScreen(page, 'standings/error');
+});
+
+test('what if', async ({page, director}) => {
+  const event = await createTiedEvent(director);
+  await page.goto(`/e/${event.code}/what-if/${event.pools[0]?.id}`);
+  await page.getByText('No games left').waitFor();
+  await captureScreen(page, 'what-if/empty');
+  await page.goto(`/e/${event.code}/what-if/${event.pools[1]?.id}`);
+  await page.getByText('Pick a winner').waitFor();
+  await captureScreen(page, 'what-if/start');
+  await page.getByRole('radio', {name: 'Iron Owls'}).click();
+  await page.getByText('Imagined').waitFor();
+  await captureScreen(page, 'what-if/scores');
+  await page.getByText('Would not make a bracket').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'what-if/result');
+  await page.context().setOffline(true);
+  await page.getByRole('button', {name: 'Increase Iron Owls runs'}).click();
+  await page.getByRole('button', {name: 'Try again'}).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'what-if/offline');
+});
+
+test('rulings', async ({directorPage: page, director}) => {
+  const event = await createTiedEvent(director, 'usssa_baseball_virginia');
+  await page.goto(`/manage/${event.id}/rulings`);
+  await page.getByText('Needs you').waitFor();
+  await captureScreen(page, 'rulings/external-data');
+  await page.getByRole('button', {name: 'Skip this step'}).click();
+  await page.getByRole('button', {name: 'Flip for me'}).click();
+  await page.getByText('Let Homestand flip?').waitFor();
+  await captureScreen(page, 'rulings/confirm-flip');
+  await page.getByRole('button', {name: 'Flip now'}).click();
+  await page.getByText('Flipped by Homestand').waitFor();
+  await captureScreen(page, 'rulings/settled');
+  await page.getByRole('button', {name: 'Enter the result'}).click();
+  await page.getByText('Save this order').waitFor();
+  await captureScreen(page, 'rulings/order');
+});
+
+test('no rulings', async ({directorPage: page, director}) => {
+  const event = await createEvent(director, {divisions: [], lastStep: 'teams'});
+  await page.goto(`/manage/${event.id}/rulings`);
+  await page.getByText('No ties to settle').waitFor();
+  await captureScreen(page, 'rulings/empty');
+});
