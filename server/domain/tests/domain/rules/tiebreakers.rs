@@ -46,7 +46,7 @@ fn reordering_labels_only_the_steps_as_yours() {
 
     let sources = build_division_sheet(&tournament).tiebreakers.sources;
     assert_eq!(
-        (sources.steps, sources.primary_order),
+        (sources.steps, sources.after_separation),
         (ValueSource::Yours, ValueSource::Rule)
     );
 }
