@@ -56,9 +56,7 @@ test('a step option that the source leaves unstated is marked as a default', asy
   };
   await renderRulesSheet({tiebreakers: {...TIEBREAKER_RULES, sources}});
 
-  expect(
-    await screen.findByText(/^Default.*which games count/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/^Default.*all pool games/)).toBeOnTheScreen();
 });
 
 test('disclaims affiliation and endorsement', async () => {

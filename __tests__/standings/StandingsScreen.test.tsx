@@ -73,6 +73,19 @@ test('the sheet says when innings were assumed', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the sheet attributes a ruling and compares no records for it', async () => {
+  await renderStandings(
+    createStandingsView(
+      createRanking({step: {criterion: 'coin_flip'}, rulingMethod: 'recorded'}),
+    ),
+  );
+
+  await pressButton(/tie for Hawks/);
+
+  expect(await screen.findByText(/Recorded by the director/)).toBeOnTheScreen();
+  expect(screen.queryAllByText('2-1')).toEqual([]);
+});
+
 test('teams that await a coin flip share their rank', async () => {
   const teams = [createComparedTeam('hawks', 1), createComparedTeam('owls', 1)];
   await renderStandings(

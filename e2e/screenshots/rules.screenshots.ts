@@ -50,7 +50,8 @@ test('tiebreaker editor', async ({directorPage: page, director}) => {
   await page.getByText('Steps, in order').waitFor();
   await captureScreen(page, 'rules/editor');
   await page.getByRole('button', {name: /^Step 5/}).click();
-  await page.getByText('Remove this step').waitFor();
+  await page.getByRole('button', {name: /^Games that count/}).click();
+  await page.getByRole('radio', {name: 'Games among the tied teams'}).click();
   await captureScreen(page, 'rules/editor-step');
 });
 

@@ -1,4 +1,5 @@
 import type {
+  PendingReviewsView,
   Ruling,
   RulingsView,
   RuleEntry,
@@ -75,6 +76,20 @@ export function applyRuling(view: RulingsView, ruling: Ruling): RulingsView {
       getTieKey(rulingCase) === getTieKey(ruling)
         ? {...rulingCase, ...ruling}
         : rulingCase,
+    ),
+  };
+}
+
+export function removeRulingReview(
+  view: PendingReviewsView,
+  ruling: Ruling,
+): PendingReviewsView {
+  return {
+    ...view,
+    reviews: view.reviews.filter(
+      review =>
+        review.kind !== 'ruling' ||
+        getTieKey(review.ruling) !== getTieKey(ruling),
     ),
   };
 }

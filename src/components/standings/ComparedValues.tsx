@@ -61,7 +61,7 @@ export default function ComparedValues({
             key={team.teamId}
             accessible
             className="flex-row items-center gap-2">
-            <View className="flex-[3]">
+            <View className="flex-[5]">
               <Text
                 variant={
                   team.teamId === tracedTeamId ? 'captionStrong' : 'caption'

@@ -37,10 +37,7 @@ export default function ComparisonStep({
   const criterion = formatCriterion(step.criterion);
   const isDeciding = isLast && outcome === 'separated';
   const showsGames = teams.length === 2 && games.length > 0;
-  const hasValues =
-    outcome === 'separated' ||
-    outcome === 'equal' ||
-    outcome === 'no_team_defeated_all';
+  const hasValues = games.length > 0 || teams.some(({value}) => value !== null);
 
   return (
     <View role="listitem" className="flex-row items-start gap-3">
@@ -58,10 +55,14 @@ export default function ComparisonStep({
           games.map(game => (
             <ComparedGameCard key={game.gameId} game={game} names={names} />
           ))}
-        {hasValues && !showsGames && (
+        {hasValues && !showsGames && outcome !== 'too_many_teams' && (
           <ComparedValues
             comparison={comparison}
-            caption={formatStepOptions(step)}
+            caption={
+              step.criterion === 'head_to_head'
+                ? t('trace.groupRecord')
+                : formatStepOptions(step)
+            }
             tracedTeamId={tracedTeamId}
             names={names}
           />

@@ -2,13 +2,12 @@ import {t} from 'i18next';
 
 import type {
   Criterion,
+  StepOption,
   TiebreakerRules,
   TiebreakerStep,
   ValueSource,
 } from '../../services/generated/api';
-import {formatList} from '../formatList';
 import {joinDetails} from '../joinDetails';
-import {CRITERION_KINDS} from './criteria';
 
 export interface StepText {
   name: string;
@@ -27,19 +26,35 @@ export function formatCriterion(criterion: Criterion): string {
   return t(`rules:criteria.${criterion}`);
 }
 
+function formatStepOption(step: TiebreakerStep, option: StepOption): string {
+  switch (option) {
+    case 'criterion':
+      return t('rules:tiebreakers.wholeStep');
+    case 'run_cap':
+      return t('rules:tiebreakers.runCap', {runCap: step.runCap});
+    case 'aggregation':
+      return t(`rules:tiebreakers.aggregation.${step.aggregation ?? 'total'}`);
+    case 'game_scope':
+      return t(
+        `rules:tiebreakers.gameScope.${step.gameScope ?? 'all_pool_games'}`,
+      );
+    case 'multi_team_rule':
+      return t(
+        `rules:tiebreakers.multiTeamRule.${step.multiTeamRule ?? 'skip'}`,
+      );
+  }
+}
+
 /** Returns text such as "Average per game · Max 8 a game", or an empty string. */
 export function formatStepOptions(step: TiebreakerStep): string {
   const {criterion, aggregation, runCap, gameScope, droppedGameCount} = step;
-  const kind = CRITERION_KINDS[criterion];
-  const multiTeamRule = step.multiTeamRule ?? 'skip';
   return joinDetails(
     criterion === 'team_quality_balance' &&
       t('rules:tiebreakers.qualityBalance'),
-    kind === 'headToHead' &&
-      t(`rules:tiebreakers.multiTeamRule.${multiTeamRule}`),
-    aggregation && t(`rules:tiebreakers.aggregation.${aggregation}`),
-    runCap ? t('rules:tiebreakers.runCap', {runCap}) : '',
-    gameScope && t(`rules:tiebreakers.gameScope.${gameScope}`),
+    criterion === 'head_to_head' && formatStepOption(step, 'multi_team_rule'),
+    aggregation && formatStepOption(step, 'aggregation'),
+    runCap ? formatStepOption(step, 'run_cap') : '',
+    gameScope && formatStepOption(step, 'game_scope'),
     droppedGameCount
       ? t('rules:tiebreakers.droppedGames', {count: droppedGameCount})
       : '',
@@ -51,13 +66,13 @@ export function formatSteps({procedure, sources}: TiebreakerRules): StepText[] {
   return procedure.steps.map((step, index) => {
     const options = sources.unstatedStepOptions
       .filter(({stepIndex}) => stepIndex === index)
-      .map(({option}) => t(`rules:tiebreakers.unstatedOptions.${option}`));
+      .map(({option}) => formatStepOption(step, option).toLowerCase());
     return {
       name: formatCriterion(step.criterion),
       options: formatStepOptions(step),
       unstatedOptions:
         options.length > 0
-          ? t('rules:tiebreakers.unstated', {options: formatList(options)})
+          ? t('rules:tiebreakers.unstated', {options: options.join(', ')})
           : '',
     };
   });

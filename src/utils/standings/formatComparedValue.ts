@@ -29,7 +29,7 @@ export function formatComparedValue(
   return `${sign}${isRatio ? value.toFixed(3) : Number(value.toFixed(2))}`;
 }
 
-/** Returns "7 in 17 innings" for a runs ratio. */
+/** Returns "7 runs, 17 innings" for a runs ratio. */
 export function formatRatioTerms(
   {criterion}: TiebreakerStep,
   {outCount, record}: ComparedTeam,
@@ -38,7 +38,7 @@ export function formatRatioTerms(
     return undefined;
   }
   return t('standings:trace.ratio', {
-    runs:
+    count:
       criterion === 'runs_allowed_ratio' ? record.runsAgainst : record.runsFor,
     innings: `${Math.floor(outCount / 3)}${INNING_FRACTIONS[outCount % 3]}`,
   });

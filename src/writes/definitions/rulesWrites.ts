@@ -17,6 +17,7 @@ import {formatTeamNames} from '../../utils/standings/formatStandings';
 import {defineWrite, type EditRoute} from '../defineWrite';
 import {
   applyRuling,
+  removeRulingReview,
   replaceProcedure,
   updateEntry,
   updateSheet,
@@ -168,7 +169,7 @@ export const rulesWrites = {
         criterion: formatCriterion(criterion),
         teams: formatTeamNames(teamIds, lookup),
       }),
-    overlays: {rulings: applyRuling},
+    overlays: {rulings: applyRuling, 'pending-reviews': removeRulingReview},
     getEditRoute: ({divisionId}, eventId) => ({
       name: 'Rulings',
       params: {eventId, divisionId},

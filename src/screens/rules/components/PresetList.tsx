@@ -34,22 +34,19 @@ export default function PresetList({
   }
   return (
     <ListCard>
-      {[...presets]
-        .sort((a, b) => a.body.localeCompare(b.body))
-        .map(({id, body, edition, values, tiebreakerSetId}) => (
-          <OptionRow
-            key={id}
-            label={body}
-            description={joinDetails(
-              formatEdition(edition),
-              values.length > 0 &&
-                t('select.citedCount', {count: values.length}),
-              tiebreakerSetId && t('select.hasTiebreakers'),
-            )}
-            isSelected={id === selectedId}
-            onPress={() => onSelect(id)}
-          />
-        ))}
+      {presets.map(({id, body, edition, values, tiebreakerSetId}) => (
+        <OptionRow
+          key={id}
+          label={body}
+          description={joinDetails(
+            formatEdition(edition),
+            values.length > 0 && t('select.citedCount', {count: values.length}),
+            tiebreakerSetId && t('select.hasTiebreakers'),
+          )}
+          isSelected={id === selectedId}
+          onPress={() => onSelect(id)}
+        />
+      ))}
     </ListCard>
   );
 }

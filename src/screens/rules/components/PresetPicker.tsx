@@ -50,12 +50,18 @@ export default function PresetPicker({
   const selectPreset = useQueuedWrite('selectPreset', event.id);
 
   const searchWords = normalizeSearchText(searchText).split(' ');
-  const matchingPresets = presets.filter(preset => {
-    const name = normalizeSearchText(formatPresetName(preset));
-    return (
-      preset.sport === sport && searchWords.every(word => name.includes(word))
+  const matchingPresets = presets
+    .filter(preset => {
+      const name = normalizeSearchText(formatPresetName(preset));
+      return (
+        preset.sport === sport && searchWords.every(word => name.includes(word))
+      );
+    })
+    .sort(
+      (a, b) =>
+        Number(b.id === storedPresetId) - Number(a.id === storedPresetId) ||
+        a.body.localeCompare(b.body),
     );
-  });
   const noPresetName = division ? t('select.inherit') : t('commonDefaults');
   const selectedName =
     presets.find(({id}) => id === presetId)?.body ?? noPresetName;

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import SelectField from '../../../components/fields/SelectField';
+import StepperRow from '../../../components/rules/StepperRow';
 import Card from '../../../components/ui/Card';
 import type {PrimaryOrder} from '../../../services/generated/api';
-import StepperRow from './StepperRow';
 
 const KINDS = ['win_percentage', 'wins', 'points'] as const;
 const MAX_WIN_POINTS = 10;

@@ -2,13 +2,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import SwitchField from '../../../components/fields/SwitchField';
+import StepperRow from '../../../components/rules/StepperRow';
 import Sheet from '../../../components/sheets/Sheet';
 import Button from '../../../components/ui/Button';
 import type {TiebreakerStep} from '../../../services/generated/api';
 import {CRITERION_KINDS, INITIAL_RUN_CAP} from '../../../utils/rules/criteria';
 import {formatCriterion} from '../../../utils/rules/formatTiebreakers';
 import StepOptionField from './StepOptionField';
-import StepperRow from './StepperRow';
 
 const MAX_RUN_CAP = 99;
 const MAX_DROPPED_GAME_COUNT = 3;

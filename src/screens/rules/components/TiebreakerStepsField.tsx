@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import SelectField from '../../../components/fields/SelectField';
+import ControlRow from '../../../components/rules/ControlRow';
 import ReorderButtons from '../../../components/rules/ReorderButtons';
 import OptionSheet from '../../../components/sheets/OptionSheet';
 import Button from '../../../components/ui/Button';
@@ -88,25 +89,28 @@ export default function TiebreakerStepsField({
         {steps.slice(0, finalIndex).map((step, index) => {
           const name = formatCriterion(step.criterion);
           return (
-            <ListRow
+            <ControlRow
               key={index}
-              leading={<StepNumber value={index + 1} />}
-              title={name}
-              subtitle={formatStepOptions(step)}
-              accessibilityLabel={t('editor.editStep', {
-                number: index + 1,
-                name,
-              })}
-              onPress={() => setEditedIndex(index)}
-              trailing={
+              control={
                 <ReorderButtons
                   name={name}
                   index={index}
                   itemCount={finalIndex}
                   onMove={toIndex => onChange(moveItem(steps, index, toIndex))}
                 />
-              }
-            />
+              }>
+              <ListRow
+                leading={<StepNumber value={index + 1} />}
+                title={name}
+                subtitle={formatStepOptions(step)}
+                accessibilityLabel={t('editor.editStep', {
+                  number: index + 1,
+                  name,
+                })}
+                trailing={null}
+                onPress={() => setEditedIndex(index)}
+              />
+            </ControlRow>
           );
         })}
         <Button

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import SegmentedControl from '../../../components/fields/SegmentedControl';
-import Stepper from '../../../components/fields/Stepper';
-import TeamRow from '../../../components/teams/TeamRow';
+import StepperRow from '../../../components/rules/StepperRow';
+import TeamMonogram from '../../../components/teams/TeamMonogram';
 import Card from '../../../components/ui/Card';
+import Chip from '../../../components/ui/Chip';
 import Text from '../../../components/ui/Text';
 import TextLink from '../../../components/ui/TextLink';
 import type {
@@ -19,8 +19,8 @@ import {
   formatTimeSlot,
   getSideName,
 } from '../../../utils/gameFormat';
+import {SIDES} from '../../../utils/gameResult';
 
-const SIDES = ['away', 'home'] as const;
 const MAX_RUNS = 99;
 
 /** The score that picking a winner starts from. */
@@ -46,10 +46,11 @@ export default function HypotheticalGameCard({
 }: Props): ReactElement {
   const {t} = useTranslation('standings');
   const matchup = formatMatchup(game, names);
-  const options = SIDES.map(side => ({
-    value: side,
-    label: getSideName(game, side, names),
+  const teams = SIDES.map(side => ({
+    side,
+    team: getSideName(game, side, names),
   }));
+  const winningSide = score && findWinningSide(score);
 
   return (
     <Card hasPadding={false} className="gap-2 px-4 pb-4 pt-1">
@@ -65,26 +66,34 @@ export default function HypotheticalGameCard({
           />
         )}
       </View>
-      <SegmentedControl
-        label={t('whatIf.winner', {matchup})}
-        options={options}
-        value={score && findWinningSide(score)}
-        onChange={side => onChange({gameId: game.id, ...INITIAL_RUNS[side]})}
-      />
+      <View
+        role="radiogroup"
+        aria-label={t('whatIf.winner', {matchup})}
+        className="flex-row flex-wrap gap-2">
+        {teams.map(({side, team}) => (
+          <View key={side} className="max-w-full">
+            <Chip
+              label={team}
+              leading={<TeamMonogram teamName={team} size="small" />}
+              isSelected={side === winningSide}
+              onPress={() =>
+                side !== winningSide &&
+                onChange({gameId: game.id, ...INITIAL_RUNS[side]})
+              }
+            />
+          </View>
+        ))}
+      </View>
       {score &&
-        options.map(({value: side, label: team}) => (
-          <TeamRow
+        teams.map(({side, team}) => (
+          <StepperRow
             key={side}
-            name={team}
-            trailing={
-              <Stepper
-                label={t('whatIf.runs', {team})}
-                value={score[`${side}Runs`]}
-                minimum={0}
-                maximum={MAX_RUNS}
-                onChange={runs => onChange({...score, [`${side}Runs`]: runs})}
-              />
-            }
+            title={team}
+            label={t('whatIf.runs', {team})}
+            value={score[`${side}Runs`]}
+            minimum={0}
+            maximum={MAX_RUNS}
+            onChange={runs => onChange({...score, [`${side}Runs`]: runs})}
           />
         ))}
     </Card>

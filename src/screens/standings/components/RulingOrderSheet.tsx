@@ -1,10 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import ControlRow from '../../../components/rules/ControlRow';
 import ReorderButtons from '../../../components/rules/ReorderButtons';
 import Sheet from '../../../components/sheets/Sheet';
-import TeamRow from '../../../components/teams/TeamRow';
 import Button from '../../../components/ui/Button';
+import ListRow from '../../../components/ui/ListRow';
 import Text from '../../../components/ui/Text';
 import type {RulingCase} from '../../../services/generated/api';
 import type {EventNames} from '../../../utils/eventLookup';
@@ -37,23 +38,25 @@ export default function RulingOrderSheet({
       hasUnsavedChanges={teamIds.join() !== rulingCase.teamIds.join()}
       onClose={onClose}>
       {teamIds.map((teamId, index) => (
-        <TeamRow
+        <ControlRow
           key={teamId}
-          name={names.getTeamName(teamId)}
-          leading={
-            <Text variant="bodyStrong" className="min-w-8">
-              {formatOrdinal(rulingCase.firstRank + index)}
-            </Text>
-          }
-          trailing={
+          control={
             <ReorderButtons
               name={names.getTeamName(teamId)}
               index={index}
               itemCount={teamIds.length}
               onMove={toIndex => setTeamIds(moveItem(teamIds, index, toIndex))}
             />
-          }
-        />
+          }>
+          <ListRow
+            title={names.getTeamName(teamId)}
+            leading={
+              <Text color="foreground-subtle" className="min-w-8">
+                {formatOrdinal(rulingCase.firstRank + index)}
+              </Text>
+            }
+          />
+        </ControlRow>
       ))}
       <Button label={t('rulings.saveOrder')} onPress={() => onSave(teamIds)} />
     </Sheet>

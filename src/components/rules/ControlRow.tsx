@@ -1,0 +1,24 @@
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+
+/** Fits one long word at 100% text size. */
+const MIN_CONTENT_WIDTH = 104;
+
+interface Props extends PropsWithChildren {
+  control: ReactNode;
+}
+
+/** A row whose control moves to its own line when the content would become too narrow. */
+export default function ControlRow({control, children}: Props): ReactElement {
+  const {fontScale} = useWindowDimensions();
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+      <View
+        style={{flexBasis: MIN_CONTENT_WIDTH * fontScale}}
+        className="shrink grow">
+        {children}
+      </View>
+      {control}
+    </View>
+  );
+}
