@@ -57,35 +57,33 @@ export default function ComparedValues({
         const ratioTerms = formatRatioTerms(step, team);
         const fraction = ((values[index] ?? 0) - baseline) / range;
         return (
-          <View
-            key={team.teamId}
-            accessible
-            className="flex-row items-center gap-2">
-            <View className="flex-[5]">
+          <View key={team.teamId} accessible>
+            <View className="flex-row items-center gap-2">
               <Text
                 variant={
                   team.teamId === tracedTeamId ? 'captionStrong' : 'caption'
-                }>
+                }
+                className="flex-[3]">
                 {names.getTeamName(team.teamId)}
               </Text>
-              {ratioTerms ? (
-                <Text variant="caption" color="foreground-subtle">
-                  {ratioTerms}
-                </Text>
-              ) : null}
+              <View className="flex-[2]">
+                <View
+                  style={{width: `${fraction * 100}%`}}
+                  className={joinClasses(
+                    'h-2.5 min-w-2.5 rounded-full',
+                    isBest ? 'bg-accent' : 'bg-outline-strong opacity-50',
+                  )}
+                />
+              </View>
+              <Text variant="captionStrong" className="min-w-11 text-right">
+                {formatComparedValue(step, team)}
+              </Text>
             </View>
-            <View className="flex-[2]">
-              <View
-                style={{width: `${fraction * 100}%`}}
-                className={joinClasses(
-                  'h-2.5 min-w-2.5 rounded-full',
-                  isBest ? 'bg-accent' : 'bg-outline-strong opacity-50',
-                )}
-              />
-            </View>
-            <Text variant="captionStrong" className="min-w-11 text-right">
-              {formatComparedValue(step, team)}
-            </Text>
+            {ratioTerms ? (
+              <Text variant="caption" color="foreground-subtle">
+                {ratioTerms}
+              </Text>
+            ) : null}
           </View>
         );
       })}

@@ -1,7 +1,10 @@
 import type {RouteRegistry} from '../types';
 
 export const standingsRoutes: RouteRegistry = {
-  RulesSheet: () => import('../../screens/rules/RulesSheetScreen'),
+  RulesSheet: () =>
+    import(
+      /* webpackChunkName: "spectator" */ '../../screens/rules/RulesSheetScreen'
+    ),
   PresetSelect: () => import('../../screens/rules/PresetSelectScreen'),
   PresetDetail: () => import('../../screens/rules/PresetDetailScreen'),
   TiebreakerEdit: () => import('../../screens/rules/TiebreakerEditScreen'),
