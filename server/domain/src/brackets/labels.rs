@@ -1,7 +1,6 @@
 //! The public names of unfilled bracket slots.
 
-use super::queries::get_bracket_position;
-use crate::model::{BracketSlot, GameId, SlotSource, Tournament};
+use crate::model::{BracketSlot, SlotSource, Tournament};
 
 /// Returns a label such as "Winner of W1-3", "2nd Pool B" or "5th overall".
 pub fn format_slot_label(tournament: &Tournament, slot: &BracketSlot) -> String {
@@ -20,20 +19,13 @@ pub fn format_slot_label(tournament: &Tournament, slot: &BracketSlot) -> String 
         ),
         SlotSource::OverallRank { rank } => format!("{} overall", format_ordinal(rank)),
         SlotSource::Team { .. } => format!("Seed {}", slot.seed.unwrap_or_default()),
-        SlotSource::WinnerOf { game_id } => {
-            format!("Winner of {}", format_game_label(tournament, game_id))
-        }
-        SlotSource::LoserOf { game_id } => {
-            format!("Loser of {}", format_game_label(tournament, game_id))
-        }
+        SlotSource::WinnerOf { .. } => format!("Winner of {}", format_source_game_label(slot)),
+        SlotSource::LoserOf { .. } => format!("Loser of {}", format_source_game_label(slot)),
     }
 }
 
-fn format_game_label(tournament: &Tournament, game_id: GameId) -> String {
-    (tournament.get_game(game_id).ok())
-        .and_then(get_bracket_position)
-        .map(|position| position.format_label())
-        .unwrap_or_default()
+fn format_source_game_label(slot: &BracketSlot) -> String {
+    (slot.source_position).map_or(String::new(), |position| position.format_label())
 }
 
 fn format_ordinal(number: u16) -> String {

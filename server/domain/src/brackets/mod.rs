@@ -26,6 +26,6 @@ pub use queries::{
 };
 pub use slot_assignment::{assign_slot, is_assignable, release_slot};
 pub use tiers::{
-    add_tier, delete_tier, discard_tier_games, move_tier, preview_tier, replace_seeded_team,
-    update_tier,
+    add_tier, build_default_seeding, delete_tier, discard_tier_games, move_tier, preview_tier,
+    replace_seeded_team, update_tier,
 };

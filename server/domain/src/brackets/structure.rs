@@ -38,7 +38,12 @@ pub(super) fn build_bracket(tier: &Tier, sources: &[SlotSource]) -> Vec<Game> {
         .into_iter()
         .map(|seed| {
             let source = sources.get(usize::from(seed) - 1)?;
-            Some(build_slot(source.clone(), Some(seed)))
+            Some(BracketSlot {
+                source: source.clone(),
+                source_position: None,
+                seed: Some(seed),
+                is_locked: false,
+            })
         })
         .collect();
     match tier.format {
@@ -63,12 +68,13 @@ fn list_seed_order(team_count: usize) -> Vec<u8> {
     seeds
 }
 
-fn build_slot(source: SlotSource, seed: Option<u8>) -> BracketSlot {
-    BracketSlot {
+fn build_result_slot(source: SlotSource, source_position: BracketPosition) -> Entrant {
+    Some(BracketSlot {
         source,
-        seed,
+        source_position: Some(source_position),
+        seed: None,
         is_locked: false,
-    }
+    })
 }
 
 /// Reorders the losers of a winners' round, differently in each round, to delay rematches.
@@ -129,8 +135,8 @@ impl BracketBuilder<'_> {
                     *self.get_round_count_mut(section) = position.round;
                     let game_id = self.add_game(position, home, away);
                     (
-                        Some(build_slot(SlotSource::WinnerOf { game_id }, None)),
-                        Some(build_slot(SlotSource::LoserOf { game_id }, None)),
+                        build_result_slot(SlotSource::WinnerOf { game_id }, position),
+                        build_result_slot(SlotSource::LoserOf { game_id }, position),
                     )
                 }
                 (home, away) => (home.or(away), None),

@@ -8,13 +8,31 @@ use super::generation::generate_tier_games;
 use super::queries::{is_played, list_tier_games};
 use crate::errors::{BracketError, DomainResult, InputError, ResourceKind};
 use crate::limits::{Limit, check_range};
-use crate::model::{SlotSource, TeamId, Tier, TierId, TierSeeding, Tournament};
-use crate::setup::check_unreferenced;
-use crate::text::{build_comparison_key, parse_name};
+use crate::model::{DivisionId, SlotSource, TeamId, Tier, TierId, TierSeeding, Tournament};
+use crate::setup::{check_unreferenced, parse_unique_name};
 
 const MAX_TIER_SIZE: u8 = Limit::TierSize.get_maximum() as u8;
 const MAX_POOL_RANK: u8 = Limit::PoolSize.get_maximum() as u8;
 const MAX_OVERALL_RANK: u16 = Limit::TeamCount.get_maximum() as u16;
+
+/// Returns seeding by `pool_ranks`. Without ranks or pools, it seeds every team in list order.
+pub fn build_default_seeding(
+    tournament: &Tournament,
+    division_id: DivisionId,
+    pool_ranks: Vec<u8>,
+) -> TierSeeding {
+    if pool_ranks.is_empty() && tournament.iter_division_pools(division_id).next().is_none() {
+        let team_ids = tournament
+            .iter_division_teams(division_id)
+            .map(|team| team.id)
+            .collect();
+        return TierSeeding::SeedOrder { team_ids };
+    }
+    TierSeeding::PoolRanks {
+        pool_ranks,
+        is_ordered_by_record: false,
+    }
+}
 
 /// Adds `tier` below the other tiers of its division.
 pub fn add_tier(tournament: &mut Tournament, tier: Tier) -> DomainResult<()> {
@@ -122,18 +140,11 @@ fn check_unused(tournament: &Tournament, tier_id: TierId) -> DomainResult<()> {
 
 fn normalize_tier(tournament: &Tournament, mut tier: Tier) -> DomainResult<Tier> {
     tournament.get_division(tier.division_id)?;
-    tier.name = parse_name("name", &tier.name)?;
-    let name_key = build_comparison_key(&tier.name);
-    let is_name_used = tournament
+    let other_names = tournament
         .iter_division_tiers(tier.division_id)
-        .any(|other| other.id != tier.id && build_comparison_key(&other.name) == name_key);
-    if is_name_used {
-        return Err(InputError::DuplicateName {
-            field: "name".into(),
-            name: tier.name,
-        }
-        .into());
-    }
+        .filter(|other| other.id != tier.id)
+        .map(|other| &other.name);
+    tier.name = parse_unique_name(&tier.name, other_names)?;
     normalize_entrants(tournament, &mut tier)?;
     Ok(tier)
 }

@@ -75,6 +75,8 @@ pub enum BracketSection {
 #[serde(rename_all = "camelCase")]
 pub struct BracketSlot {
     pub source: SlotSource,
+    /// The position of the game in `source`, so that a label needs no search for that game.
+    pub source_position: Option<BracketPosition>,
     /// Present exactly where a team enters the tier.
     pub seed: Option<u8>,
     /// True when the director fixed the team, so advancement leaves it unchanged.

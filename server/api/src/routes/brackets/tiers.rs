@@ -1,5 +1,5 @@
 use homestand_domain::brackets;
-use homestand_domain::model::{BracketFormat, DivisionId, Tier, TierId, TierSeeding};
+use homestand_domain::model::{BracketFormat, DivisionId, Tier, TierId, TierSeeding, Tournament};
 
 use super::views::DivisionBracketsView;
 use crate::prelude::*;
@@ -12,7 +12,8 @@ pub struct CreateTierRequest {
     name: String,
     /// The maximum team count. By default the tier takes every team that its seeding selects.
     size: Option<u8>,
-    /// The pool ranks that the tier takes. Required unless `seeding` is present.
+    /// The pool ranks that the tier takes. Ignored if `seeding` is present. In a division without
+    /// pools, an empty list seeds every team in list order.
     #[serde(default)]
     #[schema(inline)]
     placings_from: Vec<PoolRankRequest>,
@@ -46,19 +47,19 @@ pub struct UpdateTierRequest {
 }
 
 impl CreateTierRequest {
-    fn into_tier(self, id: TierId, division_id: DivisionId) -> Tier {
+    fn into_tier(self, tournament: &Tournament, id: TierId, division_id: DivisionId) -> Tier {
+        let pool_ranks = self
+            .placings_from
+            .iter()
+            .map(|entry| entry.pool_rank)
+            .collect();
         Tier {
             id,
             division_id,
             name: self.name,
             size: self.size,
-            seeding: self.seeding.unwrap_or_else(|| TierSeeding::PoolRanks {
-                pool_ranks: self
-                    .placings_from
-                    .iter()
-                    .map(|entry| entry.pool_rank)
-                    .collect(),
-                is_ordered_by_record: false,
+            seeding: self.seeding.unwrap_or_else(|| {
+                brackets::build_default_seeding(tournament, division_id, pool_ranks)
             }),
             format: self.format.unwrap_or(BracketFormat::SingleElimination {
                 has_third_place_game: false,
@@ -79,9 +80,9 @@ pub async fn create_tier(
     Json(request): Json<CreateTierRequest>,
 ) -> ApiResult<Created<TierView>> {
     let tier_id = writer.resolve_id(request.id)?;
-    let tier = request.into_tier(tier_id, division_id);
     let snapshot = writer
         .write(division_id, |tournament| {
+            let tier = request.into_tier(tournament, tier_id, division_id);
             brackets::add_tier(tournament, tier)
         })
         .await?;
@@ -104,10 +105,8 @@ pub async fn preview_tier(
     let tier_id = request
         .id
         .unwrap_or_else(|| TierId::derive(division_id.0, "preview"));
-    let preview = brackets::preview_tier(
-        &snapshot.tournament,
-        request.into_tier(tier_id, division_id),
-    )?;
+    let tier = request.into_tier(&snapshot.tournament, tier_id, division_id);
+    let preview = brackets::preview_tier(&snapshot.tournament, tier)?;
     Ok(Json(DivisionBracketsView::new(&preview, division_id)))
 }
 

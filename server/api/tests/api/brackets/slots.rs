@@ -95,3 +95,32 @@ async fn pool_game_has_no_slot_to_assign() {
 
     response.expect_problem(409, "not_bracket_game");
 }
+
+#[tokio::test]
+async fn new_tiebreakers_keep_a_started_game_as_played() {
+    let app = TestApp::start().await;
+    let mut tournament = build_pooled_bracket(&[3], seed_by_pool_ranks(&[1, 2]));
+    // Runs allowed order the teams A2, A1, A3, and run differential orders them A1, A2, A3.
+    set_pool_result(&mut tournament, "A1 v A2", 5, 2);
+    set_pool_result(&mut tournament, "A2 v A3", 4, 1);
+    set_pool_result(&mut tournament, "A1 v A3", 5, 6);
+    play_pool_games(&mut tournament, "");
+    find_game_mut(&mut tournament, "W1-1").status = GameStatus::Live;
+    let director = app.store_tournament(&tournament).await;
+
+    let procedure = json!({
+        "primaryOrder": {"kind": "wins"},
+        "steps": [{"criterion": "run_diff"}, {"criterion": "coin_flip"}],
+        "separation": "whole_group",
+        "afterSeparation": "restart",
+    });
+    let path = format!("/events/{}/tiebreakers", tournament.event.id);
+    director
+        .put(path, json!({"procedure": procedure}))
+        .await
+        .expect_success();
+
+    let game = get_public_game(&app, &tournament, "W1-1").await;
+    assert_eq!(game["homeTeamId"], json!(find_team(&tournament, "A2").id));
+    assert_eq!(game["homeSlot"]["isLocked"], true);
+}

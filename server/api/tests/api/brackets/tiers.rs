@@ -105,3 +105,16 @@ async fn tier_can_be_deleted_after_its_games() {
 
     assert_eq!(app.load_tournament(tournament.event.id).await.tiers, []);
 }
+
+#[tokio::test]
+async fn tier_without_pools_or_ranks_seeds_every_team() {
+    let app = TestApp::start().await;
+    let tournament = build_seeded_bracket(3, SINGLE_ELIMINATION);
+    let director = app.store_tournament(&tournament).await;
+    let body = json!({"name": "Open", "placingsFrom": []});
+
+    let path = format!("/divisions/{}/tiers", tournament.divisions[0].id);
+    let tier = director.post(path, body).await.expect_success();
+
+    assert_eq!(tier["seeding"], json!(tournament.tiers[0].seeding));
+}

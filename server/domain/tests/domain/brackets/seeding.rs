@@ -31,24 +31,26 @@ fn seeds_restart_in_each_tier() {
 
 #[test]
 fn pool_winners_are_seeded_by_record_then_runs_allowed() {
-    let seeding = TierSeeding::PoolRanks {
+    let by_record = TierSeeding::PoolRanks {
         pool_ranks: vec![1],
         is_ordered_by_record: true,
     };
-    let mut tournament = build_pooled_bracket(&[4, 4, 4], seeding);
-    for opponent in 2..=4 {
-        set_pool_result(&mut tournament, &format!("A1 v A{opponent}"), 9, 2);
-        set_pool_result(&mut tournament, &format!("B1 v B{opponent}"), 9, 1);
-        set_pool_result(&mut tournament, &format!("C1 v C{opponent}"), 9, 3);
+    for seeding in [by_record, seed_by_overall_ranks(1, 3)] {
+        let mut tournament = build_pooled_bracket(&[4, 4, 4], seeding);
+        for opponent in 2..=4 {
+            set_pool_result(&mut tournament, &format!("A1 v A{opponent}"), 9, 2);
+            set_pool_result(&mut tournament, &format!("B1 v B{opponent}"), 9, 1);
+            set_pool_result(&mut tournament, &format!("C1 v C{opponent}"), 9, 3);
+        }
+        set_pool_result(&mut tournament, "B1 v B4", 0, 1);
+
+        play_pool_games(&mut tournament, "");
+
+        assert_eq!(
+            describe_bracket(&tournament),
+            ["W1-1: C1 v B1", "W2-1: A1 v Winner of W1-1"]
+        );
     }
-    set_pool_result(&mut tournament, "B1 v B4", 0, 1);
-
-    play_pool_games(&mut tournament, "");
-
-    assert_eq!(
-        describe_bracket(&tournament),
-        ["W1-1: C1 v B1", "W2-1: A1 v Winner of W1-1"]
-    );
 }
 
 #[test]
