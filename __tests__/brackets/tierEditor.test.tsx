@@ -138,6 +138,7 @@ test('a tier added offline appears in the list', async () => {
   );
   const {setOnline} = await renderApp(TIERS_PATH, {server, isSignedIn: true});
   fireEvent.press(await screen.findByText('Add a bracket'));
+  await screen.findByLabelText('Bracket name');
   await setOnline(false);
 
   await pressSave();

@@ -33,7 +33,7 @@ test('public brackets', async ({page, director}) => {
   await page.getByRole('radio', {name: '12U'}).click();
   await page.getByLabel('Follow River Hawks').click();
   await page.getByRole('tab', {name: 'Brackets'}).click();
-  await captureAt(page, 'Semifinals', 'brackets/full');
+  await captureAt(page, 'Gold', 'brackets/full');
   await page.getByRole('radio', {name: '10U'}).click();
   await page.context().setOffline(true);
   await captureAt(page, 'Offline', 'brackets/offline');
@@ -67,9 +67,11 @@ test('large brackets', async ({page, director}) => {
   );
   await page.goto(`/e/${event.code}/brackets`);
   await captureAt(page, 'Round 1', 'brackets/64-teams');
+  await page.getByRole('radio', {name: 'Quarterfinals'}).click();
+  await captureScreen(page, 'brackets/late-rounds');
   await page.getByRole('radio', {name: '14U'}).click();
   await captureAt(page, 'Winners’ bracket', 'brackets/double-elimination');
-  await captureAt(page, 'L2-2', 'brackets/losers');
+  await captureAt(page, 'Loser of W1-3', 'brackets/losers');
 });
 
 test('tier editor', async ({directorPage: page, director}) => {
@@ -89,6 +91,10 @@ test('tier editor', async ({directorPage: page, director}) => {
   await captureAt(page, 'No games yet', 'tiers/overlap');
   await pressButton(page, 'Options for Silver');
   await captureAt(page, 'Move up', 'tiers/menu');
+  await pressButton(page, 'Delete bracket');
+  await captureAt(page, 'Delete Silver?', 'tiers/delete');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Options for Silver');
   await pressButton(page, 'Edit bracket');
   await pressButton(page, 'Teams come from');
   await page.getByRole('radio', {name: 'Your own seeding'}).click();

@@ -1,8 +1,8 @@
-import Star1 from 'iconsax-react-native/dist/esm/Star1';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {GameView, Side} from '../../services/generated/api';
+import type {BracketGameView, Side} from '../../services/generated/api';
+import {hasLockedSlot} from '../../utils/brackets/bracketSelectors';
 import type {EventNames} from '../../utils/eventLookup';
 import {
   describeGame,
@@ -17,6 +17,7 @@ import {
   type DisplayStatus,
 } from '../../utils/gameSelectors';
 import {joinClasses} from '../../utils/joinClasses';
+import StarIcon from '../follows/StarIcon';
 import TeamMonogram from '../teams/TeamMonogram';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
@@ -39,7 +40,7 @@ export interface BracketCardOptions {
   onGamePress?: (gameId: string) => void;
 }
 
-type Props = BracketCardOptions & {game: GameView};
+type Props = BracketCardOptions & {game: BracketGameView};
 
 function BracketSideRow({
   game,
@@ -62,16 +63,27 @@ function BracketSideRow({
         'min-h-8 flex-row items-center gap-2 rounded-[12px] px-2 py-0.5',
         isFollowed && 'bg-accent-tint',
       )}>
-      <TeamMonogram
-        teamName={teamId === null ? undefined : name}
-        size="small"
-      />
+      <View className="justify-center">
+        <TeamMonogram
+          teamName={teamId === null ? undefined : name}
+          size="small"
+        />
+        {teamId === null && (
+          <Text
+            variant="caption"
+            color={color}
+            allowFontScaling={false}
+            className="absolute w-full text-center">
+            {seed}
+          </Text>
+        )}
+      </View>
       <View className="flex-1 flex-row items-center gap-1.5">
         <Text
           variant={teamId === null ? 'body' : 'bodyStrong'}
           color={color}
           className="shrink">
-          {seed !== null && (
+          {teamId !== null && seed !== null && (
             <Text variant="caption" color="foreground-subtle">
               {`#${seed} `}
             </Text>
@@ -79,7 +91,7 @@ function BracketSideRow({
           {name}
         </Text>
         {isFollowed && (
-          <Icon icon={Star1} size={14} color="accent-text" isFilled />
+          <Icon icon={StarIcon} size={14} color="accent-text" isFilled />
         )}
       </View>
       <Text variant="headline" color={color}>
@@ -91,7 +103,7 @@ function BracketSideRow({
 
 function BracketGameCard(props: Props): ReactElement {
   const {game, names, timeZone, onGamePress} = props;
-  const {t} = useTranslation();
+  const {t} = useTranslation(['common', 'brackets']);
   const status = getDisplayStatus(game);
   return (
     <Card
@@ -127,6 +139,11 @@ function BracketGameCard(props: Props): ReactElement {
       </View>
       <BracketSideRow side="home" {...props} />
       <BracketSideRow side="away" {...props} />
+      {hasLockedSlot(game) && (
+        <Text variant="caption" color="rule-text" className="px-2 pb-0.5">
+          {t('brackets:directorDecision')}
+        </Text>
+      )}
     </Card>
   );
 }

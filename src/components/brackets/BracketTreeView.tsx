@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {useWindowDimensions, ScrollView, View} from 'react-native';
 import {useContentPadding} from '../../hooks/ui/useContentPadding';
 import {
@@ -24,16 +24,17 @@ interface Props extends BracketCardOptions {
   root: BracketNode;
 }
 
-/** Skips the rounds that are over, except among the last ones. */
+/** Returns the first round that is not over, or the last one that was needed. */
 function findCurrentRoundIndex(rounds: BracketRound[]): number {
-  return rounds.findIndex(
-    ({nodes}, index) =>
-      index >= rounds.length - MAX_ROUNDS_WITHOUT_CHIPS ||
-      nodes.some(({game}) => isUnfinished(game)),
+  const index = rounds.findIndex(({nodes}) =>
+    nodes.some(({game}) => isUnfinished(game)),
   );
+  return index >= 0
+    ? index
+    : rounds.findLastIndex(({nodes}) => nodes.some(({game}) => game.isNeeded));
 }
 
-/** One tree of a bracket. It extends to the screen's edges and scrolls by round. */
+/** One tree of a bracket. It extends to the screen's edges and opens at the current round. */
 export default function BracketTreeView({
   root,
   ...cardOptions
@@ -41,8 +42,13 @@ export default function BracketTreeView({
   const {width, fontScale} = useWindowDimensions();
   const {paddingHorizontal} = useContentPadding();
   const rounds = listRounds([root]);
-  const [firstRoundIndex, setFirstRoundIndex] = useState(() =>
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [selectedIndex, setSelectedIndex] = useState(() =>
     findCurrentRoundIndex(rounds),
+  );
+  const firstRoundIndex = Math.min(
+    selectedIndex,
+    Math.max(rounds.length - MAX_ROUNDS_WITHOUT_CHIPS, 0),
   );
 
   const visibleRounds = rounds.slice(firstRoundIndex);
@@ -58,6 +64,11 @@ export default function BracketTreeView({
     Math.max(MIN_EDGE_PADDING, freeWidth / 2),
   );
 
+  function scrollToSelectedRound(): void {
+    const x = (selectedIndex - firstRoundIndex) * roundWidth;
+    scrollViewRef.current?.scrollTo({x, animated: false});
+  }
+
   return (
     <View style={{marginHorizontal: -paddingHorizontal}}>
       {rounds.length > MAX_ROUNDS_WITHOUT_CHIPS && (
@@ -66,14 +77,16 @@ export default function BracketTreeView({
             <Chip
               key={name}
               label={name}
-              isSelected={index === firstRoundIndex}
-              onPress={() => setFirstRoundIndex(index)}
+              isSelected={index === selectedIndex}
+              onPress={() => setSelectedIndex(index)}
             />
           ))}
         </ChipRow>
       )}
       <ScrollView
-        key={firstRoundIndex}
+        key={selectedIndex}
+        ref={scrollViewRef}
+        onLayout={scrollToSelectedRound}
         horizontal
         tabIndex={0}
         snapToInterval={roundWidth}

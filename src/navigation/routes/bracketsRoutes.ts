@@ -5,7 +5,10 @@ export const bracketsRoutes: RouteRegistry = {
   TierEdit: () => import('../../screens/brackets/TierEditScreen'),
   BracketSlotAssignment: () =>
     import('../../screens/brackets/BracketSlotAssignmentScreen'),
-  FinalPlacings: () => import('../../screens/placings/FinalPlacingsScreen'),
+  FinalPlacings: () =>
+    import(
+      /* webpackChunkName: "spectator" */ '../../screens/placings/FinalPlacingsScreen'
+    ),
   CloseEvent: () => import('../../screens/placings/CloseEventScreen'),
   DuplicateEvent: () => import('../../screens/placings/DuplicateEventScreen'),
   Print: () => import('../../screens/print/PrintScreen'),

@@ -1,4 +1,3 @@
-import Add from 'iconsax-react-native/dist/esm/Add';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import DivisionChips from '../../components/divisions/DivisionChips';
@@ -90,7 +89,6 @@ function TierList({
       {event.state !== 'complete' && (
         <ActionBar>
           <Button
-            icon={Add}
             label={t('tiers.add')}
             onPress={() =>
               navigation.navigate('TierEdit', {

@@ -35,3 +35,8 @@ export function listSeedingIssues(
       ?.issues ?? []
   );
 }
+
+/** True when the director chose one of the game's teams or kept it as played. */
+export function hasLockedSlot({homeSlot, awaySlot}: BracketGameView): boolean {
+  return homeSlot.isLocked || awaySlot.isLocked;
+}

@@ -14,8 +14,7 @@ import {renderEventHeader} from './renderEventHeader';
 
 const CSS = `
   tbody { font-size: 10pt; }
-  .source { font-size: 8pt; }
-  .url { word-break: break-all; }
+  .source { font-size: 8.5pt; }
   .disclaimer { font-size: 9pt; margin-top: 10pt; }
 `;
 
@@ -31,7 +30,7 @@ function renderRuleRow({
     <td>${lines.map(line => html`<div>${line}</div>`)}</td>
     <td class="source">
       <b>${sourceLabel}</b> ${citation}
-      <div class="url subtle">${url}</div>
+      <div class="subtle">${url && new URL(url).hostname}</div>
     </td>
   </tr>`;
 }
@@ -58,7 +57,9 @@ export function createRulesDocument(
           ${formatRulesSheet(sheet).map(renderRuleRow)}
         </tbody>
       </table>
-      <p class="disclaimer subtle">${t('rules:disclaimer')}</p>
+      <p class="disclaimer subtle">
+        ${t('print:rules.links', {url: `${event.shareUrl}/rules`})}<br />${t('rules:disclaimer')}
+      </p>
     `;
   });
   return {

@@ -101,7 +101,7 @@ export function createScheduleDocument(
   const pages = sheets.map(({name, games}) => {
     const tables = [...groupBy(games, formatDay)].map(([day, dayGames]) =>
       renderDayTable(
-        day,
+        joinDetails(day, name),
         dayGames.map(game => renderGameRow(game, names, timeZone)),
       ),
     );

@@ -15,6 +15,7 @@ import type {
   TierBracketView,
   TierView,
 } from '../../../services/generated/api';
+import {hasLockedSlot} from '../../../utils/brackets/bracketSelectors';
 import type {EventNames} from '../../../utils/eventLookup';
 import {formatList} from '../../../utils/formatList';
 import TierActionSheets, {type TierSheetName} from './TierActionSheets';
@@ -38,9 +39,9 @@ export default function DirectorTierSection({
   const eventId = event.id;
   const isEditable = event.state !== 'complete';
   const games = bracket?.games ?? [];
-  const lockedLabels = games.flatMap(game =>
-    game.homeSlot.isLocked || game.awaySlot.isLocked ? (game.label ?? []) : [],
-  );
+  const lockedLabels = games
+    .filter(hasLockedSlot)
+    .map(game => game.label ?? '');
   const openAssignment = useCallback(
     (gameId: string) =>
       navigation.navigate('BracketSlotAssignment', {eventId, gameId}),

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import Crown1 from 'iconsax-react-native/dist/esm/Crown1';
+import MedalStar from 'iconsax-react-native/dist/esm/MedalStar';
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -54,7 +54,7 @@ export default function PublicTierSection({
       {championTeamIds.length > 0 && (
         <Banner
           tone="accent"
-          icon={Crown1}
+          icon={MedalStar}
           title={formatList(championTeamIds.map(names.getTeamName))}
           message={t('champions', {count: championTeamIds.length})}
         />

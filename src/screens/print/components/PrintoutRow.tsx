@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import OptionSheet from '../../../components/sheets/OptionSheet';
 import type {IconComponent} from '../../../components/ui/Icon';
 import ListRow from '../../../components/ui/ListRow';
 import {usePrintDocument} from '../../../hooks/print/usePrintDocument';
 import type {PrintDocument} from '../../../utils/print/renderDocument';
-import {useTranslation} from 'react-i18next';
 
 const ALL_SUBJECTS = 'all';
 
@@ -44,7 +44,12 @@ export default function PrintoutRow<
 
   if (subjects.length === 0) {
     return (
-      <ListRow icon={icon} title={title} subtitle={unavailableDescription} />
+      <ListRow
+        icon={icon}
+        tone="neutral"
+        title={title}
+        subtitle={unavailableDescription}
+      />
     );
   }
   return (
