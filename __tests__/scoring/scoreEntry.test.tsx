@@ -202,7 +202,7 @@ test('queues a correction offline and sends it on reconnection', async () => {
   await typeRuns('7', '4');
   await setOnline(false);
   await pressButton('Save final score');
-  await waitFor(() => expect(screen.queryByLabelText('Hawks runs')).toBeNull());
+  await screen.findByText('Score saved');
   await setOnline(true);
   expect(await findRequestBody(server)).toMatchObject({homeRuns: 7});
 });
@@ -212,7 +212,7 @@ test('restores a queued correction that was refused, and resends it with a polic
   await typeRuns('4', '6');
   await setOnline(false);
   await pressButton('Save final score');
-  await waitFor(() => expect(screen.queryByLabelText('Hawks runs')).toBeNull());
+  await screen.findByText('Score saved');
   server.setRefusal(SCORE_ROUTE, 409, {
     code: 'started_games_affected',
     gameIds: ['game-2'],
