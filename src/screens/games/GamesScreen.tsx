@@ -1,6 +1,6 @@
 import {usePreventRemove} from '@react-navigation/native';
 import Add from 'iconsax-react-native/dist/esm/Add';
-import ArrowSwapVertical from 'iconsax-react-native/dist/esm/ArrowSwapVertical';
+import ArrowSwapHorizontal from 'iconsax-react-native/dist/esm/ArrowSwapHorizontal';
 import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -55,7 +55,7 @@ export default function GamesScreen({
         !selectedIds && (
           <View className="flex-row gap-2">
             <IconButton
-              icon={ArrowSwapVertical}
+              icon={ArrowSwapHorizontal}
               label={t('games.select')}
               onPress={() => setSelectedIds([])}
             />
