@@ -67,7 +67,14 @@ function GameCard({
     </>
   );
 
-  const card = (
+  const sideRows = (
+    <>
+      <GameSideRow side="away" {...sideProps} />
+      <GameSideRow side="home" {...sideProps} />
+    </>
+  );
+
+  return (
     <Card
       testID="game-card"
       variant={isSelected ? 'selected' : 'surface'}
@@ -91,19 +98,19 @@ function GameCard({
           {header}
         </View>
       )}
-      <GameSideRow side="away" {...sideProps} />
-      <GameSideRow side="home" {...sideProps} />
+      {onPress ? (
+        // The header is the accessible button. This one only extends its touch area.
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onPress(game)}>
+          {sideRows}
+        </Pressable>
+      ) : (
+        sideRows
+      )}
       {footer ? <View className="gap-2 py-2">{footer}</View> : null}
     </Card>
-  );
-
-  // The header is the accessible button. This wrapper only extends its touch area around the nested controls.
-  return onPress ? (
-    <Pressable accessible={false} tabIndex={-1} onPress={() => onPress(game)}>
-      {card}
-    </Pressable>
-  ) : (
-    card
   );
 }
 

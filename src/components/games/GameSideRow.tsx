@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {Pressable} from 'react-native';
 import type {GameView, Side} from '../../services/generated/api';
 import type {EventNames} from '../../utils/eventLookup';
 import {getSideName} from '../../utils/gameFormat';
@@ -39,11 +40,14 @@ export default function GameSideRow({
       accessory={
         hasFollowButton &&
         teamId !== null && (
-          <FollowButton
-            eventId={game.eventId}
-            teamId={teamId}
-            teamName={name}
-          />
+          // Stops a press inside the button's sheet from bubbling to the game card.
+          <Pressable accessible={false} tabIndex={-1}>
+            <FollowButton
+              eventId={game.eventId}
+              teamId={teamId}
+              teamName={name}
+            />
+          </Pressable>
         )
       }
       trailing={
