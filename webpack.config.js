@@ -56,18 +56,42 @@ function createBabelRule(mode) {
   };
 }
 
+const APP_WORKER_OPTIONS = {
+  clientsClaim: true,
+  inlineWorkboxRuntime: true,
+  excludeChunks: ['slip'],
+  exclude: [/\.(br|gz|map|txt)$/, 'slip.html'],
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/(api|dev|s)\//],
+};
+
+/** True for a script outside the app entry point and the chunks named `spectator` and `sheet`. */
+function isDirectorScript({asset, compilation}) {
+  const spectatorFiles = ['app', 'spectator', 'sheet'].flatMap(name =>
+    compilation.namedChunkGroups.get(name).getFiles(),
+  );
+  return asset.name.endsWith('.js') && !spectatorFiles.includes(asset.name);
+}
+
 function createProductionPlugins() {
   const test = /\.(js|css|html|svg)$/;
   return [
+    new GenerateSW({...APP_WORKER_OPTIONS, swDest: 'service-worker.js'}),
     new GenerateSW({
-      clientsClaim: true,
-      inlineWorkboxRuntime: true,
-      excludeChunks: ['slip'],
-      exclude: [/\.(br|gz|map|txt)$/, 'slip.html'],
-      navigateFallback: '/index.html',
-      navigateFallbackDenylist: [/^\/(api|dev|s)\//],
+      ...APP_WORKER_OPTIONS,
+      swDest: 'spectator-worker.js',
+      exclude: [...APP_WORKER_OPTIONS.exclude, isDirectorScript],
+      // After sign-in, service-worker.js caches the director scripts but stays inactive until the tab closes.
+      runtimeCaching: [
+        {
+          urlPattern: /\/static\//,
+          handler: async ({request}) =>
+            (await globalThis.caches.match(request, {ignoreVary: true})) ??
+            fetch(request),
+        },
+      ],
     }),
-    // A second worker lets a slip reload offline without downloading the app.
+    // This worker lets a slip reload offline without downloading the app.
     new GenerateSW({
       swDest: 'slip-worker.js',
       clientsClaim: true,
@@ -112,6 +136,11 @@ module.exports = (_env, {mode = 'production'}) => {
       rules: [
         // React Native packages omit extensions in ES module imports.
         {test: /\.m?js$/, resolve: {fullySpecified: false}},
+        // These packages do not declare that their unused exports can be removed.
+        {
+          include: /node_modules[/\\](@gorhom|react-native-svg)[/\\]/,
+          sideEffects: false,
+        },
         createBabelRule(mode),
         {
           test: /\.css$/,

@@ -3,7 +3,9 @@ import {createLazyComponent} from '../../utils/createLazyComponent';
 import type {SheetModalProps} from './SheetModal';
 
 // Loading on first use keeps Reanimated and Gesture Handler out of the first page load.
-const SheetModal = createLazyComponent(() => import('./SheetModal'));
+const SheetModal = createLazyComponent(
+  () => import(/* webpackChunkName: "sheet" */ './SheetModal'),
+);
 
 interface Props extends SheetModalProps {
   isOpen: boolean;

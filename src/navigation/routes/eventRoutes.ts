@@ -1,8 +1,14 @@
 import type {RouteRegistry} from '../types';
 
 export const eventRoutes: RouteRegistry = {
-  Team: () => import('../../screens/event/TeamScreen'),
-  Game: () => import('../../screens/event/GameScreen'),
+  Team: () =>
+    import(
+      /* webpackChunkName: "spectator" */ '../../screens/event/TeamScreen'
+    ),
+  Game: () =>
+    import(
+      /* webpackChunkName: "spectator" */ '../../screens/event/GameScreen'
+    ),
   MyEvents: () => import('../../screens/dashboard/MyEventsScreen'),
   EventDashboard: () => import('../../screens/dashboard/EventDashboardScreen'),
 };

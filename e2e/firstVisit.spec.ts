@@ -1,0 +1,73 @@
+import {statSync} from 'node:fs';
+import path from 'node:path';
+
+import {createEvent} from '../dev/demo/createEvent';
+import {fetchSignInCode} from '../dev/demo/DirectorClient';
+import {PROJECT_ROOT} from '../dev/scripts/devServer';
+import {expect, test} from './support/fixtures';
+import {measureScriptBytes} from './support/measureScriptBytes';
+
+const MAX_FIRST_VISIT_BYTES = 400_000;
+
+test.use({serviceWorkers: 'allow'});
+
+function sumBrotliScriptBytes(urlPaths: Set<string>) {
+  return [...urlPaths]
+    .filter(urlPath => urlPath.endsWith('.js'))
+    .map(urlPath => statSync(path.join(PROJECT_ROOT, 'dist', `${urlPath}.br`)))
+    .reduce((sum, {size}) => sum + size, 0);
+}
+
+test('the page of a first visit loads at most 400 kB of JavaScript', async ({
+  page,
+  director,
+}) => {
+  const event = await createEvent(director, {
+    divisions: [{name: '12U', pools: [['Hawks', 'Owls']]}],
+  });
+  const urlPaths = new Set<string>();
+  page
+    .context()
+    .on('request', request => urlPaths.add(new URL(request.url()).pathname));
+
+  await page.goto(`/e/${event.code}`);
+  await page.getByTestId('game-card').waitFor();
+  const initialBytes = await measureScriptBytes(page);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  const totalBytes = sumBrotliScriptBytes(urlPaths);
+
+  console.log(
+    `JavaScript: ${initialBytes} bytes to render, ${totalBytes} with the precache`,
+  );
+  expect(initialBytes).toBeGreaterThan(0);
+  expect(initialBytes).toBeLessThanOrEqual(MAX_FIRST_VISIT_BYTES);
+});
+
+test('director screens open offline after a sign-in during the first visit', async ({
+  page,
+  director,
+}) => {
+  await page.goto('/manage');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.getByRole('textbox', {name: 'Email'}).fill(director.email);
+  await page.getByRole('button', {name: 'Email me a code'}).click();
+  await page.getByRole('textbox', {name: 'Sign-in code'}).waitFor();
+  const code = await fetchSignInCode(
+    process.env.E2E_SERVER_URL!,
+    director.email,
+  );
+  await page.getByRole('textbox', {name: 'Sign-in code'}).fill(code);
+  await expect
+    .poll(() =>
+      page.evaluate(
+        async () => (await navigator.serviceWorker.ready).waiting?.state,
+      ),
+    )
+    .toBe('installed');
+  // Routing disables the HTTP cache, which leaves the worker's cache as the only source.
+  await page.context().route('**/static/**', route => route.abort());
+
+  await page.getByRole('button', {name: 'New event'}).click();
+
+  await expect(page.getByRole('textbox').first()).toBeVisible();
+});
