@@ -1,6 +1,9 @@
 import {createEvent} from '../../dev/demo/createEvent';
 import {POOL_DAY_EVENT} from '../../dev/demo/demoDefinitions';
-import {createCompleteEvent} from '../../dev/demo/demoEvents';
+import {
+  createBracketDayEvent,
+  createCompleteEvent,
+} from '../../dev/demo/demoEvents';
 import {fetchGames} from '../../dev/demo/playGames';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
@@ -70,6 +73,16 @@ test('game day', async ({page, director}) => {
   await page.getByRole('button', {name: 'Calendar'}).click();
   await page.getByText('Google Calendar').waitFor();
   await captureScreen(page, 'team/calendar');
+});
+
+test('second day', async ({page, director}) => {
+  const event = await createBracketDayEvent(director);
+  await page.goto(`/e/${event.code}`);
+  await page.getByTestId('game-card').first().waitFor();
+  await captureScreen(page, 'schedule/second-day');
+  await page.getByRole('button', {name: 'go to another day'}).click();
+  await page.getByRole('radio').first().click();
+  await captureScreen(page, 'schedule/first-day');
 });
 
 test('complete event', async ({page, director}) => {

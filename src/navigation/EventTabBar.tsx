@@ -25,7 +25,7 @@ export default function EventTabBar({
   return (
     <View
       role="tablist"
-      className="absolute h-16 flex-row items-center rounded-full border border-surface bg-surface px-[7px] dark:border-outline"
+      className="absolute h-16 flex-row items-center rounded-full border border-surface bg-surface px-[7px] dark:border-hero-variant dark:bg-surface-variant"
       style={[
         styles.shadow,
         {left: margin, right: margin, bottom: Math.max(insets.bottom, 16)},

@@ -53,7 +53,7 @@ export default function EventTabButton({
         <View
           className={joinClasses(
             'h-12 flex-row items-center justify-center gap-1.5 rounded-full',
-            isSelected ? 'bg-foreground px-1' : 'bg-surface',
+            isSelected ? 'bg-foreground px-1' : 'bg-transparent',
           )}>
           <View>
             <Icon
