@@ -1,6 +1,5 @@
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {differenceInHours} from 'date-fns/differenceInHours';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
-import {parseISO} from 'date-fns/parseISO';
 import {t} from 'i18next';
 import type {GameView, Side} from '../services/generated/api';
 import {
@@ -120,15 +119,11 @@ export function formatTimeUntil(
     return t('game.inMinutes', {count: minuteCount});
   }
   const date = getLocalDate(start, timeZone);
-  switch (
-    differenceInCalendarDays(
-      parseISO(date),
-      parseISO(getLocalDate(now, timeZone)),
-    )
-  ) {
+  // Both dates parse as midnight UTC, so daylight saving has no effect.
+  switch (differenceInHours(date, getLocalDate(now, timeZone))) {
     case 0:
       return t('game.today');
-    case 1:
+    case 24:
       return t('game.tomorrow');
     default:
       return formatDate(date);

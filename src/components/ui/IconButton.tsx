@@ -20,7 +20,6 @@ interface Props {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
-  size?: 'medium' | 'large';
   isDisabled?: boolean;
 }
 
@@ -29,22 +28,19 @@ export default function IconButton({
   label,
   onPress,
   variant = 'surface',
-  size = 'medium',
   isDisabled = false,
 }: Props): ReactElement {
   const {containerClass, color} = VARIANTS[variant];
-  const isLarge = size === 'large';
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
       className={joinClasses(
-        'items-center justify-center rounded-full',
-        isLarge ? 'h-14 w-14' : 'h-11 w-11',
+        'h-11 w-11 items-center justify-center rounded-full',
         containerClass,
       )}>
-      <Icon icon={icon} color={color} size={isLarge ? 26 : 20} />
+      <Icon icon={icon} color={color} />
     </Touchable>
   );
 }
