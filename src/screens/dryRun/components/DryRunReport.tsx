@@ -53,11 +53,6 @@ export default function DryRunReport({
           keptGameCount={keptGameCount}
           timeZone={event.venue.timeZone}
         />
-        <ConflictList
-          eventId={event.id}
-          conflicts={dryRun.conflicts}
-          lookup={lookup}
-        />
         {dryRun.summary.unscheduledGameCount > 0 && (
           <RemedySection
             event={event}
@@ -65,6 +60,11 @@ export default function DryRunReport({
             onApplied={onOutdated}
           />
         )}
+        <ConflictList
+          eventId={event.id}
+          conflicts={dryRun.conflicts}
+          lookup={lookup}
+        />
         {event.state === 'draft' && event.gameCount > 0 && (
           <DiscardGamesCard eventId={event.id} onDiscarded={onOutdated} />
         )}

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import HeroCard from '../../../components/ui/HeroCard';
 import Text from '../../../components/ui/Text';
 import type {PlanSummary} from '../../../services/generated/api';
-import {formatTime} from '../../../utils/dateFormat';
+import {formatDate, formatTime, getLocalDate} from '../../../utils/dateFormat';
 
 interface Props {
   summary: PlanSummary;
@@ -46,7 +46,12 @@ export default function SummaryCard({
       label: t('summary.longestDay'),
       value: t('hours', {hours: summary.longestDayHours}),
     },
-    {label: t('summary.lastOut'), value: formatTime(lastGameEnd, timeZone)},
+    {
+      label: t('summary.lastOut', {
+        day: formatDate(getLocalDate(lastGameEnd, timeZone), 'shortWeekday'),
+      }),
+      value: formatTime(lastGameEnd, timeZone),
+    },
   ];
 
   return (
