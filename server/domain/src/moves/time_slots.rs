@@ -22,6 +22,8 @@ pub struct GameMove {
 
 /// Moves one or two games and returns the warnings. Only the final state is validated, so two
 /// games can swap. Moving a cancelled game schedules it again.
+///
+/// A warning about a team's day is omitted if the move does not change it.
 pub fn move_games(tournament: &mut Tournament, moves: &[GameMove]) -> DomainResult<Vec<Conflict>> {
     check_move_count(moves.len())?;
     let game_ids = moves
@@ -35,10 +37,14 @@ pub fn move_games(tournament: &mut Tournament, moves: &[GameMove]) -> DomainResu
         }
         .into());
     }
+    let earlier_conflicts = validate_games(tournament, &game_ids).unwrap_or_default();
     for game_move in moves {
         apply_move(tournament, game_move)?;
     }
-    validate_games(tournament, &game_ids)
+    let mut conflicts = validate_games(tournament, &game_ids)?;
+    conflicts
+        .retain(|conflict| !(is_about_team_day(conflict) && earlier_conflicts.contains(conflict)));
+    Ok(conflicts)
 }
 
 pub fn check_move_count(move_count: usize) -> DomainResult<()> {
@@ -109,7 +115,7 @@ fn resolve_time_slot(tournament: &Tournament, game_move: &GameMove) -> DomainRes
         let max_days = MAX_DAYS_FROM_EVENT;
         return Err(SetupError::StartOutOfRange { start, max_days }.into());
     }
-    // The validator compares whole minutes.
+    // Schedules show whole minutes, so a difference in seconds must not count as a move.
     let seconds = SignedDuration::new(start.as_second() % 60, start.subsec_nanosecond());
     Ok(TimeSlot {
         field_id,
@@ -123,6 +129,13 @@ fn set_time_slot(game: &mut Game, time_slot: Option<TimeSlot>, state: EventState
         game.previous_time_slot = last_public_time_slot.filter(|slot| Some(*slot) != time_slot);
     }
     game.time_slot = time_slot;
+}
+
+fn is_about_team_day(conflict: &Conflict) -> bool {
+    matches!(
+        conflict,
+        Conflict::ConsecutiveGames { .. } | Conflict::ExcessiveHours { .. }
+    )
 }
 
 fn check_unfinished(game: &Game) -> DomainResult<()> {

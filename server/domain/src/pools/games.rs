@@ -10,12 +10,14 @@ use super::pairings::PairingGraph;
 use super::round_robin::sort_by_round;
 use crate::errors::DomainResult;
 use crate::limits::Limit;
-use crate::model::{Division, Game, GameId, GameStage, GameStatus, Participant, Team, Tournament};
+use crate::model::{
+    Division, Game, GameId, GameStage, GameStatus, Participant, PoolId, Team, Tournament,
+};
 
 /// Returns the pool games that complete every division, unscheduled and in round order.
 ///
 /// Existing games are never changed. A game that the director cancelled is not generated again,
-/// but with `pool_game_count` the opponents of a withdrawn team receive replacement games.
+/// but with `pool_game_count` it is replaced if one of its teams withdrew or changed pools.
 pub fn generate_missing_games(tournament: &Tournament) -> DomainResult<Vec<Game>> {
     let mut used_ids = tournament.games.iter().map(|game| game.id).collect();
     let games = tournament
@@ -29,7 +31,7 @@ pub fn generate_missing_games(tournament: &Tournament) -> DomainResult<Vec<Game>
 
 /// Creates an unscheduled pool game between two teams of one division.
 pub fn build_pool_game(id: GameId, home: &Team, away: &Team) -> Game {
-    let pool_id = home.pool_id.filter(|_| home.pool_id == away.pool_id);
+    let pool_id = find_shared_pool_id(home, away);
     Game::new(
         id,
         home.division_id,
@@ -37,6 +39,10 @@ pub fn build_pool_game(id: GameId, home: &Team, away: &Team) -> Game {
         Participant::from_team(home.id),
         Participant::from_team(away.id),
     )
+}
+
+fn find_shared_pool_id(home: &Team, away: &Team) -> Option<PoolId> {
+    home.pool_id.filter(|_| home.pool_id == away.pool_id)
 }
 
 fn generate_division_games(
@@ -97,8 +103,11 @@ fn summarize_existing_games(
     };
     for game in tournament.iter_division_games(division.id) {
         let pair = find_index(&game.home).zip(find_index(&game.away));
-        let is_cancelled_by_withdrawal = game.status == GameStatus::Cancelled && pair.is_none();
-        if !game.is_pool_game() || is_cancelled_by_withdrawal {
+        let has_unchanged_pools = pair.is_some_and(|(home, away)| {
+            game.get_pool_id() == find_shared_pool_id(teams[home], teams[away])
+        });
+        let is_obsolete = game.status == GameStatus::Cancelled && !has_unchanged_pools;
+        if !game.is_pool_game() || is_obsolete {
             continue;
         }
         existing.pairs.extend(pair);

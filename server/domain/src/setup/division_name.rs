@@ -18,7 +18,9 @@ const IGNORED_WORDS: &[&str] = &[
     "under", "year", "years", "yo", "younger", "yr", "yrs",
 ];
 /// Words after which a number is an ordinal, as in "D4" or "Flight 5".
-const ORDINAL_PREFIXES: &[&str] = &["d", "div", "division", "flight", "grade", "level"];
+const ORDINAL_PREFIXES: &[&str] = &[
+    "a", "b", "c", "d", "div", "division", "flight", "grade", "level",
+];
 const LEVEL_WORDS: &[&str] = &[
     "a",
     "aa",
@@ -94,7 +96,7 @@ impl DivisionKey {
 
     /// True for "8U Open", and false for a team name such as "8U Royals".
     pub fn is_age_and_level(&self) -> bool {
-        let is_level = |word: &String| is_level_word(word) || word.len() == 1;
+        let is_level = |word: &String| is_level_word(word) || word.parse::<u8>().is_ok();
         (1..=2).contains(&self.ages.len()) && self.qualifiers.iter().all(is_level)
     }
 }

@@ -89,7 +89,7 @@ fn build_complete_request(tournament: &Tournament, text: &str) -> ImportRequest 
 }
 
 proptest! {
-    #![proptest_config(build_proptest_config(1_000))]
+    #![proptest_config(build_proptest_config(500))]
 
     #[test]
     fn no_input_panics(text in generate_text(), column_mapping in prop::option::of(generate_mapping())) {

@@ -151,3 +151,8 @@ fn oversized_cell_is_truncated_in_the_preview() {
     let preview = preview_text(&format!("{},,,12U", "x".repeat(100_000)));
     assert_eq!(preview.rows[0].name.len(), 101);
 }
+
+#[test]
+fn short_team_names_are_not_section_headings() {
+    assert_eq!(preview_text("A4\nT10\n8u Royals\nTeam 12").rows.len(), 4);
+}

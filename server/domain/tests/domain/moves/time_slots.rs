@@ -122,6 +122,27 @@ fn time_outside_the_daily_hours_is_a_warning() {
 }
 
 #[test]
+fn move_does_not_repeat_the_warning_about_an_unchanged_day() {
+    let (mut tournament, [.., game_id]) = build_schedule();
+    tournament.event.max_hours_per_day = 4.0;
+    assert_eq!(
+        apply_moves(&mut tournament, &[(game_id, 1, "12:00")]),
+        Ok(vec![])
+    );
+}
+
+#[test]
+fn move_that_lengthens_an_excessive_day_is_a_warning() {
+    let (mut tournament, [.., game_id]) = build_schedule();
+    tournament.event.max_hours_per_day = 4.0;
+    let conflicts = apply_moves(&mut tournament, &[(game_id, 1, "13:00")]).unwrap();
+    assert!(matches!(
+        conflicts[0],
+        Conflict::ExcessiveHours { hours: 6.5, .. }
+    ));
+}
+
+#[test]
 fn three_moves_are_refused() {
     let (mut tournament, game_ids) = build_schedule();
     let actual = apply_moves(

@@ -79,3 +79,12 @@ fn games_past_the_limit_are_refused() {
     let tournament = build_pooled_tournament(&[16; 50], None);
     assert_eq!(generate_missing_games(&tournament), Err(expected.into()));
 }
+
+#[test]
+fn cancelled_game_is_replaced_after_a_team_changes_pools() {
+    let mut tournament = build_pooled_tournament(&[2, 2], Some(1));
+    tournament.games = generate_missing_games(&tournament).unwrap();
+    tournament.games[0].status = GameStatus::Cancelled;
+    tournament.teams[0].pool_id = Some(tournament.pools[1].id);
+    assert_eq!(generate_missing_games(&tournament).unwrap().len(), 1);
+}
