@@ -118,6 +118,25 @@ test('"Move to" changes the pool of a team while offline', async () => {
   expect(await findPoolTeam('Pool B', 'Hawks')).toBeOnTheScreen();
 });
 
+test('a team refused after reconnecting can be corrected', async () => {
+  const {server, setOnline, restartApp} = await renderDraft();
+  await pressText('Add team');
+  await enterText('Team name', 'owls');
+  await setOnline(false);
+  await pressText('Save');
+  await waitFor(() => expect(screen.queryByLabelText('Team name')).toBeNull());
+  server.setRefusal('POST /events/:id/teams', 409, {
+    code: 'duplicate_name',
+    field: 'name',
+    name: 'owls',
+  });
+  await setOnline(true);
+
+  await restartApp('/manage/unsent');
+  await pressText('Edit');
+  expect(await screen.findByLabelText('Team name')).toHaveDisplayValue('owls');
+});
+
 test('a new pool takes the next letter', async () => {
   await renderDraft();
   await pressText('Add pool');

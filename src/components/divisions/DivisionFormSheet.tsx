@@ -1,14 +1,16 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useDefaultGameLength} from '../../hooks/rules/useDefaultGameLength';
 import {useGetEventRules} from '../../hooks/rules/useGetEventRules';
+import {useSuggestedValue} from '../../hooks/ui/useSuggestedValue';
 import {useQueuedWrite} from '../../hooks/writes/useQueuedWrite';
 import {useRefusedInput} from '../../hooks/writes/useRefusedInput';
 import {createSheetErrorHandler} from '../../refusals/createSheetErrorHandler';
 import type {DivisionView, EventView} from '../../services/generated/api';
 import {createId} from '../../utils/createId';
+import {findChanges} from '../../utils/findChanges';
 import {divisionSchema} from '../../utils/validation/setupSchemas';
 import type {DivisionDetails} from '../../writes/definitions/divisionWrites';
 import FormNumberField from '../form/FormNumberField';
@@ -45,14 +47,8 @@ export default function DivisionFormSheet({
   const refusedCreate = useRefusedInput('createDivision');
   const refusedUpdate = useRefusedInput('updateDivision');
   const presetSport = useGetEventRules(event.id).data?.event.preset?.sport;
-  const previous = division && {
-    name: division.name,
-    sport: division.sport,
-    age: division.age,
-    gameMinutes: division.gameMinutes,
-  };
-  const initialDetails = previous
-    ? {...previous, ...refusedUpdate?.changes}
+  const initialDetails = division
+    ? {...division, ...refusedUpdate?.changes}
     : refusedCreate?.details;
   const form = useForm({
     resolver: zodResolver(divisionSchema),
@@ -61,7 +57,7 @@ export default function DivisionFormSheet({
       sport: event.divisions.at(-1)?.sport ?? presetSport,
     },
   });
-  const {control, getFieldState, resetField} = form;
+  const {control} = form;
   const [age, sport, gameMinutes] = useWatch({
     control,
     name: ['age', 'sport', 'gameMinutes'],
@@ -76,23 +72,21 @@ export default function DivisionFormSheet({
   const createDivision = useQueuedWrite('createDivision', event.id, {onError});
   const updateDivision = useQueuedWrite('updateDivision', event.id, {onError});
 
-  // A new division's name and game length follow its age and sport until the director edits them.
-  const suggestedName =
-    !initialDetails && age ? t('division.ageOption', {age}) : undefined;
-  const suggestedMinutes = initialDetails ? undefined : defaultLength?.minutes;
-  useEffect(() => {
-    if (suggestedName && !getFieldState('name').isDirty) {
-      resetField('name', {defaultValue: suggestedName});
-    }
-    if (suggestedMinutes && !getFieldState('gameMinutes').isDirty) {
-      resetField('gameMinutes', {defaultValue: suggestedMinutes});
-    }
-  }, [suggestedName, suggestedMinutes, getFieldState, resetField]);
+  useSuggestedValue(
+    form,
+    'name',
+    !division && age ? t('division.ageOption', {age}) : undefined,
+  );
+  useSuggestedValue(
+    form,
+    'gameMinutes',
+    division ? undefined : defaultLength?.minutes,
+  );
 
   function saveDivision(details: DivisionDetails): void {
-    if (division && previous) {
+    if (division) {
       updateDivision.mutate(
-        {divisionId: division.id, changes: details, previous},
+        {divisionId: division.id, ...findChanges(division, details)},
         {onSuccess: onClose},
       );
       return;

@@ -22,13 +22,14 @@ const MODES = {
 } as const;
 
 export type DateTimeFieldProps = FieldProps &
-  Omit<DateTimePickerProps, 'children'>;
+  Omit<DateTimePickerProps, 'children'> & {placeholder?: string};
 
 export default function DateTimeField({
   labelAccessory,
   hint,
   error,
   className,
+  placeholder,
   ...pickerProps
 }: DateTimeFieldProps): ReactElement {
   const {t} = useTranslation();
@@ -45,7 +46,7 @@ export default function DateTimeField({
       <DateTimePicker {...pickerProps}>
         <FieldValue
           text={value && formatValue(value)}
-          placeholder={t(placeholderKey)}
+          placeholder={placeholder ?? t(placeholderKey)}
           icon={icon}
           error={error}
         />

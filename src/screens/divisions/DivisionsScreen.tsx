@@ -1,5 +1,5 @@
 import Add from 'iconsax-react-native/dist/esm/Add';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import DivisionChips from '../../components/divisions/DivisionChips';
 import Screen from '../../components/layout/Screen';
@@ -12,8 +12,8 @@ import {useGetEvent} from '../../hooks/events/useGetEvent';
 import type {ScreenProps} from '../../navigation/types';
 import {joinDetails} from '../../utils/joinDetails';
 import DivisionContent from './components/DivisionContent';
-import {useRefusedWriteSheet} from './hooks/useRefusedWriteSheet';
-import SetupSheet, {type SheetState} from './sheets/SetupSheet';
+import {useOpenSheet} from './hooks/useOpenSheet';
+import SetupSheet from './sheets/SetupSheet';
 
 export default function DivisionsScreen({
   route,
@@ -22,9 +22,7 @@ export default function DivisionsScreen({
   const {eventId, divisionId} = route.params;
   const {t} = useTranslation('teams');
   const eventQuery = useGetEvent(eventId);
-  const [sheet, setSheet] = useState<SheetState | undefined>(
-    useRefusedWriteSheet(eventId),
-  );
+  const [sheet, setSheet] = useOpenSheet(eventId);
 
   const {divisions = [], teams = [], state} = eventQuery.data ?? {};
   const division = divisions.find(({id}) => id === divisionId) ?? divisions[0];

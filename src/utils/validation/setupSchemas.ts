@@ -1,16 +1,11 @@
 import {t} from 'i18next';
 import {z} from 'zod';
 
-const MAX_NAME_LENGTH = 100;
+import {createTextSchema} from './textSchema';
+
 const GAME_MINUTES = {minimum: 15, maximum: 300};
 
-const textSchema = z
-  .string()
-  .trim()
-  .refine(text => [...text].length <= MAX_NAME_LENGTH, {
-    error: () => t('teams:errors.tooLong', {maximum: MAX_NAME_LENGTH}),
-  });
-
+const textSchema = createTextSchema();
 const nameSchema = textSchema.min(1, {error: () => t('teams:errors.name')});
 
 export const divisionSchema = z.object({

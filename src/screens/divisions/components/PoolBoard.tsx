@@ -1,4 +1,9 @@
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {
+  useDeferredValue,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -8,6 +13,8 @@ import {useAssignTeam} from '../hooks/useAssignTeam';
 import {useTeamDrag} from '../hooks/useTeamDrag';
 import DraggedTeam from './DraggedTeam';
 import PoolCard from './PoolCard';
+
+const FIRST_RENDER_GROUP_COUNT = 6;
 
 interface Props {
   eventId: string;
@@ -53,6 +60,9 @@ export default function PoolBoard({
     [pools, teams],
   );
 
+  // The pools of a large division render in the background after the first few.
+  const groupCount = useDeferredValue(Infinity, FIRST_RENDER_GROUP_COUNT);
+
   return (
     <GestureHandlerRootView>
       <View ref={drag.viewportRef} collapsable={false} className="flex-1">
@@ -62,7 +72,7 @@ export default function PoolBoard({
           scrollEventThrottle={16}
           onRefresh={onRefresh}>
           {header}
-          {groups.map(group => (
+          {groups.slice(0, groupCount).map(group => (
             <PoolCard
               key={group.pool?.id ?? 'unassigned'}
               title={group.pool?.name ?? t('pool.unassigned')}

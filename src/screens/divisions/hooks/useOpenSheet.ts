@@ -1,9 +1,24 @@
+import {useState} from 'react';
 import {useGetEvent} from '../../../hooks/events/useGetEvent';
 import {useRefusedInput} from '../../../hooks/writes/useRefusedInput';
 import type {SheetState} from '../sheets/SetupSheet';
 
+/** Holds the open sheet, and opens a refused write's sheet once, when the event has loaded. */
+export function useOpenSheet(
+  eventId: string,
+): [SheetState | undefined, (sheet: SheetState | undefined) => void] {
+  const [sheet, setSheet] = useState<SheetState>();
+  const [hasOpenedRefusedWrite, setHasOpenedRefusedWrite] = useState(false);
+  const refusedWriteSheet = useRefusedWriteSheet(eventId);
+  if (refusedWriteSheet && !hasOpenedRefusedWrite) {
+    setHasOpenedRefusedWrite(true);
+    setSheet(refusedWriteSheet);
+  }
+  return [sheet, setSheet];
+}
+
 /** Returns the sheet in which the director corrects the refused write that they came to edit. */
-export function useRefusedWriteSheet(eventId: string): SheetState | undefined {
+function useRefusedWriteSheet(eventId: string): SheetState | undefined {
   const event = useGetEvent(eventId).data;
   const newDivision = useRefusedInput('createDivision');
   const divisionEdit = useRefusedInput('updateDivision');

@@ -16,7 +16,7 @@ import type {EventView, Team} from '../../../services/generated/api';
 import {createId} from '../../../utils/createId';
 import {joinDetails} from '../../../utils/joinDetails';
 import {showOutcomeToast} from '../showOutcomeToast';
-import {createDraft, parseDraft} from '../timeSlotDraft';
+import {createDraft, parseDraft, type TimeSlotDraft} from '../timeSlotDraft';
 import MoveFeedback from './MoveFeedback';
 import StandingsInclusionFields from './StandingsInclusionFields';
 import TimeSlotFields from './TimeSlotFields';
@@ -68,6 +68,11 @@ export default function GameCreateForm({event, teams}: Props): ReactElement {
     };
   }
 
+  function changeDraft(nextDraft: TimeSlotDraft): void {
+    setDraft(nextDraft);
+    createGame.reset();
+  }
+
   function saveGame(): void {
     if (!teamIds) {
       return;
@@ -114,14 +119,20 @@ export default function GameCreateForm({event, teams}: Props): ReactElement {
           event={event}
           subject={teamIds}
           value={draft}
-          onChange={nextDraft => {
-            setDraft(nextDraft);
-            createGame.reset();
-          }}
+          onChange={changeDraft}
         />
-        <Text variant="caption" color="foreground-subtle" className="px-1">
-          {t('create.unscheduledHint')}
-        </Text>
+        {hasDraftValues ? (
+          <Button
+            label={t('create.clearTimeSlot')}
+            variant="surface"
+            size="small"
+            onPress={() => changeDraft(createDraft({}, timeZone))}
+          />
+        ) : (
+          <Text variant="caption" color="foreground-subtle" className="px-1">
+            {t('create.unscheduledHint')}
+          </Text>
+        )}
         {teamIds && (
           <StandingsInclusionFields
             getTeamName={side => names.getTeamName(teamIds[`${side}TeamId`])}

@@ -1,12 +1,9 @@
 import ArrowSwapVertical from 'iconsax-react-native/dist/esm/ArrowSwapVertical';
-import {Fragment, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import GameCard from '../../../components/games/GameCard';
 import ActionBar from '../../../components/layout/ActionBar';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
-import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/Button';
-import {useEventNames} from '../../../hooks/events/useEventNames';
 import {usePreviewMoves} from '../../../hooks/moves/usePreviewMoves';
 import {useUnsavedChangesGuard} from '../../../hooks/ui/useUnsavedChangesGuard';
 import {useQueuedWrite} from '../../../hooks/writes/useQueuedWrite';
@@ -16,10 +13,10 @@ import {describeAudience} from '../describeAudience';
 import {showOutcomeToast} from '../showOutcomeToast';
 import {createDraft} from '../timeSlotDraft';
 import {useMoveDrafts} from '../useMoveDrafts';
+import GameMoveSection from './GameMoveSection';
 import MoveFeedback from './MoveFeedback';
 import OtherGameActions from './OtherGameActions';
 import StandingsInclusionSection from './StandingsInclusionSection';
-import TimeSlotFields from './TimeSlotFields';
 
 interface Props {
   event: EventView;
@@ -37,7 +34,6 @@ export default function MoveForm({
 }: Props): ReactElement {
   const {t} = useTranslation('moves');
   const {timeZone} = event.venue;
-  const names = useEventNames(event.id);
   const isClosed = event.state === 'complete';
   const movableGames = games.filter(game => !isClosed && !hasFinalScore(game));
   const [firstGame, secondGame] = movableGames;
@@ -72,7 +68,7 @@ export default function MoveForm({
 
   return (
     <>
-      <ScreenScrollView>
+      <ScreenScrollView key={games.length}>
         {firstGame?.start && secondGame?.start && (
           <Button
             label={t('swap.action')}
@@ -82,23 +78,16 @@ export default function MoveForm({
           />
         )}
         {games.map(game => (
-          <Fragment key={game.id}>
-            <GameCard game={game} names={names} timeZone={timeZone} showsDay />
-            {movableGames.includes(game) ? (
-              <TimeSlotFields
-                event={event}
-                subject={{gameId: game.id}}
-                currentTimeSlot={game}
-                value={getDraft(game)}
-                onChange={draft => setDraft(game, draft)}
-              />
-            ) : (
-              <Banner
-                tone="neutral"
-                message={t(isClosed ? 'locked.closed' : 'locked.final')}
-              />
-            )}
-          </Fragment>
+          <GameMoveSection
+            key={game.id}
+            event={event}
+            game={game}
+            draft={getDraft(game)}
+            move={moves.find(move => move.gameId === game.id)}
+            isMovable={movableGames.includes(game)}
+            isInitiallyExpanded={game === onlyGame}
+            onChange={draft => setDraft(game, draft)}
+          />
         ))}
         {onlyGame && firstGame && (
           <OtherGameActions

@@ -30,17 +30,19 @@ export default function TimeSlotFields({
   value,
   onChange,
 }: Props): ReactElement {
-  const {t} = useTranslation('moves');
+  const {t} = useTranslation(['moves', 'common']);
   const {fields, timeZone} = event.venue;
   const isStarted = Object.values(value).some(Boolean);
 
   function bindValue(name: keyof TimeSlotDraft): {
     value: string;
+    placeholder: string;
     hint?: string;
     onChange: (text: string) => void;
   } {
     return {
       value: value[name],
+      placeholder: t('common:fields.choose'),
       hint: isStarted && !value[name] ? t('timeSlot.required') : undefined,
       onChange: text => onChange({...value, [name]: text}),
     };

@@ -81,6 +81,7 @@ export default function PasteStep({
           autoComplete="off"
           autoCorrect={false}
           spellCheck={false}
+          style={{minHeight: 200}}
         />
         <Card className="gap-2">
           <Text variant="headline">{t('paste.exampleTitle')}</Text>

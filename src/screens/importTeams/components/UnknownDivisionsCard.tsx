@@ -53,6 +53,11 @@ export default function UnknownDivisionsCard({
             {count: divisions.length},
           )}
         />
+        {divisions.some(({target}) => !target) && (
+          <Text variant="caption" color="foreground-subtle" className="-mt-2">
+            {t(needsSport ? 'divisions.chooseSport' : 'divisions.chooseTarget')}
+          </Text>
+        )}
         {undecidedDivisions.length > 1 && (
           <View className="flex-row flex-wrap gap-2">
             {(needsSport ? SPORTS : [undefined]).map(sport => (
