@@ -75,10 +75,10 @@ pub(super) fn is_state_code(text: &str) -> bool {
     text.len() == 2 && text != "AA" && text.bytes().all(|byte| byte.is_ascii_alphabetic())
 }
 
-/// True if most values have the form "Austin, TX".
+/// True if more than a quarter of the values have the form "Austin, TX".
 fn is_city_column(values: &[&str]) -> bool {
     let states = values.iter().filter_map(|value| value.rsplit_once(", "));
-    states.filter(|(_, state)| is_state_code(state)).count() * 2 > values.len()
+    states.filter(|(_, state)| is_state_code(state)).count() * 4 > values.len()
 }
 
 fn is_row_numbering(values: &[&str]) -> bool {
