@@ -14,6 +14,7 @@ import {
   createTeam,
   EVENT_ID,
 } from '../support/fixtures';
+import {pressText} from '../support/pressText';
 import {renderApp} from '../support/renderApp';
 
 const POOLS = [
@@ -33,10 +34,6 @@ function renderDraft(overrides: Partial<EventView> = {}) {
       {schedule: {revision: 1, games: []}},
     ),
   );
-}
-
-async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
 }
 
 async function pressLabel(label: string) {

@@ -1,6 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createGameView, createServer, EVENT_ID} from '../support/fixtures';
+import {pressText} from '../support/pressText';
 import {renderApp} from '../support/renderApp';
 
 const MOVE_ROUTE = 'POST /events/:id/moves';
@@ -20,10 +21,6 @@ function renderScreen(path = 'game-1/edit', server = createServer()) {
     server,
     isSignedIn: true,
   });
-}
-
-async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
 }
 
 test('names the teams whose followers are notified', async () => {

@@ -6,6 +6,7 @@ import type {
   UnknownDivision,
 } from '../../src/services/generated/api';
 import {createServer, EVENT_ID} from '../support/fixtures';
+import {pressText} from '../support/pressText';
 import {renderApp} from '../support/renderApp';
 
 const PREVIEW_ROUTE = 'POST /events/:id/import-preview';
@@ -58,10 +59,6 @@ async function pasteText(text: string) {
   });
   fireEvent.changeText(await screen.findByLabelText('Team list'), text);
   return app;
-}
-
-async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
 }
 
 async function openPreview(overrides: Partial<ImportPreview> = {}) {
