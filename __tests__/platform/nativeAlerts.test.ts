@@ -104,6 +104,15 @@ describe('onAlertPress', () => {
     expect(listener.mock.calls).toEqual([[ALERT.path]]);
   });
 
+  test('reports a press on a second alert with the same id', async () => {
+    createAlerts().onAlertPress(listener);
+
+    await emitEvent(notifee.onForegroundEvent, EventType.PRESS);
+    await emitEvent(notifee.onForegroundEvent, EventType.PRESS);
+
+    expect(listener).toHaveBeenCalledTimes(2);
+  });
+
   test('ignores a dismissed alert', async () => {
     createAlerts().onAlertPress(listener);
 
@@ -121,7 +130,16 @@ describe('onAlertPress', () => {
     expect(listener.mock.calls).toEqual([[ALERT.path]]);
   });
 
-  test('reports the press that launched the app once', async () => {
+  test('reports the press that launched the app', async () => {
+    const alerts = createAlerts();
+    notifee.getInitialNotification.mockResolvedValue({
+      notification: NOTIFICATION,
+    });
+
+    expect(await new Promise(alerts.onAlertPress)).toBe(ALERT.path);
+  });
+
+  test('reports a launching press once when it also arrives as an event', async () => {
     const alerts = createAlerts();
     notifee.getInitialNotification.mockResolvedValue({
       notification: NOTIFICATION,

@@ -83,15 +83,14 @@ function escapeAlertText(text: string): string {
 function listenForPresses(): Alerts['onAlertPress'] {
   const listeners = new ListenerSet<string>();
   let undeliveredPath: string | undefined;
-  let lastPressedId: string | undefined;
+  let hasHandledPress = false;
 
   function handlePress(notification: Notification | undefined): void {
     const path = notification?.data?.path;
-    // The press that launches the app can arrive both as an event and as the initial notification.
-    if (typeof path !== 'string' || notification?.id === lastPressedId) {
+    if (typeof path !== 'string') {
       return;
     }
-    lastPressedId = notification?.id;
+    hasHandledPress = true;
     undeliveredPath = listeners.size === 0 ? path : undefined;
     listeners.emit(path);
   }
@@ -110,9 +109,12 @@ function listenForPresses(): Alerts['onAlertPress'] {
       listener(undeliveredPath);
       undeliveredPath = undefined;
     }
-    notifee
-      .getInitialNotification()
-      .then(initialPress => handlePress(initialPress?.notification));
+    notifee.getInitialNotification().then(initialPress => {
+      // The press that launches the app can also arrive as an event.
+      if (!hasHandledPress) {
+        handlePress(initialPress?.notification);
+      }
+    });
     return listeners.subscribe(listener);
   };
 }
