@@ -2,8 +2,8 @@ import {statSync} from 'node:fs';
 import path from 'node:path';
 
 import {createEvent} from '../dev/demo/createEvent';
-import {fetchSignInCode} from '../dev/demo/DirectorClient';
 import {PROJECT_ROOT} from '../dev/scripts/devServer';
+import {signInThroughScreen} from './support/directorActions';
 import {expect, test} from './support/fixtures';
 import {measureScriptBytes} from './support/measureScriptBytes';
 
@@ -49,14 +49,7 @@ test('director screens open offline after a sign-in during the first visit', asy
 }) => {
   await page.goto('/manage');
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await page.getByRole('textbox', {name: 'Email'}).fill(director.email);
-  await page.getByRole('button', {name: 'Email me a code'}).click();
-  await page.getByRole('textbox', {name: 'Sign-in code'}).waitFor();
-  const code = await fetchSignInCode(
-    process.env.E2E_SERVER_URL!,
-    director.email,
-  );
-  await page.getByRole('textbox', {name: 'Sign-in code'}).fill(code);
+  await signInThroughScreen(page, director.email);
   await expect
     .poll(() =>
       page.evaluate(

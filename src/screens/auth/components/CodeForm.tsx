@@ -8,6 +8,7 @@ import {View} from 'react-native';
 import TextField from '../../../components/fields/TextField';
 import ActionBar from '../../../components/layout/ActionBar';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
+import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/Button';
 import {showToast} from '../../../components/ui/showToast';
 import TextLink from '../../../components/ui/TextLink';
@@ -15,7 +16,6 @@ import {useRequestSignInCode} from '../../../hooks/auth/useRequestSignInCode';
 import {useSignIn} from '../../../hooks/auth/useSignIn';
 import type {ErrorHandler} from '../../../refusals/showErrorToast';
 import {signInCodeSchema} from '../../../utils/validation/signInSchemas';
-import SignInHero from './SignInHero';
 
 interface Props {
   email: string;
@@ -65,9 +65,10 @@ export default function CodeForm({email, onChangeEmail}: Props): ReactElement {
   return (
     <>
       <ScreenScrollView>
-        <SignInHero
+        <Banner
+          tone="accent"
           icon={Sms}
-          heading={t('code.heading')}
+          title={t('code.heading')}
           message={t('code.message', {email})}
         />
         <TextField

@@ -1,5 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import Cup from 'iconsax-react-native/dist/esm/Cup';
 import InfoCircle from 'iconsax-react-native/dist/esm/InfoCircle';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
@@ -50,11 +49,7 @@ export default function EmailForm({
             message={t('expired', {email: expiredEmail})}
           />
         ) : (
-          <SignInHero
-            icon={Cup}
-            heading={t('email.heading')}
-            message={t('email.message')}
-          />
+          <SignInHero />
         )}
         <FormTextField
           control={form.control}

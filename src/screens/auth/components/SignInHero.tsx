@@ -1,32 +1,26 @@
+import Cup from 'iconsax-react-native/dist/esm/Cup';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import HeroCard from '../../../components/ui/HeroCard';
-import Icon, {type IconComponent} from '../../../components/ui/Icon';
+import Icon from '../../../components/ui/Icon';
 import Text from '../../../components/ui/Text';
 
-interface Props {
-  icon: IconComponent;
-  heading: string;
-  message: string;
-}
+export default function SignInHero(): ReactElement {
+  const {t} = useTranslation('auth');
 
-export default function SignInHero({
-  icon,
-  heading,
-  message,
-}: Props): ReactElement {
   return (
     <HeroCard className="gap-2">
-      <Icon icon={icon} size={32} color="accent" isFilled />
+      <Icon icon={Cup} size={32} color="accent" isFilled />
       <Text
         role="heading"
         aria-level={2}
         variant="display"
         color="on-hero"
         maxFontSizeMultiplier={1.4}>
-        {heading}
+        {t('email.heading')}
       </Text>
-      <Text color="on-hero-subtle">{message}</Text>
+      <Text color="on-hero-subtle">{t('email.message')}</Text>
     </HeroCard>
   );
 }

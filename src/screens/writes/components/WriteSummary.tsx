@@ -21,7 +21,7 @@ export default function WriteSummary({
     <View className="shrink grow">
       <Text variant="headline">{write.description}</Text>
       <Text variant="caption" color="foreground-subtle">
-        {joinDetails(event?.name, t('queuedAt', {time}))}
+        {joinDetails(t('queuedAt', {time}), event?.name)}
       </Text>
     </View>
   );
