@@ -4,6 +4,7 @@ import {createEvent, type DivisionDefinition} from '../dev/demo/createEvent';
 import {findGame, type GameResult, postResults} from '../dev/demo/playGames';
 import {expectNoSeriousAxeViolation} from './support/accessibility';
 import {expect, test} from './support/fixtures';
+import {fillRuns} from './support/slips';
 
 const DIVISION: DivisionDefinition = {
   name: '12U',
@@ -42,11 +43,7 @@ test('a two-tier division is played from its first pool game to Close', async ({
   async function enterScore(result: GameResult) {
     const game = await findGame(director, event, Object.keys(result));
     await directorPage.goto(`/manage/${event.id}/games/${game.id}/score`);
-    for (const [teamName, runs] of Object.entries(result)) {
-      await directorPage
-        .getByRole('textbox', {name: `${teamName} runs`})
-        .fill(String(runs));
-    }
+    await fillRuns(directorPage, result);
     await directorPage.getByRole('button', {name: 'Save final score'}).click();
     await expect(directorPage).not.toHaveURL(/score$/);
   }

@@ -1,10 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import type {BracketGameView} from '../../src/services/generated/api';
 import {createServer, EVENT_CODE} from '../support/fixtures';
 import {renderApp} from '../support/renderApp';
 import {
   createBracketServer,
   createBracketsView,
+  createSlot,
+  FINAL,
   GOLD_TIER,
 } from './bracketFixtures';
 
@@ -69,4 +72,29 @@ test('sharing co-champions names both and links to their division', async () => 
     title: 'Hawks and Owls: 12U Gold co-champions at Lakeside Summer Slam',
     url: `https://homestand.example/e/${EVENT_CODE}/placings?divisionId=division-1`,
   });
+});
+
+test('a deep bracket hides a finished round until its chip is pressed', async () => {
+  const games = [1, 2, 3, 4].map((round): BracketGameView => ({
+    ...FINAL,
+    id: `round-${round}`,
+    label: `W${round}-1`,
+    status: round === 1 ? 'final' : 'scheduled',
+    bracketPosition: {
+      section: round === 4 ? 'final' : 'winners',
+      round,
+      number: 1,
+    },
+    awaySource: '',
+    awaySlot: createSlot({kind: 'winner_of', gameId: `round-${round - 1}`}),
+  }));
+  await renderApp(BRACKETS_PATH, {
+    server: createBracketServer(createBracketsView({games})),
+  });
+  await screen.findByText('W2-1');
+  expect(screen.queryByText(/^W1-1/)).toBeNull();
+
+  fireEvent.press(screen.getByText('Round 1'));
+
+  expect(screen.getByText(/^W1-1/)).toBeOnTheScreen();
 });

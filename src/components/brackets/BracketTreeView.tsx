@@ -24,39 +24,41 @@ interface Props extends BracketCardOptions {
   root: BracketNode;
 }
 
-/** Returns the first round that is not over, or the last one that was needed. */
-function findCurrentRoundIndex(rounds: BracketRound[]): number {
-  const index = rounds.findIndex(({nodes}) =>
-    nodes.some(({game}) => isUnfinished(game)),
+/** Returns the first round that is not over, but no later round than `maxIndex`. */
+function findCurrentRoundIndex(
+  rounds: BracketRound[],
+  maxIndex: number,
+): number {
+  return rounds.findIndex(
+    ({nodes}, index) =>
+      index === maxIndex || nodes.some(({game}) => isUnfinished(game)),
   );
-  return index >= 0
-    ? index
-    : rounds.findLastIndex(({nodes}) => nodes.some(({game}) => game.isNeeded));
 }
 
-/** One tree of a bracket. It extends to the screen's edges and opens at the current round. */
+/** One tree of a bracket. It extends to the screen's edges and scrolls by round. */
 export default function BracketTreeView({
   root,
   ...cardOptions
 }: Props): ReactElement {
   const {width, fontScale} = useWindowDimensions();
   const {paddingHorizontal} = useContentPadding();
-  const rounds = listRounds([root]);
   const scrollViewRef = useRef<ScrollView>(null);
+  const rounds = listRounds([root]);
+  const maxHiddenCount = Math.max(rounds.length - MAX_ROUNDS_WITHOUT_CHIPS, 0);
   const [selectedIndex, setSelectedIndex] = useState(() =>
-    findCurrentRoundIndex(rounds),
-  );
-  const firstRoundIndex = Math.min(
-    selectedIndex,
-    Math.max(rounds.length - MAX_ROUNDS_WITHOUT_CHIPS, 0),
+    findCurrentRoundIndex(rounds, maxHiddenCount),
   );
 
-  const visibleRounds = rounds.slice(firstRoundIndex);
   const cardWidth = Math.min(
     BASE_CARD_WIDTH * Math.max(fontScale, 1),
     MAX_CARD_WIDTH,
   );
   const roundWidth = cardWidth + CONNECTOR_WIDTH;
+  const hasChips = maxHiddenCount > 0 && rounds.length * roundWidth > width;
+  const firstRoundIndex = hasChips
+    ? Math.min(selectedIndex, maxHiddenCount)
+    : 0;
+  const visibleRounds = rounds.slice(firstRoundIndex);
   const freeWidth =
     width - (visibleRounds.length * roundWidth - CONNECTOR_WIDTH);
   const edgePadding = Math.min(
@@ -71,7 +73,7 @@ export default function BracketTreeView({
 
   return (
     <View style={{marginHorizontal: -paddingHorizontal}}>
-      {rounds.length > MAX_ROUNDS_WITHOUT_CHIPS && (
+      {hasChips && (
         <ChipRow>
           {rounds.map(({name}, index) => (
             <Chip

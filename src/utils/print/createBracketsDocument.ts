@@ -36,7 +36,7 @@ const CSS = `
   .feeder::after { border: 0 solid; content: ''; height: 50%; position: absolute; right: 0; width: 6pt; }
   .feeder:first-child::after { border-width: 1pt 1pt 0 0; top: 50%; }
   .feeder:last-child::after { border-width: 0 1pt 1pt 0; top: 0; }
-  .feeder:only-child::after { border-width: 0 0 1pt; }
+  .feeder:only-child::after { border-width: 0 0 1pt; height: calc(50% + 0.4pt); }
   .stem { border-bottom: 1pt solid; align-self: center; width: 6pt; }
   .game { align-self: center; border: 1pt solid; border-radius: 5pt; font-size: 9pt; line-height: 1.2; margin: 2.5pt 0; overflow: hidden; }
   .details { background: var(--fill); font-size: 8pt; padding: 2pt 4pt; }

@@ -1,10 +1,10 @@
 import {t} from 'i18next';
 import {z} from 'zod';
+import {createTextSchema} from './textSchema';
 
 export const duplicateEventSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, {error: () => t('placings:duplicate.nameError')}),
+  name: createTextSchema().min(1, {
+    error: () => t('placings:duplicate.nameError'),
+  }),
   startDate: z.string().transform(date => date || null),
 });

@@ -1,6 +1,7 @@
 import {t} from 'i18next';
 import type {Control} from 'react-hook-form';
 import {z} from 'zod';
+import {createTextSchema} from './textSchema';
 
 export const TIER_SIZE = {minimum: 2, maximum: 64};
 const MAX_OVERALL_RANK = 1000;
@@ -59,10 +60,9 @@ export const tierStructureSchema = z.object({
 });
 
 export const tierSchema = tierStructureSchema.extend({
-  name: z
-    .string()
-    .trim()
-    .min(1, {error: () => t('brackets:editor.errors.name')}),
+  name: createTextSchema().min(1, {
+    error: () => t('brackets:editor.errors.name'),
+  }),
 });
 
 export type TierFormValues = z.infer<typeof tierSchema>;
