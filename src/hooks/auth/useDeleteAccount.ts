@@ -1,5 +1,5 @@
 import type {ErrorHandler} from '../../refusals/showErrorToast';
-import {deleteAccount} from '../../services/authService';
+import {deleteAccount} from '../../services/accountService';
 import {
   useOnlineMutation,
   type OnlineMutationResult,

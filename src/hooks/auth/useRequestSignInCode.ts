@@ -1,5 +1,5 @@
 import type {ErrorHandler} from '../../refusals/showErrorToast';
-import {requestSignInCode} from '../../services/authService';
+import {requestSignInCode} from '../../services/accountService';
 import {
   useOnlineMutation,
   type OnlineMutationResult,

@@ -1,5 +1,5 @@
 import type {ErrorHandler} from '../../refusals/showErrorToast';
-import {createSession} from '../../services/authService';
+import {createSession} from '../../services/accountService';
 import type {CreateSessionRequest} from '../../services/generated/api';
 import {setSession, type Session} from '../../store/sessionStore';
 import {

@@ -1,4 +1,4 @@
-import {revokeSession} from '../../services/authService';
+import {revokeSession} from '../../services/accountService';
 import {getSession, setSession} from '../../store/sessionStore';
 import {useAppRuntime} from '../runtime/useAppRuntime';
 
