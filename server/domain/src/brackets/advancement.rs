@@ -4,7 +4,7 @@ use itertools::Itertools;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::poolmates::{PoolIndex, separate_poolmates};
+use super::poolmates::{TeamIndex, separate_poolmates};
 use super::queries::{
     get_bracket_position, get_confirmed_winning_side, has_seeds_across_pools, has_withdrawn,
     iter_slots,
@@ -87,14 +87,14 @@ fn advance_division(
 /// Separates poolmates in tiers where the pool of a seed is unknown until the seed is filled.
 fn separate_seeded_poolmates(tournament: &mut Tournament, game_indexes: &[usize]) {
     let tier_ids = (game_indexes.iter().map(|index| &tournament.games[*index]))
-        .filter(|game| has_seeds_across_pools([*game]))
+        .filter(|game| has_seeds_across_pools(game))
         .map(Game::get_tier_id)
         .unique()
         .collect_vec();
-    let pool_index = PoolIndex::new(tournament);
+    let team_index = TeamIndex::new(tournament);
     for tier_id in tier_ids {
         let games = (tournament.games.iter_mut()).filter(|game| game.get_tier_id() == tier_id);
-        separate_poolmates(games.collect(), &pool_index);
+        separate_poolmates(games.collect(), &team_index);
     }
 }
 

@@ -4,7 +4,7 @@ use std::collections::HashSet;
 
 use super::claims::{SeedingIssue, find_size_issue, list_seeding_issues};
 use super::entrants::{TierEntrants, list_entrants};
-use super::poolmates::{PoolIndex, separate_poolmates};
+use super::poolmates::{TeamIndex, separate_poolmates};
 use super::structure::build_bracket;
 use crate::errors::{BracketError, DomainResult};
 use crate::limits::Limit;
@@ -46,7 +46,7 @@ pub(super) fn generate_tier_games(tournament: &Tournament, entrants: &TierEntran
             participant.team_id = Some(team_id);
         }
     }
-    separate_poolmates(games.iter_mut().collect(), &PoolIndex::new(tournament));
+    separate_poolmates(games.iter_mut().collect(), &TeamIndex::new(tournament));
     games
 }
 

@@ -2,6 +2,7 @@
 
 mod advancement;
 mod claims;
+mod dependencies;
 mod entrants;
 mod generation;
 mod labels;
@@ -16,13 +17,14 @@ mod tiers;
 
 pub use advancement::{CorrectionPolicy, advance_teams};
 pub use claims::{EntrantGroup, SeedingIssue, list_seeding_issues};
+pub use dependencies::{Dependency, index_source_games, list_game_dependencies};
 pub use entrants::{TierEntrants, list_entrants};
 pub use generation::generate_missing_games;
 pub use labels::format_slot_label;
 pub use poolmates::find_poolmate_games;
 pub use queries::{
-    get_bracket_position, get_confirmed_winning_side, is_game_needed, is_played, iter_slots,
-    list_source_game_ids, list_tier_games,
+    get_bracket_position, get_confirmed_winning_side, has_team_played, is_game_needed, is_played,
+    iter_slots, list_tier_games,
 };
 pub use slot_assignment::{assign_slot, is_assignable, release_slot};
 pub use tiers::{

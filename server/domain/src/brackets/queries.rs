@@ -1,12 +1,10 @@
 //! Read-only facts about bracket games.
 
-use std::collections::HashSet;
-
 use itertools::Itertools;
 
 use crate::model::{
-    BracketPosition, BracketSection, BracketSlot, Game, GameId, GameStage, GameStatus, Side,
-    SlotSource, TeamId, TierId, Tournament,
+    BracketPosition, BracketSection, BracketSlot, Game, GameStage, GameStatus, Side, TeamId,
+    TierId, Tournament,
 };
 
 pub fn get_bracket_position(game: &Game) -> Option<BracketPosition> {
@@ -54,6 +52,12 @@ pub fn is_played(tournament: &Tournament, game: &Game) -> bool {
     game.has_started() && !forfeiting_side.is_some_and(|side| has_withdrawn(tournament, game, side))
 }
 
+/// True when one of the team's games is played, as [`is_played`] defines it.
+pub fn has_team_played(tournament: &Tournament, team_id: TeamId) -> bool {
+    let mut games = tournament.games.iter();
+    games.any(|game| game.find_side(team_id).is_some() && is_played(tournament, game))
+}
+
 pub(super) fn has_withdrawn(tournament: &Tournament, game: &Game, side: Side) -> bool {
     (game.get_participant(side).team_id).is_some_and(|team_id| {
         tournament
@@ -62,63 +66,7 @@ pub(super) fn has_withdrawn(tournament: &Tournament, game: &Game, side: Side) ->
     })
 }
 
-/// Returns the games that must end before `game` starts. Cancelled games and the sources of
-/// locked slots are excluded.
-pub fn list_source_game_ids(tournament: &Tournament, game: &Game) -> Vec<GameId> {
-    let sources = iter_slots(game)
-        .filter(|(_, slot)| !slot.is_locked)
-        .map(|(_, slot)| &slot.source)
-        .collect_vec();
-    if sources.is_empty() {
-        return Vec::new();
-    }
-    let source_game_ids = (sources.iter())
-        .filter_map(|source| source.get_game_id())
-        .collect_vec();
-    let pool_team_ids = collect_source_pool_teams(tournament, game, &sources);
-    tournament
-        .iter_division_games(game.division_id)
-        .filter(|other| other.status != GameStatus::Cancelled)
-        .filter(|other| {
-            if other.is_pool_game() {
-                other.iter_team_ids().any(|id| pool_team_ids.contains(&id))
-            } else {
-                source_game_ids.contains(&other.id)
-            }
-        })
-        .map(|other| other.id)
-        .collect()
-}
-
-/// True when a seed among `games` is decided by comparing pools. The opening pairings of such a
-/// tier are final only after the last pool game.
-pub(super) fn has_seeds_across_pools<'a>(games: impl IntoIterator<Item = &'a Game>) -> bool {
-    (games.into_iter().flat_map(iter_slots)).any(|(_, slot)| slot.source.is_across_pools())
-}
-
-/// Returns the teams of every pool whose result decides one of `sources`.
-fn collect_source_pool_teams(
-    tournament: &Tournament,
-    game: &Game,
-    sources: &[&SlotSource],
-) -> HashSet<TeamId> {
-    if sources.iter().all(|source| source.get_game_id().is_some()) {
-        return HashSet::new();
-    }
-    let tier_games =
-        (tournament.games.iter()).filter(|other| other.get_tier_id() == game.get_tier_id());
-    let depends_on_all_pools = has_seeds_across_pools(tier_games);
-    let pool_ids = (sources.iter())
-        .filter_map(|source| match source {
-            SlotSource::PoolRank { pool_id, .. } => Some(*pool_id),
-            _ => None,
-        })
-        .collect_vec();
-    tournament
-        .iter_division_teams(game.division_id)
-        .filter(|team| {
-            depends_on_all_pools || team.pool_id.is_some_and(|id| pool_ids.contains(&id))
-        })
-        .map(|team| team.id)
-        .collect()
+/// True when a seed of `game` is decided by comparing pools.
+pub(super) fn has_seeds_across_pools(game: &Game) -> bool {
+    iter_slots(game).any(|(_, slot)| slot.source.is_across_pools())
 }

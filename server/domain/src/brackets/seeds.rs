@@ -21,7 +21,7 @@ impl<'a> SeedResolver<'a> {
         };
         let unranked_teams = tournament
             .iter_division_teams(division_id)
-            .filter(|team| team.is_withdrawn && !is_ranked(team))
+            .filter(|team| team.is_withdrawn && team.pool_id.is_some() && !is_ranked(team))
             .collect_vec();
         Self {
             standings,

@@ -144,7 +144,7 @@ fn normalize_tier(tournament: &Tournament, mut tier: Tier) -> DomainResult<Tier>
         .iter_division_tiers(tier.division_id)
         .filter(|other| other.id != tier.id)
         .map(|other| &other.name);
-    tier.name = parse_unique_name(&tier.name, other_names)?;
+    tier.name = parse_unique_name("name", &tier.name, other_names)?;
     normalize_entrants(tournament, &mut tier)?;
     Ok(tier)
 }

@@ -3,6 +3,7 @@ use thiserror::Error;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::DomainError;
 use crate::limits::Limit;
 
 /// Refusals of one request value. `field` is the value's camelCase path in the request body.
@@ -50,4 +51,9 @@ pub enum ResourceKind {
     Tier,
     Game,
     Announcement,
+}
+
+pub(crate) fn build_invalid_value_error(field: &str, reason: impl Into<String>) -> DomainError {
+    let (field, reason) = (field.to_owned(), reason.into());
+    InputError::InvalidValue { field, reason }.into()
 }

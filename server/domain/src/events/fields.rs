@@ -1,8 +1,7 @@
-use crate::errors::{DomainResult, EventError, InputError, ResourceKind};
+use crate::errors::{DomainResult, EventError, ResourceKind};
 use crate::limits::Limit;
 use crate::model::{Field, FieldId, Tournament};
-use crate::setup::check_unreferenced;
-use crate::text::{build_comparison_key, parse_name};
+use crate::setup::{check_unreferenced, parse_unique_name};
 
 pub fn add_field(tournament: &mut Tournament, id: FieldId, name: &str) -> DomainResult<()> {
     push_field(&mut tournament.event.venue.fields, id, "name", name)
@@ -53,12 +52,6 @@ fn parse_field_name(
     name_path: &str,
     name: &str,
 ) -> DomainResult<String> {
-    let name = parse_name(name_path, name)?;
-    let key = build_comparison_key(&name);
-    let is_duplicate = |other: &Field| other.id != id && build_comparison_key(&other.name) == key;
-    if fields.iter().any(is_duplicate) {
-        let field = name_path.to_owned();
-        return Err(InputError::DuplicateName { field, name }.into());
-    }
-    Ok(name)
+    let other_fields = fields.iter().filter(|other| other.id != id);
+    parse_unique_name(name_path, name, other_fields.map(|other| &other.name))
 }

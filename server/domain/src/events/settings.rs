@@ -152,7 +152,7 @@ fn build_venue(settings: &EventSettings) -> DomainResult<Venue> {
 
 /// Returns the games that are within the current dates or daily hours and outside those of
 /// `updated`. A game that the director already moved outside them does not block the edit, and the
-/// daily hours do not apply to a game that has started.
+/// daily hours do not apply to a live or final game.
 fn find_excluded_games(tournament: &Tournament, updated: &Event) -> Vec<GameId> {
     let current = &tournament.event;
     let game_minutes: HashMap<DivisionId, u16> = tournament
@@ -172,7 +172,8 @@ fn find_excluded_games(tournament: &Tournament, updated: &Event) -> Vec<GameId> 
                 && start.time().duration_until(event.day_end) >= duration
         };
         let loses_date = has_date(current) && !has_date(updated);
-        let loses_hours = has_hours(current) && !has_hours(updated) && !game.has_started();
+        let loses_hours =
+            has_hours(current) && !has_hours(updated) && game.status == GameStatus::Scheduled;
         if game.status != GameStatus::Cancelled && (loses_date || loses_hours) {
             game_ids.push(game.id);
         }

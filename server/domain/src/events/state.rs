@@ -2,8 +2,9 @@
 
 use jiff::Timestamp;
 
+use crate::brackets::is_played;
 use crate::errors::{DomainResult, EventError};
-use crate::model::{EventState, Game, Tournament};
+use crate::model::{EventState, Tournament};
 
 /// The event states in which an operation is allowed.
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
@@ -48,10 +49,10 @@ pub fn start_event_if_due(tournament: &mut Tournament, now: Timestamp) {
     }
 }
 
-/// Starts a published event once one of its games has started.
+/// Starts a published event once one of its games has started. A withdrawal starts no game.
 pub fn start_event_if_played(tournament: &mut Tournament) {
     let is_published = tournament.event.state == EventState::Published;
-    if is_published && tournament.games.iter().any(Game::has_started) {
+    if is_published && (tournament.games.iter()).any(|game| is_played(tournament, game)) {
         tournament.event.state = EventState::InProgress;
     }
 }

@@ -3,7 +3,7 @@ use jiff::tz::TimeZone;
 use rust_decimal::Decimal;
 use rust_decimal::prelude::ToPrimitive;
 
-use crate::errors::{DomainError, DomainResult, EventError, InputError};
+use crate::errors::{DomainResult, EventError, InputError, build_invalid_value_error};
 use crate::limits::{Limit, check_range};
 use crate::model::{Coordinates, Tournament};
 
@@ -33,7 +33,7 @@ pub fn check_dates(start_date: Date, end_date: Date) -> DomainResult<()> {
 pub(super) fn check_daily_hours(day_start: Time, day_end: Time) -> DomainResult<()> {
     for (field, time) in [("dayStart", day_start), ("dayEnd", day_end)] {
         if time.second() != 0 || time.subsec_nanosecond() != 0 {
-            return Err(build_invalid_value(field, "expected whole minutes"));
+            return Err(build_invalid_value_error(field, "expected whole minutes"));
         }
     }
     if day_end <= day_start {
@@ -53,7 +53,9 @@ pub(super) fn parse_time_zone(name: &str) -> DomainResult<TimeZone> {
     TimeZone::get(name.trim())
         .ok()
         .filter(|time_zone| time_zone.iana_name().is_some())
-        .ok_or_else(|| build_invalid_value("venue.timeZone", "expected an IANA time zone name"))
+        .ok_or_else(|| {
+            build_invalid_value_error("venue.timeZone", "expected an IANA time zone name")
+        })
 }
 
 pub(super) fn parse_coordinates(
@@ -73,9 +75,4 @@ pub(super) fn parse_coordinates(
     };
     let field = missing_field.to_owned();
     Err(InputError::BlankValue { field }.into())
-}
-
-fn build_invalid_value(field: &str, reason: &str) -> DomainError {
-    let (field, reason) = (field.to_owned(), reason.to_owned());
-    InputError::InvalidValue { field, reason }.into()
 }

@@ -165,8 +165,13 @@ impl Game {
         self.home.team_id.is_some() && self.away.team_id.is_some()
     }
 
+    /// Includes a suspended game, which is `scheduled` and has a running score.
     pub fn has_started(&self) -> bool {
-        self.status == GameStatus::Live || self.has_final_score()
+        match self.status {
+            GameStatus::Live | GameStatus::FinalUnconfirmed | GameStatus::Final => true,
+            GameStatus::Scheduled => self.score.is_some(),
+            GameStatus::Cancelled => false,
+        }
     }
 
     /// True for confirmed and unconfirmed finals.

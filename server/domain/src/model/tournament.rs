@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use super::{
     Announcement, AnnouncementId, Division, DivisionId, Event, Field, FieldId, Game, GameId,
     Placing, Pool, PoolId, Team, TeamId, Tier, TierId,
@@ -91,6 +93,14 @@ impl Tournament {
         self.games
             .iter()
             .filter(move |game| game.division_id == division_id)
+    }
+
+    /// Returns the pool of every team that has one.
+    pub fn index_team_pools(&self) -> HashMap<TeamId, PoolId> {
+        self.teams
+            .iter()
+            .filter_map(|team| Some((team.id, team.pool_id?)))
+            .collect()
     }
 
     pub fn iter_pool_teams(&self, pool_id: PoolId) -> impl Iterator<Item = &Team> {

@@ -1,4 +1,4 @@
-use std::collections::HashMap;
+use std::collections::{HashMap, HashSet};
 
 use jiff::Timestamp;
 use serde::{Deserialize, Serialize};
@@ -64,11 +64,26 @@ pub fn derive_notifications(before: &Tournament, after: &Tournament) -> Vec<Noti
     }
     let previous_games: HashMap<GameId, &Game> =
         before.games.iter().map(|game| (game.id, game)).collect();
+    let discarded_games = list_discarded_games(before, after);
     after
         .games
         .iter()
+        .chain(&discarded_games)
         .filter_map(|game| {
             derive_game_notification(after, previous_games.get(&game.id).copied(), game)
+        })
+        .collect()
+}
+
+/// Returns the open games that `after` no longer has, without their time slots. A tier discards
+/// its games to generate them again, so followers are told of a postponement.
+fn list_discarded_games(before: &Tournament, after: &Tournament) -> Vec<Game> {
+    let game_ids: HashSet<GameId> = after.games.iter().map(|game| game.id).collect();
+    (before.games.iter())
+        .filter(|game| !game_ids.contains(&game.id) && !game.is_complete())
+        .map(|game| Game {
+            time_slot: None,
+            ..game.clone()
         })
         .collect()
 }

@@ -1,13 +1,15 @@
 //! Copies the setup of an event into a new draft.
 
+use std::collections::HashSet;
+
 use jiff::civil::Date;
 use jiff::{Span, ToSpan};
 use uuid::Uuid;
 
 use crate::errors::DomainResult;
 use crate::events::check_dates;
-use crate::model::{Event, EventId, EventState, TierSeeding, Tournament};
-use crate::text::parse_name;
+use crate::model::{Event, EventId, EventState, Team, TierSeeding, Tournament};
+use crate::text::{build_comparison_key, parse_name};
 
 /// Keeps the weekday and, within a day or two, the date.
 const WEEKS_PER_YEAR: i32 = 52;
@@ -44,15 +46,27 @@ pub fn duplicate_tournament(
     let mut copy = Tournament {
         divisions: original.divisions.clone(),
         pools: original.pools.clone(),
-        teams: original.teams.clone(),
+        teams: copy_teams(&original.teams),
         tiers: original.tiers.clone(),
         ..Tournament::new(event)
     };
-    for team in &mut copy.teams {
-        team.is_withdrawn = false;
-    }
     replace_ids(&mut copy);
     Ok(copy)
+}
+
+/// Restores withdrawn teams, unless another team of the division has taken the name.
+fn copy_teams(teams: &[Team]) -> Vec<Team> {
+    let build_key = |team: &Team| (team.division_id, build_comparison_key(&team.name));
+    let active_teams = teams.iter().filter(|team| !team.is_withdrawn);
+    let mut used_keys: HashSet<_> = active_teams.map(build_key).collect();
+    teams
+        .iter()
+        .filter(|team| !team.is_withdrawn || used_keys.insert(build_key(team)))
+        .map(|team| Team {
+            is_withdrawn: false,
+            ..team.clone()
+        })
+        .collect()
 }
 
 fn find_next_anniversary(date: Date, today: Date) -> Date {
@@ -97,11 +111,13 @@ fn replace_ids(copy: &mut Tournament) {
         derive_ids(event_id, [&mut team.division_id]);
         derive_ids(event_id, &mut team.pool_id);
     }
+    let copied_team_ids: HashSet<_> = copy.teams.iter().map(|team| team.id).collect();
     for tier in &mut copy.tiers {
         derive_ids(event_id, [&mut tier.id]);
         derive_ids(event_id, [&mut tier.division_id]);
         if let TierSeeding::SeedOrder { team_ids } = &mut tier.seeding {
-            derive_ids(event_id, team_ids);
+            derive_ids(event_id, team_ids.iter_mut());
+            team_ids.retain(|team_id| copied_team_ids.contains(team_id));
         }
     }
 }

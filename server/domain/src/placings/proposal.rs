@@ -6,9 +6,10 @@ use utoipa::ToSchema;
 
 use super::pool_placings::propose_pool_placings;
 use super::tier_placings::propose_tier_placings;
-use crate::brackets::{CorrectionPolicy, advance_teams};
+use crate::brackets::{CorrectionPolicy, advance_teams, has_team_played};
 use crate::errors::DomainResult;
 use crate::model::{DivisionId, GameStatus, TeamId, TierId, Tournament};
+use crate::standings::{Ruling, RulingMethod, list_pending_rulings};
 
 /// The placings of one tier, or of a division that has no tiers.
 #[derive(Clone, Debug, PartialEq, Eq, Serialize, ToSchema)]
@@ -68,6 +69,31 @@ fn seed_from_current_standings(tournament: &Tournament) -> DomainResult<Tourname
             game.status = GameStatus::Cancelled;
         }
     }
+    rule_on_pending_ties(&mut seeded);
     advance_teams(&mut seeded, Some(CorrectionPolicy::KeepAsPlayed))?;
     Ok(seeded)
+}
+
+/// Ranks tied teams that have played in their listed order, so that each of them gets a seed.
+fn rule_on_pending_ties(tournament: &mut Tournament) {
+    // A ruling in a pool can produce a tie across pools.
+    loop {
+        let rulings = (list_pending_rulings(tournament).into_iter())
+            .filter(|case| {
+                case.team_ids
+                    .iter()
+                    .any(|id| has_team_played(tournament, *id))
+            })
+            .map(|case| Ruling {
+                division_id: case.division_id,
+                criterion: case.criterion,
+                team_ids: case.team_ids,
+                method: RulingMethod::Recorded,
+            })
+            .collect_vec();
+        if rulings.is_empty() {
+            return;
+        }
+        tournament.rulings.extend(rulings);
+    }
 }

@@ -6,7 +6,8 @@ use itertools::Itertools;
 
 use super::ProposedPlacing;
 use crate::brackets::{
-    get_bracket_position, get_confirmed_winning_side, is_game_needed, iter_slots, list_tier_games,
+    get_bracket_position, get_confirmed_winning_side, has_team_played, is_game_needed, iter_slots,
+    list_tier_games,
 };
 use crate::model::{EventState, Game, Participant, Side, SlotSource, TeamId, TierId, Tournament};
 
@@ -42,7 +43,7 @@ pub(super) fn propose_tier_placings(
     let mut suggestions = list_teams_by_merit(&list_tier_games(seeded, tier_id))
         .into_iter()
         .filter(|team_id| !decided_team_ids.contains(team_id));
-    (finishes.into_iter())
+    let placings = (finishes.into_iter())
         .filter_map(|(rank, team_id)| {
             Some(ProposedPlacing {
                 rank,
@@ -50,7 +51,30 @@ pub(super) fn propose_tier_placings(
                 is_decided: team_id.is_some(),
             })
         })
-        .collect()
+        .collect();
+    remove_absent_teams(tournament, placings)
+}
+
+/// Removes the teams that withdrew without playing, and moves the teams below them up.
+fn remove_absent_teams(
+    tournament: &Tournament,
+    placings: Vec<ProposedPlacing>,
+) -> Vec<ProposedPlacing> {
+    let is_absent = |placing: &ProposedPlacing| {
+        tournament
+            .get_team(placing.team_id)
+            .is_ok_and(|team| team.is_withdrawn)
+            && !has_team_played(tournament, placing.team_id)
+    };
+    let (removed, mut retained): (Vec<_>, Vec<_>) = placings.into_iter().partition(is_absent);
+    for placing in &mut retained {
+        let better_count = removed
+            .iter()
+            .filter(|other| other.rank < placing.rank)
+            .count();
+        placing.rank -= better_count as u16;
+    }
+    retained
 }
 
 /// Returns every rank that a tier awards, best first, with its team if the game is decided.

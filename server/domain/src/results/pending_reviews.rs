@@ -5,9 +5,8 @@ use std::collections::HashMap;
 use itertools::Itertools;
 use jiff::Timestamp;
 
-use crate::model::{
-    DivisionId, Game, GameId, GameStatus, PoolId, Side, SlotSource, TeamId, Tournament,
-};
+use crate::brackets::{Dependency, list_game_dependencies};
+use crate::model::{Game, GameStatus, PoolId, Side, TeamId, Tournament};
 use crate::standings::{RulingCase, list_pending_rulings};
 
 #[derive(Clone, Debug, PartialEq)]
@@ -23,20 +22,10 @@ pub struct PendingReview<'a> {
     pub blocked_game: Option<&'a Game>,
 }
 
-/// The results that an unfilled bracket slot needs.
-#[derive(Clone, Copy, PartialEq, Eq, Hash)]
-enum Dependency {
-    Game(GameId),
-    Pool(PoolId),
-    AllPools(DivisionId),
-}
-
 /// Lists reviews by the start of the game that they block; then rulings; then scores, oldest first.
 pub fn list_pending_reviews(tournament: &Tournament) -> Vec<PendingReview<'_>> {
     let blocked_games = index_blocked_games(tournament);
-    let pool_ids: HashMap<TeamId, PoolId> = (tournament.teams.iter())
-        .filter_map(|team| Some((team.id, team.pool_id?)))
-        .collect();
+    let pool_ids = tournament.index_team_pools();
     let scores = (tournament.games.iter())
         .filter(|game| game.status == GameStatus::FinalUnconfirmed)
         .sorted_by_key(|game| game.updated_at)
@@ -72,16 +61,7 @@ fn find_unmet_dependency(game: &Game, side: Side) -> Option<Dependency> {
     if participant.team_id.is_some() {
         return None;
     }
-    match participant.bracket_slot.as_ref()?.source {
-        SlotSource::WinnerOf { game_id } | SlotSource::LoserOf { game_id } => {
-            Some(Dependency::Game(game_id))
-        }
-        SlotSource::PoolRank { pool_id, .. } => Some(Dependency::Pool(pool_id)),
-        SlotSource::RankAcrossPools { .. } | SlotSource::OverallRank { .. } => {
-            Some(Dependency::AllPools(game.division_id))
-        }
-        SlotSource::Team { .. } => None,
-    }
+    Dependency::from_source(&participant.bracket_slot.as_ref()?.source, game.division_id)
 }
 
 /// Lists the dependencies that stay unmet while `subject` is pending.
@@ -89,19 +69,12 @@ fn list_dependencies(
     subject: &ReviewSubject<'_>,
     pool_ids: &HashMap<TeamId, PoolId>,
 ) -> Vec<Dependency> {
-    let (division_id, subject_pool_ids) = match subject {
-        ReviewSubject::Score(game) if !game.is_pool_game() => {
-            return vec![Dependency::Game(game.id)];
-        }
-        ReviewSubject::Score(game) => {
-            let team_pool_ids = (game.iter_team_ids()).filter_map(|id| pool_ids.get(&id).copied());
-            (game.division_id, team_pool_ids.collect())
-        }
-        ReviewSubject::Ruling(ruling) => (ruling.division_id, Vec::from_iter(ruling.pool_id)),
-    };
-    (subject_pool_ids.into_iter().map(Dependency::Pool))
-        .chain([Dependency::AllPools(division_id)])
-        .collect()
+    match subject {
+        ReviewSubject::Score(game) => list_game_dependencies(game, pool_ids),
+        ReviewSubject::Ruling(ruling) => (ruling.pool_id.map(Dependency::Pool).into_iter())
+            .chain([Dependency::AllPools(ruling.division_id)])
+            .collect(),
+    }
 }
 
 fn get_start_or_max(game: &Game) -> Timestamp {

@@ -76,7 +76,7 @@ fn is_game_on_slip(
     };
     let venue = &tournament.event.venue;
     let is_today = venue.get_local_date(time_slot.start) == venue.get_local_date(now);
-    let is_due = time_slot.start < now || game.has_started();
+    let is_due = time_slot.start < now || game.status != GameStatus::Scheduled;
     is_today || (is_due && !game.is_complete() && is_game_needed(tournament, game))
 }
 

@@ -6,7 +6,7 @@ use super::{
     Criterion, CriterionKind, PrimaryOrder, RuleValue, RunRuleThreshold, TiebreakerProcedure,
     TiebreakerStep,
 };
-use crate::errors::{DomainError, DomainResult, InputError};
+use crate::errors::{DomainResult, build_invalid_value_error};
 use crate::limits::check_range;
 use crate::results::MAX_RUNS;
 use crate::text::{parse_line, require_text};
@@ -87,7 +87,7 @@ fn parse_run_cap(step: &TiebreakerStep) -> DomainResult<Option<u8>> {
     match (step.criterion, step.run_cap) {
         (Criterion::RunDiffCapped, None) | (Criterion::RunDiff, Some(_)) => {
             let reason = "run_diff_capped requires a cap and run_diff accepts none";
-            Err(build_invalid_value_error(FIELD, reason.to_owned()))
+            Err(build_invalid_value_error(FIELD, reason))
         }
         (_, run_cap) => run_cap
             .map(|cap| check_range(FIELD, cap, 1..=MAX_RUNS))
@@ -111,9 +111,4 @@ fn parse_run_rule(mut thresholds: Vec<RunRuleThreshold>) -> DomainResult<Vec<Run
 
 fn omit_default<T: Default + PartialEq>(option: Option<T>) -> Option<T> {
     option.filter(|value| *value != T::default())
-}
-
-fn build_invalid_value_error(field: &str, reason: String) -> DomainError {
-    let field = field.to_owned();
-    InputError::InvalidValue { field, reason }.into()
 }

@@ -65,8 +65,9 @@ impl GameGraph {
             index_by_id: games.iter().map(|game| game.id).zip(0..).collect(),
             active_games_by_team,
         };
+        let source_ids_by_game = brackets::index_source_games(tournament);
         for index in active_games {
-            graph.add_source_edges(tournament, index);
+            graph.add_source_edges(index, &source_ids_by_game[&games[index].id]);
             graph.add_team_edges(&games[index], index, &linked_teams_by_team);
         }
         Ok(graph)
@@ -80,8 +81,8 @@ impl GameGraph {
             .copied()
     }
 
-    fn add_source_edges(&mut self, tournament: &Tournament, index: usize) {
-        let sources = brackets::list_source_game_ids(tournament, &tournament.games[index])
+    fn add_source_edges(&mut self, index: usize, source_ids: &[GameId]) {
+        let sources = source_ids
             .iter()
             .filter_map(|game_id| self.index_by_id.get(game_id).copied())
             .filter(|&source| self.nodes[source].is_active)
@@ -127,7 +128,7 @@ fn build_node(tournament: &Tournament, game: &Game) -> DomainResult<GameNode> {
     let time_slot = game.time_slot.filter(|_| is_active);
     Ok(GameNode {
         is_active,
-        is_pending: is_active && time_slot.is_none() && !game.has_started(),
+        is_pending: is_active && time_slot.is_none() && game.status == GameStatus::Scheduled,
         is_pool_game: game.is_pool_game(),
         game_seconds,
         time: time_slot.map(|slot| GameTime::new(&tournament.event, slot.start, game_seconds)),

@@ -13,7 +13,7 @@ use super::itinerary::{DayMetrics, Itinerary, build_itineraries};
 use super::validator::Validator;
 use crate::brackets;
 use crate::errors::DomainResult;
-use crate::model::{Game, GameId, TeamId, Tournament};
+use crate::model::{Game, GameId, GameStatus, TeamId, Tournament};
 
 #[derive(Clone, Debug, PartialEq)]
 pub struct PlanReport {
@@ -49,7 +49,7 @@ pub struct TeamDay {
     pub has_possible_games: bool,
 }
 
-/// Reports on the whole schedule. Games that have started and days that are over have no warnings.
+/// Reports on the whole schedule. Live or final games and days that are over have no warnings.
 pub fn build_report(tournament: &Tournament) -> DomainResult<PlanReport> {
     let validator = Validator::new(tournament)?;
     let games = &tournament.games;
@@ -76,7 +76,10 @@ pub fn build_report(tournament: &Tournament) -> DomainResult<PlanReport> {
     for game_id in brackets::find_poolmate_games(tournament) {
         conflicts.push(Conflict::PoolmateGame { game_id });
     }
-    for game in games.iter().positions(|game| !game.has_started()) {
+    for game in games
+        .iter()
+        .positions(|game| game.status == GameStatus::Scheduled)
+    {
         if let Some((field_id, time)) = validator.get_assignment(game) {
             conflicts.extend(validator.list_game_conflicts(game, field_id, time)?);
         }

@@ -35,13 +35,14 @@ pub(super) fn check_reassignable(
 
 /// Normalizes a name that must differ from `other_names` in more than case, accents or spacing.
 pub fn parse_unique_name<'a>(
+    field: &str,
     text: &str,
     mut other_names: impl Iterator<Item = &'a String>,
 ) -> DomainResult<String> {
-    let name = parse_name("name", text)?;
+    let name = parse_name(field, text)?;
     let key = build_comparison_key(&name);
     if other_names.any(|other_name| build_comparison_key(other_name) == key) {
-        let field = "name".to_owned();
+        let field = field.to_owned();
         return Err(InputError::DuplicateName { field, name }.into());
     }
     Ok(name)

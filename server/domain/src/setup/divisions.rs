@@ -65,6 +65,13 @@ pub fn update_division(
     let division = tournament.get_division_mut(id)?;
     let has_longer_games = updated.game_minutes > division.game_minutes;
     updated.rules = std::mem::take(&mut division.rules);
+    let other_sport_preset = updated
+        .rules
+        .preset
+        .take_if(|preset| preset.sport != settings.sport);
+    if other_sport_preset.is_some() {
+        updated.rules.tiebreaker_set = None;
+    }
     *division = updated;
     if has_longer_games {
         let game_ids = tournament
@@ -100,7 +107,11 @@ fn build_division(
     settings: &DivisionSettings,
 ) -> DomainResult<Division> {
     let other_divisions = tournament.divisions.iter().filter(|other| other.id != id);
-    let name = parse_unique_name(&settings.name, other_divisions.map(|other| &other.name))?;
+    let name = parse_unique_name(
+        "name",
+        &settings.name,
+        other_divisions.map(|other| &other.name),
+    )?;
     let age = match settings.age {
         Some(age) => Some(check_range("age", age, AGE_RANGE)?),
         None => DivisionKey::parse(&name).get_age(),

@@ -63,7 +63,7 @@ fn parse_pool_name(
     let other_pools = tournament
         .iter_division_pools(division_id)
         .filter(|other| other.id != id);
-    parse_unique_name(name, other_pools.map(|other| &other.name))
+    parse_unique_name("name", name, other_pools.map(|other| &other.name))
 }
 
 fn is_seeded_from_pool(game: &Game, id: PoolId) -> bool {

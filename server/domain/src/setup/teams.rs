@@ -149,7 +149,7 @@ fn parse_details(
         .iter_division_teams(division_id)
         .filter(|other| other.id != id && !other.is_withdrawn);
     Ok(TeamDetails {
-        name: parse_unique_name(&details.name, other_teams.map(|other| &other.name))?,
+        name: parse_unique_name("name", &details.name, other_teams.map(|other| &other.name))?,
         club: parse_line("club", &details.club, MAX_NAME_LENGTH)?,
         city: parse_line("city", &details.city, MAX_NAME_LENGTH)?,
     })

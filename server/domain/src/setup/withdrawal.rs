@@ -3,7 +3,7 @@
 use itertools::Itertools;
 
 use super::teams::{TeamAssignment, TeamDetails, create_team};
-use crate::brackets::replace_seeded_team;
+use crate::brackets::{has_team_played, replace_seeded_team};
 use crate::errors::{DomainResult, SetupError};
 use crate::model::{GameStatus, TeamId, Tournament};
 use crate::results::record_forfeit;
@@ -12,19 +12,26 @@ use crate::results::record_forfeit;
 ///
 /// A live game is played to its end. `brackets::advance_teams` forfeits the bracket games.
 pub fn withdraw_team(tournament: &mut Tournament, id: TeamId) -> DomainResult<()> {
-    tournament.get_team_mut(id)?.is_withdrawn = true;
-    let has_played = has_played(tournament, id);
-    let remaining_games = tournament
+    let has_played = has_team_played(tournament, id);
+    let team = tournament.get_team_mut(id)?;
+    if team.is_withdrawn {
+        return Ok(());
+    }
+    team.is_withdrawn = true;
+    let pool_games = tournament
         .games
         .iter()
-        .filter(|game| game.is_pool_game() && game.status == GameStatus::Scheduled)
+        .filter(|game| game.is_pool_game())
         .filter_map(|game| Some((game.id, game.find_side(id)?)))
         .collect_vec();
-    for (game_id, side) in remaining_games {
-        if has_played {
+    for (game_id, side) in pool_games {
+        let game = tournament.get_game_mut(game_id)?;
+        if !has_played {
+            // This includes a forfeit win over a team that withdrew earlier.
+            game.status = GameStatus::Cancelled;
+            game.score = None;
+        } else if game.status == GameStatus::Scheduled {
             record_forfeit(tournament, game_id, side)?;
-        } else {
-            tournament.get_game_mut(game_id)?.status = GameStatus::Cancelled;
         }
     }
     Ok(())
@@ -39,7 +46,7 @@ pub fn replace_team(
     replacement_id: TeamId,
     details: &TeamDetails,
 ) -> DomainResult<()> {
-    if has_played(tournament, id) {
+    if has_team_played(tournament, id) {
         return Err(SetupError::TeamHasPlayed { team_id: id }.into());
     }
     let team = tournament.get_team_mut(id)?;
@@ -57,9 +64,4 @@ pub fn replace_team(
     }
     replace_seeded_team(tournament, id, replacement_id);
     Ok(())
-}
-
-fn has_played(tournament: &Tournament, id: TeamId) -> bool {
-    let mut games = tournament.games.iter();
-    games.any(|game| game.has_started() && game.find_side(id).is_some())
 }

@@ -10,6 +10,7 @@ mod placings;
 mod pools;
 mod results;
 mod rules;
+mod scenarios;
 mod scheduling;
 mod setup;
 mod standings;

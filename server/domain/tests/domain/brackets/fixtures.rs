@@ -2,6 +2,7 @@
 
 use homestand_domain::brackets::{self, advance_teams, format_slot_label, get_bracket_position};
 use homestand_domain::model::*;
+use homestand_domain::placings::propose_placings;
 use itertools::Itertools;
 
 use crate::fixtures::*;
@@ -182,6 +183,18 @@ pub fn describe_bracket(tournament: &Tournament) -> Vec<String> {
         .filter_map(|game| {
             let label = get_bracket_position(game)?.format_label();
             Some(format!("{label}: {}", describe_matchup(tournament, game)))
+        })
+        .collect()
+}
+
+/// Returns "1 S1" for a decided placing and "1 S1?" for a suggestion.
+pub fn describe_proposal(tournament: &Tournament) -> Vec<String> {
+    let groups = propose_placings(tournament).unwrap();
+    (groups.iter().flat_map(|group| &group.placings))
+        .map(|placing| {
+            let name = &tournament.get_team(placing.team_id).unwrap().name;
+            let suffix = if placing.is_decided { "" } else { "?" };
+            format!("{} {name}{suffix}", placing.rank)
         })
         .collect()
 }

@@ -1,7 +1,11 @@
-use homestand_domain::brackets::{generate_missing_games, list_source_game_ids};
+use homestand_domain::brackets::{generate_missing_games, index_source_games};
 use homestand_domain::model::*;
 
 use super::fixtures::*;
+
+fn list_source_ids(tournament: &Tournament, label: &str) -> Vec<GameId> {
+    index_source_games(tournament)[&find_game(tournament, label).id].clone()
+}
 
 #[test]
 fn top_seeds_get_the_byes() {
@@ -83,7 +87,7 @@ fn tier_with_games_is_not_generated_again() {
 fn opening_game_depends_on_every_game_of_its_two_pools() {
     let tournament = build_pooled_bracket(&[3, 3, 3, 4], seed_by_pool_ranks(&[1]));
 
-    let source_ids = list_source_game_ids(&tournament, find_game(&tournament, "W1-1"));
+    let source_ids = list_source_ids(&tournament, "W1-1");
 
     assert_eq!(
         describe_game(&tournament, "W1-1"),
@@ -98,7 +102,7 @@ fn opening_game_of_a_tier_with_a_wild_card_depends_on_every_pool() {
     add_tier(&mut tournament, "Gold", seed_by_pool_ranks(&[1, 2])).size = Some(4);
     generate_games(&mut tournament);
 
-    let source_ids = list_source_game_ids(&tournament, find_game(&tournament, "W1-2"));
+    let source_ids = list_source_ids(&tournament, "W1-2");
 
     assert_eq!(
         describe_game(&tournament, "W1-2"),
@@ -112,7 +116,7 @@ fn final_depends_on_the_semifinals_that_are_not_cancelled() {
     let mut tournament = build_seeded_bracket(4, SINGLE_ELIMINATION);
     find_game_mut(&mut tournament, "W1-1").status = GameStatus::Cancelled;
 
-    let source_ids = list_source_game_ids(&tournament, find_game(&tournament, "W2-1"));
+    let source_ids = list_source_ids(&tournament, "W2-1");
 
     assert_eq!(source_ids, [find_game(&tournament, "W1-2").id]);
 }

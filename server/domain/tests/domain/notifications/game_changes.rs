@@ -42,6 +42,12 @@ fn field_change_is_one_notification_for_both_teams() {
 }
 
 #[test]
+fn discarded_game_is_reported_as_postponed() {
+    let notifications = derive_after_change(|tournament, _| tournament.games.clear());
+    assert_eq!(list_kinds(&notifications), [NotificationKind::Postponed]);
+}
+
+#[test]
 fn move_names_the_old_and_new_field() {
     let notification = derive_after_change(move_to_second_field).remove(0);
     assert_eq!(

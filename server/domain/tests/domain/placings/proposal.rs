@@ -1,20 +1,7 @@
 use homestand_domain::brackets::{CorrectionPolicy, advance_teams};
 use homestand_domain::model::*;
-use homestand_domain::placings::propose_placings;
 
 use crate::brackets::fixtures::*;
-
-/// Returns "1 S1" for a decided placing and "1 S1?" for a suggestion.
-fn describe_proposal(tournament: &Tournament) -> Vec<String> {
-    let groups = propose_placings(tournament).unwrap();
-    (groups.iter().flat_map(|group| &group.placings))
-        .map(|placing| {
-            let name = &tournament.get_team(placing.team_id).unwrap().name;
-            let suffix = if placing.is_decided { "" } else { "?" };
-            format!("{} {name}{suffix}", placing.rank)
-        })
-        .collect()
-}
 
 #[test]
 fn teams_eliminated_in_one_round_share_a_placing() {

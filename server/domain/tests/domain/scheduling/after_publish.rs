@@ -1,4 +1,5 @@
 use homestand_domain::errors::SchedulingError;
+use homestand_domain::moves::postpone_game;
 
 use super::fixtures::*;
 
@@ -93,4 +94,16 @@ fn a_game_moved_between_two_time_slots_blocks_both() {
         format_starts(&schedule_games(&tournament).games),
         ["Sat 08:10", "Sat 11:30"]
     );
+}
+
+#[test]
+fn a_postponed_game_that_returns_to_its_time_slot_is_not_marked_as_moved() {
+    let mut tournament = build_published_event();
+    let game_id = tournament.games[0].id;
+    postpone_game(&mut tournament, game_id).unwrap();
+    tournament.event.day_end = jiff::civil::time(13, 0, 0, 0);
+
+    let scheduled = schedule_games(&tournament);
+
+    assert_eq!(scheduled.games[0].previous_time_slot, None);
 }

@@ -1,6 +1,6 @@
 //! Properties of the plans of random events. The checks here do not use the validator.
 
-use homestand_domain::brackets::list_source_game_ids;
+use homestand_domain::brackets::index_source_games;
 use itertools::Itertools;
 use jiff::ToSpan;
 use jiff::civil::time;
@@ -114,7 +114,7 @@ fn assert_game_satisfies_constraints(tournament: &Tournament, game: &Game, perio
                 || are_apart(unavailability.period, period, 0)
         );
     }
-    for source_id in list_source_game_ids(tournament, game) {
+    for &source_id in &index_source_games(tournament)[&game.id] {
         let source = find_period(tournament, tournament.get_game(source_id).unwrap()).unwrap();
         assert!((source.date, source.end) <= (period.date, period.start));
     }

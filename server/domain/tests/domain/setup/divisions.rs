@@ -2,7 +2,7 @@ use homestand_domain::errors::{
     DomainError, InputError, ResourceKind, SchedulingError, SetupError,
 };
 use homestand_domain::model::Sport;
-use homestand_domain::rules::get_default_game_minutes;
+use homestand_domain::rules::{get_default_game_minutes, select_preset};
 use homestand_domain::setup::{
     DivisionSettings, create_division, delete_division, update_division,
 };
@@ -105,4 +105,21 @@ fn deleting_a_division_with_games_names_them() {
         delete_division(&mut tournament, division_id),
         Err(expected.into())
     );
+}
+
+#[test]
+fn change_of_sport_removes_the_preset_of_the_other_sport() {
+    let mut tournament = build_tournament(1);
+    create_division(&mut tournament, NEW_ID.into(), &build_settings("12U")).unwrap();
+    select_preset(
+        &mut tournament,
+        Some(NEW_ID.into()),
+        Some("usssa_fastpitch"),
+    )
+    .unwrap();
+    let settings = DivisionSettings::new("12U".into(), Sport::Baseball);
+
+    update_division(&mut tournament, NEW_ID.into(), &settings).unwrap();
+
+    assert_eq!(tournament.divisions[0].rules, Default::default());
 }
