@@ -1,4 +1,5 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 
 import Sheet from '../../src/components/sheets/Sheet';
 
@@ -27,4 +28,13 @@ test('a sheet with unsaved changes closes only after confirmation', async () => 
   fireEvent.press(await screen.findByText('Discard changes'));
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('opening a sheet dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  render(<Sheet isOpen title="Time zone" onClose={() => {}} />);
+  await screen.findByText('Time zone');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

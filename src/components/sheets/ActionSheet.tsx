@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {useSheetDismissal} from '../../hooks/ui/useSheetDismissal';
 import type {IconComponent} from '../ui/Icon';
 import ListRow from '../ui/ListRow';
 import Sheet from './Sheet';
@@ -25,8 +26,17 @@ export default function ActionSheet({
   actions,
   ...sheetProps
 }: Props): ReactElement {
+  const dismissal = useSheetDismissal();
+
+  function selectAction({onPress}: SheetAction): void {
+    dismissal.runAfterDismissal(() => {
+      sheetProps.onClose();
+      onPress();
+    });
+  }
+
   return (
-    <Sheet {...sheetProps}>
+    <Sheet dismissal={dismissal} {...sheetProps}>
       <View>
         {actions.map(action => (
           <ListRow
@@ -36,10 +46,7 @@ export default function ActionSheet({
             icon={action.icon}
             tone={action.isDestructive ? 'danger' : 'neutral'}
             trailing={null}
-            onPress={() => {
-              sheetProps.onClose();
-              action.onPress();
-            }}
+            onPress={() => selectAction(action)}
           />
         ))}
       </View>

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {SheetDismissal} from '../../hooks/ui/useSheetDismissal';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import Sheet from './Sheet';
@@ -18,6 +19,7 @@ interface Props {
   /** The sheet stays open until the caller changes `isOpen`. */
   onConfirm: () => void;
   onClose: () => void;
+  dismissal?: SheetDismissal;
   children?: ReactNode;
 }
 
@@ -32,11 +34,17 @@ export default function ConfirmSheet({
   error,
   onConfirm,
   onClose,
+  dismissal,
   children,
 }: Props): ReactElement {
   const {t} = useTranslation();
   return (
-    <Sheet isOpen={isOpen} title={title} subtitle={message} onClose={onClose}>
+    <Sheet
+      isOpen={isOpen}
+      title={title}
+      subtitle={message}
+      dismissal={dismissal}
+      onClose={onClose}>
       {children}
       {error ? <Banner tone="danger" message={error} /> : null}
       <Button

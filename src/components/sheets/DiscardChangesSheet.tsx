@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSheetDismissal} from '../../hooks/ui/useSheetDismissal';
 import ConfirmSheet from './ConfirmSheet';
 
 interface Props {
@@ -8,8 +9,12 @@ interface Props {
   onClose: () => void;
 }
 
-export default function DiscardChangesSheet(props: Props): ReactElement {
+export default function DiscardChangesSheet({
+  onConfirm,
+  ...sheetProps
+}: Props): ReactElement {
   const {t} = useTranslation();
+  const dismissal = useSheetDismissal();
   return (
     <ConfirmSheet
       title={t('unsavedChanges.title')}
@@ -17,7 +22,9 @@ export default function DiscardChangesSheet(props: Props): ReactElement {
       confirmLabel={t('unsavedChanges.discard')}
       cancelLabel={t('unsavedChanges.keepEditing')}
       isDestructive
-      {...props}
+      dismissal={dismissal}
+      onConfirm={() => dismissal.runAfterDismissal(onConfirm)}
+      {...sheetProps}
     />
   );
 }

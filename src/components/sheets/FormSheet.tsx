@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useFormState, type Control, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useSheetDismissal} from '../../hooks/ui/useSheetDismissal';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import Sheet from './Sheet';
@@ -29,10 +30,12 @@ export default function FormSheet<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactElement {
   const {t} = useTranslation();
   const {dirtyFields, errors} = useFormState({control});
+  const dismissal = useSheetDismissal();
   return (
     <Sheet
       isOpen
       hasUnsavedChanges={Object.keys(dirtyFields).length > 0}
+      dismissal={dismissal}
       {...sheetProps}>
       {children}
       {errors.root?.message ? (
@@ -44,7 +47,13 @@ export default function FormSheet<Values extends FieldValues, Output>({
         onPress={onSave}
         className="mt-2"
       />
-      {deleteAction && <Button variant="dangerTonal" {...deleteAction} />}
+      {deleteAction && (
+        <Button
+          variant="dangerTonal"
+          label={deleteAction.label}
+          onPress={() => dismissal.runAfterDismissal(deleteAction.onPress)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,7 +1,8 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -16,6 +17,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {COLUMN_WIDTH} from '../../hooks/ui/useContentPadding';
+import type {SheetDismissal} from '../../hooks/ui/useSheetDismissal';
 import {useThemeColors} from '../../theme/colors';
 import Text from '../ui/Text';
 import DiscardChangesSheet from './DiscardChangesSheet';
@@ -29,6 +31,7 @@ export interface SheetModalProps {
   onClose: () => void;
   /** Makes a dismissal ask for confirmation first. */
   hasUnsavedChanges?: boolean;
+  dismissal?: SheetDismissal;
   children?: ReactNode;
 }
 
@@ -46,6 +49,7 @@ export default function SheetModal({
   subtitle,
   onClose,
   hasUnsavedChanges = false,
+  dismissal,
   children,
 }: SheetModalProps): ReactElement {
   const {t} = useTranslation();
@@ -57,6 +61,9 @@ export default function SheetModal({
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: animatedIndex.value + 1,
   }));
+
+  // KeyboardAvoidingView does not avoid a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function requestClose(): void {
     if (hasUnsavedChanges) {
@@ -72,7 +79,8 @@ export default function SheetModal({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={requestClose}>
+      onRequestClose={requestClose}
+      {...dismissal?.modalProps}>
       <GestureHandlerRootView style={styles.fill}>
         <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
           <View className="flex-1 bg-scrim/60" />
