@@ -138,7 +138,8 @@ module.exports = (_env, {mode = 'production'}) => {
         {test: /\.m?js$/, resolve: {fullySpecified: false}},
         // These packages do not declare that their unused exports can be removed.
         {
-          include: /node_modules[/\\](@gorhom|react-native-svg)[/\\]/,
+          include:
+            /node_modules[/\\](@gorhom|@shopify|react-native-(screens|svg))[/\\]/,
           sideEffects: false,
         },
         createBabelRule(mode),
@@ -163,6 +164,8 @@ module.exports = (_env, {mode = 'production'}) => {
       }),
       ...(isProduction ? createProductionPlugins() : []),
     ],
+    // A package that only one chunk uses stays in it, because fewer files compress better.
+    optimization: {splitChunks: {cacheGroups: {defaultVendors: false}}},
     // Browser tests enforce the size budgets on the compressed output.
     performance: false,
     stats: 'minimal',

@@ -18,7 +18,7 @@ function sumBrotliScriptBytes(urlPaths: Set<string>) {
     .reduce((sum, {size}) => sum + size, 0);
 }
 
-test('the page of a first visit loads at most 400 kB of JavaScript', async ({
+test('a first visit downloads at most 400 kB of JavaScript, including the precache', async ({
   page,
   director,
 }) => {
@@ -40,7 +40,8 @@ test('the page of a first visit loads at most 400 kB of JavaScript', async ({
     `JavaScript: ${initialBytes} bytes to render, ${totalBytes} with the precache`,
   );
   expect(initialBytes).toBeGreaterThan(0);
-  expect(initialBytes).toBeLessThanOrEqual(MAX_FIRST_VISIT_BYTES);
+  expect(totalBytes).toBeGreaterThan(initialBytes);
+  expect(totalBytes).toBeLessThanOrEqual(MAX_FIRST_VISIT_BYTES);
 });
 
 test('director screens open offline after a sign-in during the first visit', async ({

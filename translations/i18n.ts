@@ -5,8 +5,9 @@ import * as en from './en';
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    /** Only index.slip.ts loads the `slip` namespace. */
-    resources: typeof en & {slip: typeof import('./en/slip.json')};
+    /** directorNamespaces.ts and index.slip.ts load the namespaces that `en` omits. */
+    resources: typeof en &
+      typeof import('./en/director') & {slip: typeof import('./en/slip.json')};
   }
 }
 

@@ -3,12 +3,13 @@ import {notifyManager, timeoutManager} from '@tanstack/react-query';
 import {act, configure} from '@testing-library/react-native';
 
 import {useFilterStore} from '../../src/store/filterStore';
-import '../../translations/i18n';
+import '../../translations/directorNamespaces';
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./ModalMock'));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),

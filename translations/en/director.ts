@@ -1,0 +1,9 @@
+export {default as dashboard} from './dashboard.json';
+export {default as eventSetup} from './eventSetup.json';
+export {default as import} from './import.json';
+export {default as moves} from './moves.json';
+export {default as print} from './print.json';
+export {default as results} from './results.json';
+export {default as scheduling} from './scheduling.json';
+export {default as scoreForm} from './scoreForm.json';
+export {default as teams} from './teams.json';
