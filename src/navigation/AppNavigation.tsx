@@ -12,7 +12,7 @@ import {joinDetails} from '../utils/joinDetails';
 import {createLinking} from './createLinking';
 import {navigationRef} from './navigationRef';
 import {getStackFromPath} from './paths';
-import RootNavigator from './RootNavigator';
+import ScreenStack from './ScreenStack';
 
 function formatPageTitle(options: {title?: string} | undefined): string {
   return joinDetails(options?.title, t('appName'));
@@ -45,7 +45,7 @@ export default function AppNavigation({
       linking={linking}
       initialState={initialPath ? getStackFromPath(initialPath) : undefined}
       documentTitle={{formatter: formatPageTitle}}>
-      <RootNavigator />
+      <ScreenStack />
     </NavigationContainer>
   );
 }

@@ -1,31 +1,13 @@
-import type {ReactElement} from 'react';
-import ChipRow from '../layout/ChipRow';
-import Chip from '../ui/Chip';
+import type {ComponentProps, ReactElement} from 'react';
+import ChoiceChips from '../layout/ChoiceChips';
 
-interface Props {
+interface Props extends Omit<ComponentProps<typeof ChoiceChips>, 'options'> {
   divisions: readonly {id: string; name: string}[];
-  selectedId: string | undefined;
-  onSelect: (divisionId: string) => void;
 }
 
 export default function DivisionChips({
   divisions,
-  selectedId,
-  onSelect,
-}: Props): ReactElement | null {
-  if (divisions.length < 2) {
-    return null;
-  }
-  return (
-    <ChipRow>
-      {divisions.map(({id, name}) => (
-        <Chip
-          key={id}
-          label={name}
-          isSelected={id === selectedId}
-          onPress={() => onSelect(id)}
-        />
-      ))}
-    </ChipRow>
-  );
+  ...chipProps
+}: Props): ReactElement {
+  return <ChoiceChips options={divisions} {...chipProps} />;
 }

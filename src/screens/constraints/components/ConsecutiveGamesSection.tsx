@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import Stepper from '../../../components/fields/Stepper';
-import SourceLabel from '../../../components/rules/SourceLabel';
+import DefaultValueLabel from '../../../components/rules/DefaultValueLabel';
 import Card from '../../../components/ui/Card';
 import Text from '../../../components/ui/Text';
 import type {ConstraintSectionProps} from '../ConstraintSectionProps';
@@ -21,8 +21,9 @@ export default function ConsecutiveGamesSection({
     <Card className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="headline">{t('constraints.consecutive.title')}</Text>
-        <SourceLabel
-          source={gameCount === DEFAULT_GAME_COUNT ? 'default' : 'yours'}
+        <DefaultValueLabel
+          value={gameCount}
+          defaultValue={DEFAULT_GAME_COUNT}
         />
       </View>
       <View className="flex-row items-center gap-3">

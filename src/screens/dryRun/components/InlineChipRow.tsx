@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import ChipRow from '../../../components/layout/ChipRow';
-import Chip from '../../../components/ui/Chip';
+import ChoiceChips from '../../../components/layout/ChoiceChips';
 import {useContentPadding} from '../../../hooks/ui/useContentPadding';
 
 interface Props {
@@ -11,7 +10,7 @@ interface Props {
   onSelect: (id: string) => void;
 }
 
-/** A ChipRow inside a padded scroll view. It renders nothing when there is no choice. */
+/** ChoiceChips inside a padded scroll view. It renders nothing when there is no choice. */
 export default function InlineChipRow({
   options,
   selectedId,
@@ -23,16 +22,11 @@ export default function InlineChipRow({
   }
   return (
     <View className="-mb-3" style={{marginHorizontal: -paddingHorizontal}}>
-      <ChipRow>
-        {options.map(({id, name}) => (
-          <Chip
-            key={id}
-            label={name}
-            isSelected={id === selectedId}
-            onPress={() => onSelect(id)}
-          />
-        ))}
-      </ChipRow>
+      <ChoiceChips
+        options={options}
+        selectedId={selectedId}
+        onSelect={onSelect}
+      />
     </View>
   );
 }

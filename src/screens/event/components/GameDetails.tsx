@@ -18,12 +18,12 @@ import type {EventView, GameView, Side} from '../../../services/generated/api';
 import {formatDate, getLocalDate} from '../../../utils/dateFormat';
 import type {EventNames} from '../../../utils/eventLookup';
 import {formatPreviousTimeSlot} from '../../../utils/gameFormat';
+import {SIDES} from '../../../utils/gameResult';
 import {getDisplayStatus} from '../../../utils/gameSelectors';
 import {joinDetails} from '../../../utils/joinDetails';
 import {formatAddress} from '../../../utils/venueFormat';
 import RulesSheetRow from './RulesSheetRow';
 
-const SIDES: Side[] = ['away', 'home'];
 const EXPLAINED_STATUSES = [
   'unconfirmed',
   'postponed',

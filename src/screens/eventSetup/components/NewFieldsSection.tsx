@@ -5,6 +5,7 @@ import {View} from 'react-native';
 
 import Stepper from '../../../components/fields/Stepper';
 import FormTextField from '../../../components/form/FormTextField';
+import DefaultValueLabel from '../../../components/rules/DefaultValueLabel';
 import ListCard from '../../../components/ui/ListCard';
 import ListRow from '../../../components/ui/ListRow';
 import SectionHeader from '../../../components/ui/SectionHeader';
@@ -14,7 +15,6 @@ import {
   suggestFieldName,
   type EventForm,
 } from '../eventFormValues';
-import DefaultValueLabel from './DefaultValueLabel';
 
 interface Props {
   form: EventForm;

@@ -6,9 +6,9 @@ import {View} from 'react-native';
 import DateTimeField from '../../../components/fields/DateTimeField';
 import FormDateTimeField from '../../../components/form/FormDateTimeField';
 import FormNumberField from '../../../components/form/FormNumberField';
+import DefaultValueLabel from '../../../components/rules/DefaultValueLabel';
 import SectionHeader from '../../../components/ui/SectionHeader';
 import {DEFAULT_HOURS, type EventForm} from '../eventFormValues';
-import DefaultValueLabel from './DefaultValueLabel';
 
 interface Props {
   form: EventForm;

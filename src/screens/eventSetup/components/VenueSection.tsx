@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 
 import FormSelectField from '../../../components/form/FormSelectField';
 import FormTextField from '../../../components/form/FormTextField';
+import DefaultValueLabel from '../../../components/rules/DefaultValueLabel';
 import SectionHeader from '../../../components/ui/SectionHeader';
 import type {EventForm} from '../eventFormValues';
 import {getDeviceTimeZone, listTimeZoneOptions} from '../timeZones';
-import DefaultValueLabel from './DefaultValueLabel';
 
 interface Props {
   form: EventForm;
@@ -30,6 +30,7 @@ export default function VenueSection({form}: Props): ReactElement {
         label={t('venue.name')}
         autoCapitalize="words"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('venue.address')}
       />
       <FormTextField
@@ -38,6 +39,7 @@ export default function VenueSection({form}: Props): ReactElement {
         label={t('venue.address')}
         autoCapitalize="words"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('venue.city')}
       />
       <FormTextField

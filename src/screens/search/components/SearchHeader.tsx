@@ -3,7 +3,7 @@ import Setting2 from 'iconsax-react-native/dist/esm/Setting2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Logo from '../../../components/artwork/Logo';
+import BrandMark from '../../../components/artwork/BrandMark';
 import Button from '../../../components/ui/Button';
 import IconButton from '../../../components/ui/IconButton';
 import Text from '../../../components/ui/Text';
@@ -18,7 +18,7 @@ export default function SearchHeader(): ReactElement {
       {/* The name wraps out of the clipped row when it does not fit beside the logo. */}
       <View className="h-11 min-w-9 flex-1 flex-row flex-wrap items-center gap-x-2 overflow-hidden">
         <View className="h-11 justify-center">
-          <Logo />
+          <BrandMark />
         </View>
         <Text variant="title">{t('common:appName')}</Text>
       </View>

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {useThemeColors} from '../../theme/colors';
 
-export default function Logo({size = 36}: {size?: number}): ReactElement {
+export default function BrandMark({size = 36}: {size?: number}): ReactElement {
   const {hero, accent} = useThemeColors();
   return (
     <View aria-hidden>

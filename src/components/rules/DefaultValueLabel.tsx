@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
-
-import SourceLabel from '../../../components/rules/SourceLabel';
+import SourceLabel from './SourceLabel';
 
 interface Props<Value> {
   value: Value;

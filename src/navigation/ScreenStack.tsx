@@ -38,7 +38,7 @@ const LAZY_SCREENS = Object.entries({
   ),
 }));
 
-export default function RootNavigator(): ReactElement {
+export default function ScreenStack(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={{headerShown: false}}
