@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {navigationRef} from '../../src/navigation/navigationRef';
+import {containerRef} from '../../src/navigation/containerRef';
 import {createEventView, createServer} from '../support/fixtures';
 import {renderApp} from '../support/renderApp';
 
@@ -29,7 +29,7 @@ function submitForm() {
 }
 
 async function waitForRoute(name: string) {
-  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe(name));
+  await waitFor(() => expect(containerRef.getCurrentRoute()?.name).toBe(name));
 }
 
 test('sends the entered values with the defaults', async () => {

@@ -120,3 +120,15 @@ test('a complete event offers no edits', async () => {
 
   expect(screen.queryByRole('button', {name: /^Edit/})).toBeNull();
 });
+
+test('a refused edit is explained inside its sheet', async () => {
+  const {server} = await renderPresetDetail();
+  server.setRefusal(SET_VALUE, 409, {code: 'stale_write'});
+
+  await saveInnings('5');
+
+  await screen.findByText(/changed somewhere else/);
+  expect(screen.getByLabelText('Innings')).toHaveTextContent(
+    /changed somewhere else/,
+  );
+});

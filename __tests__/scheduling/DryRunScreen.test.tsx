@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {navigationRef} from '../../src/navigation/navigationRef';
+import {containerRef} from '../../src/navigation/containerRef';
 import type {DryRunView, EventView} from '../../src/services/generated/api';
 import {
   createEventView,
@@ -143,7 +143,7 @@ test('a conflict links to the setting that fixes it', async () => {
   await pressButton('Change dates, hours or fields');
 
   await waitFor(() =>
-    expect(navigationRef.getCurrentRoute()?.name).toBe('EventSetup'),
+    expect(containerRef.getCurrentRoute()?.name).toBe('EventSetup'),
   );
 });
 

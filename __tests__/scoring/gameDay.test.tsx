@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {navigationRef} from '../../src/navigation/navigationRef';
+import {containerRef} from '../../src/navigation/containerRef';
 import {
   createEventView,
   createGameView,
@@ -17,7 +17,7 @@ function openScreen(path: string, server = createServer()) {
 
 async function expectRoute(name: string, params: object) {
   await waitFor(() =>
-    expect(navigationRef.getCurrentRoute()).toMatchObject({name, params}),
+    expect(containerRef.getCurrentRoute()).toMatchObject({name, params}),
   );
 }
 

@@ -1,7 +1,7 @@
 import {act, render, screen, waitFor} from '@testing-library/react-native';
 
 import App from '../../App';
-import {navigationRef} from '../../src/navigation/navigationRef';
+import {containerRef} from '../../src/navigation/containerRef';
 import {createTestDevice, type TestDeviceOptions} from './createTestDevice';
 
 /** Renders the real `App` at `path` with stand-ins for the server and the device. */
@@ -10,7 +10,7 @@ export async function renderApp(path: string, options: TestDeviceOptions = {}) {
 
   async function launchApp(initialPath: string) {
     render(<App services={services} initialPath={initialPath} />);
-    await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+    await waitFor(() => expect(containerRef.isReady()).toBe(true));
   }
 
   await launchApp(path);

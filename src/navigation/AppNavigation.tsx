@@ -10,7 +10,7 @@ import {usePlatformServices} from '../hooks/runtime/usePlatformServices';
 import {useThemeColors} from '../theme/colors';
 import {joinDetails} from '../utils/joinDetails';
 import {createLinking} from './createLinking';
-import {navigationRef} from './navigationRef';
+import {containerRef} from './containerRef';
 import {getStackFromPath} from './paths';
 import ScreenStack from './ScreenStack';
 
@@ -40,7 +40,7 @@ export default function AppNavigation({
   const linking = useMemo(() => createLinking(services), [services]);
   return (
     <NavigationContainer
-      ref={navigationRef}
+      ref={containerRef}
       theme={useNavigationTheme()}
       linking={linking}
       initialState={initialPath ? getStackFromPath(initialPath) : undefined}

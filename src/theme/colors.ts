@@ -2,7 +2,7 @@ import {useColorScheme} from 'react-native';
 import colors from './colors.json';
 
 export type ColorToken = keyof typeof colors;
-export type ThemeColors = Record<ColorToken, string>;
+type ThemeColors = Record<ColorToken, string>;
 
 function selectColors(scheme: 'light' | 'dark'): ThemeColors {
   return Object.fromEntries(

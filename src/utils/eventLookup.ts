@@ -1,6 +1,7 @@
 import {t} from 'i18next';
 
 import type {EventView, GameView} from '../services/generated/api';
+import {formatMatchup} from './gameFormat';
 
 type Team = EventView['teams'][number];
 type OptionalId = string | null | undefined;
@@ -48,12 +49,7 @@ export function createEventLookup(
 
   function getGameName(gameId: OptionalId): string {
     const game = getGame(gameId);
-    return game
-      ? t('writes:gameName', {
-          away: names.getTeamName(game.awayTeamId) || game.awaySource,
-          home: names.getTeamName(game.homeTeamId) || game.homeSource,
-        })
-      : t('writes:unknownGameName');
+    return game ? formatMatchup(game, names) : t('writes:unknownGameName');
   }
 
   return {...names, event, getGame, getGameName};

@@ -4,7 +4,7 @@ import {t} from 'i18next';
 export function formatList(items: string[]): string {
   return items.length < 2
     ? items.join('')
-    : t('standings:list', {
+    : t('list', {
         leading: items.slice(0, -1).join(', '),
         last: items.at(-1),
       });

@@ -11,6 +11,8 @@ import type {
 /** A scoreboard lists the away team first. */
 export const SIDES = ['away', 'home'] as const;
 
+export const MAX_RUNS = 99;
+
 export type TeamNames = Record<Side, string>;
 
 export function hasFinalScore(game: GameView): boolean {

@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {joinClasses} from '../../utils/joinClasses';
 import Text from '../ui/Text';
+import FieldError from './FieldError';
 
 export interface FieldProps {
   label: string;
@@ -44,15 +45,7 @@ export default function FieldFrame({
         {labelAccessory}
       </View>
       {children}
-      {error ? (
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="danger-text">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? (
         <Text variant="caption" color="foreground-subtle">
           {hint}

@@ -12,6 +12,8 @@ interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   saveLabel?: string;
   isSaving: boolean;
+  /** Replaces the form's root error. */
+  error?: string;
   deleteAction?: {label: string; onPress: () => void};
   onSave: () => void;
   onClose: () => void;
@@ -23,6 +25,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
   control,
   saveLabel,
   isSaving,
+  error,
   deleteAction,
   onSave,
   children,
@@ -30,6 +33,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactElement {
   const {t} = useTranslation();
   const {dirtyFields, errors} = useFormState({control});
+  const errorMessage = error ?? errors.root?.message;
   const dismissal = useSheetDismissal();
   return (
     <Sheet
@@ -38,9 +42,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
       dismissal={dismissal}
       {...sheetProps}>
       {children}
-      {errors.root?.message ? (
-        <Banner tone="danger" message={errors.root.message} />
-      ) : null}
+      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
       <Button
         label={saveLabel ?? t('actions.save')}
         isLoading={isSaving}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {ComparedGame} from '../../services/generated/api';
 import type {EventNames} from '../../utils/eventLookup';
+import {SIDES} from '../../utils/gameResult';
 import TeamRow from '../teams/TeamRow';
 import Card from '../ui/Card';
 import Text from '../ui/Text';
@@ -17,7 +18,7 @@ export default function ComparedGameCard({game, names}: Props): ReactElement {
   const winningRuns = Math.max(game.awayRuns, game.homeRuns);
   return (
     <Card variant="inset" hasPadding={false} className="px-4 py-1">
-      {(['away', 'home'] as const).map(side => {
+      {SIDES.map(side => {
         const runs = game[`${side}Runs`];
         const isLoser = runs < winningRuns;
         return (

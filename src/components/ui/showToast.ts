@@ -1,7 +1,7 @@
 import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
 
-export type ToastType = 'success' | 'error' | 'info';
+type ToastType = 'success' | 'error' | 'info';
 
 export function showToast(message: string, type: ToastType = 'success'): void {
   Toast.show({

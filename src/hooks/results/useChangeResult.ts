@@ -17,7 +17,7 @@ import {useEventLookup} from '../events/useEventLookup';
 import {useQueuedWrite} from '../writes/useQueuedWrite';
 
 /** A change that waits for the director's approval, because it affects later games. */
-export interface Correction {
+interface Correction {
   change: ResultChange;
   affectedGames: AffectedGame[];
 }

@@ -5,7 +5,7 @@ import type {
 } from '../../services/generated/api';
 import {includesTeam, isUnfinished} from '../../utils/gameSelectors';
 
-export type BracketPathStep = {game: BracketGameView} & (
+type BracketPathStep = {game: BracketGameView} & (
   | {condition: 'win' | 'nextWin' | 'loss'}
   | {condition: 'poolRank'; rank: number}
 );

@@ -11,7 +11,7 @@ export interface BracketNode {
   feeders: BracketNode[];
 }
 
-export interface BracketTree {
+interface BracketTree {
   /** Undefined in single elimination. */
   title?: string;
   root: BracketNode;

@@ -9,14 +9,14 @@ import type {
 } from '../../services/generated/api';
 import {joinDetails} from '../joinDetails';
 
-export interface StepText {
+interface StepText {
   name: string;
   options: string;
   /** Names the options that the source leaves unstated; empty if there are none. */
   unstatedOptions: string;
 }
 
-export interface ProcedureOptionText {
+interface ProcedureOptionText {
   label: string;
   value: string;
   source: ValueSource;

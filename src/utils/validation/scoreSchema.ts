@@ -2,9 +2,9 @@
 import i18next from 'i18next';
 import * as z from 'zod/mini';
 import type {GameView, ScoreInput} from '../../services/generated/api';
+import {MAX_RUNS} from '../gameResult';
 import {formatInnings, parseInnings} from '../innings';
 
-const MAX_RUNS = 99;
 const MAX_DEFENSIVE_OUTS = 99;
 
 export interface ScoreFormValues {

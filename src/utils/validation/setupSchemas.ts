@@ -1,6 +1,7 @@
 import {t} from 'i18next';
 import {z} from 'zod';
 
+import {SPORTS} from '../sports';
 import {createTextSchema} from './textSchema';
 
 const GAME_MINUTES = {minimum: 15, maximum: 300};
@@ -14,7 +15,7 @@ export const divisionSchema = z.object({
     .nullish()
     .transform(age => age ?? null),
   name: nameSchema,
-  sport: z.enum(['softball', 'baseball'], {
+  sport: z.enum(SPORTS, {
     error: () => t('teams:errors.sport'),
   }),
   gameMinutes: z

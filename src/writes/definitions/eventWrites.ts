@@ -13,7 +13,7 @@ import {addItem, removeItem, updateItem} from '../overlayItems';
 
 type SettingName = Exclude<keyof UpdateEventRequest, 'venue' | 'previous'>;
 
-export type EventChanges = Partial<Pick<EventView, SettingName>> & {
+type EventChanges = Partial<Pick<EventView, SettingName>> & {
   venue: Partial<Omit<VenueView, 'fields'>>;
 };
 

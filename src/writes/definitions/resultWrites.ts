@@ -23,7 +23,7 @@ interface GameInput {
   gameId: string;
 }
 
-export interface ChangeResultInput extends GameInput {
+interface ChangeResultInput extends GameInput {
   change: ResultChange;
   correctionPolicy?: CorrectionPolicy;
   previous: ResultOptions['previous'];

@@ -15,8 +15,8 @@ import type {
   EventView,
   Side,
 } from '../../../services/generated/api';
+import {SIDES} from '../../../utils/gameResult';
 
-const SIDES: Side[] = ['away', 'home'];
 /** The option value of a slot without an assigned team. */
 const FROM_RESULTS = 'fromResults';
 

@@ -9,7 +9,7 @@ import Button from '../../../components/ui/Button';
 import {useEventNames} from '../../../hooks/events/useEventNames';
 import {usePrintDocument} from '../../../hooks/print/usePrintDocument';
 import type {EventView, FieldSlipView} from '../../../services/generated/api';
-import {buildSlipsDocument} from '../../../utils/print/buildSlipsDocument';
+import {createSlipsDocument} from '../../../utils/print/createSlipsDocument';
 import FieldSlipCard from './FieldSlipCard';
 import RotateSlipSheet from './RotateSlipSheet';
 import SlipCodeSheet from './SlipCodeSheet';
@@ -32,7 +32,7 @@ export default function FieldSlipList({
   const [rotatingFieldId, setRotatingFieldId] = useState<string>();
 
   function printSlips(selectedSlips: FieldSlipView[]): void {
-    printDocument.mutate(() => buildSlipsDocument(event, selectedSlips));
+    printDocument.mutate(() => createSlipsDocument(event, selectedSlips));
   }
 
   return (

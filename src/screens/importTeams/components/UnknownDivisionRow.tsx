@@ -8,11 +8,10 @@ import ListRow from '../../../components/ui/ListRow';
 import type {
   DivisionTarget,
   EventView,
-  Sport,
   UnknownDivision,
 } from '../../../services/generated/api';
+import {SPORTS} from '../../../utils/sports';
 
-export const SPORTS: Sport[] = ['softball', 'baseball'];
 /** With more divisions than this, only the similar ones and the chosen one have a chip. */
 const MAX_CHIP_COUNT = 4;
 

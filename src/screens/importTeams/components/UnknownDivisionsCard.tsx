@@ -11,7 +11,8 @@ import type {
   Sport,
   UnknownDivision,
 } from '../../../services/generated/api';
-import UnknownDivisionRow, {SPORTS} from './UnknownDivisionRow';
+import {SPORTS} from '../../../utils/sports';
+import UnknownDivisionRow from './UnknownDivisionRow';
 
 const MAX_VISIBLE_COUNT = 40;
 

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import CaptionLink from '../../../components/rules/CaptionLink';
 import RuleEntryValues from '../../../components/rules/RuleEntryValues';
 import IconButton from '../../../components/ui/IconButton';
+import {showToast} from '../../../components/ui/showToast';
 import {useEventNames} from '../../../hooks/events/useEventNames';
 import {useQueuedWrite} from '../../../hooks/writes/useQueuedWrite';
 import {useRefusedInput} from '../../../hooks/writes/useRefusedInput';
@@ -42,15 +43,25 @@ export default function EditableRuleEntry({
   const isRefused =
     refusedInput?.value.key === key && refusedInput.divisionId === divisionId;
   const [isEditing, setIsEditing] = useState(isRefused);
-  const setRuleValue = useQueuedWrite('setRuleValue', eventId);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const setRuleValue = useQueuedWrite('setRuleValue', eventId, {
+    // An open sheet would cover the toast.
+    onError: (_error, message) =>
+      isEditing ? setErrorMessage(message) : showToast(message, 'error'),
+  });
   const resetRuleValue = useQueuedWrite('resetRuleValue', eventId);
+
+  function closeSheet(): void {
+    setIsEditing(false);
+    setErrorMessage(undefined);
+  }
 
   function saveValue(value: RuleValue): void {
     const customValue =
       originalValues && current ? {value: current.value} : null;
     setRuleValue.mutate(
       {divisionId, value, previous: {customValue}},
-      {onSuccess: () => setIsEditing(false)},
+      {onSuccess: closeSheet},
     );
   }
 
@@ -97,8 +108,9 @@ export default function EditableRuleEntry({
           title={name}
           subtitle={names.getDivisionName(divisionId) || t('allDivisions')}
           isSaving={setRuleValue.isPending}
+          error={errorMessage}
           onSave={saveValue}
-          onClose={() => setIsEditing(false)}
+          onClose={closeSheet}
         />
       )}
     </View>

@@ -4,8 +4,9 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import FormTextField from '../../../components/form/FormTextField';
+import FormSheet from '../../../components/sheets/FormSheet';
 import {extraInningsSchema} from '../../../utils/validation/ruleSchemas';
-import RuleFormSheet, {type RuleSheetProps} from './RuleFormSheet';
+import type {RuleSheetProps} from '../RuleSheetProps';
 
 interface Props extends RuleSheetProps {
   text: string;
@@ -17,14 +18,14 @@ export default function ExtraInningsSheet({
   ...sheetProps
 }: Props): ReactElement {
   const {t} = useTranslation('rules');
-  const {control, handleSubmit, formState} = useForm({
+  const {control, handleSubmit} = useForm({
     resolver: zodResolver(extraInningsSchema),
     defaultValues: {text},
   });
   return (
-    <RuleFormSheet
-      hasUnsavedChanges={formState.isDirty}
-      onSubmit={handleSubmit(form =>
+    <FormSheet
+      control={control}
+      onSave={handleSubmit(form =>
         onSave({key: 'extra_innings', value: form.text}),
       )}
       {...sheetProps}>
@@ -34,6 +35,6 @@ export default function ExtraInningsSheet({
         label={t('valueForm.extraInnings')}
         multiline
       />
-    </RuleFormSheet>
+    </FormSheet>
   );
 }

@@ -4,11 +4,12 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import FormNumberField from '../../../components/form/FormNumberField';
+import FormSheet from '../../../components/sheets/FormSheet';
 import {
   numberRuleSchema,
   type NumberRuleForm,
 } from '../../../utils/validation/ruleSchemas';
-import RuleFormSheet, {type RuleSheetProps} from './RuleFormSheet';
+import type {RuleSheetProps} from '../RuleSheetProps';
 
 interface Props extends RuleSheetProps {
   ruleKey: NumberRuleForm['key'];
@@ -22,7 +23,7 @@ export default function NumberRuleSheet({
   ...sheetProps
 }: Props): ReactElement {
   const {t} = useTranslation('rules');
-  const {control, handleSubmit, formState} = useForm<NumberRuleForm>({
+  const {control, handleSubmit} = useForm<NumberRuleForm>({
     resolver: zodResolver(numberRuleSchema),
     // A rule that is not set starts blank, which the schema then rejects.
     defaultValues: {key, value} as NumberRuleForm,
@@ -30,10 +31,7 @@ export default function NumberRuleSheet({
   const submitForm = handleSubmit(rule => onSave(rule));
 
   return (
-    <RuleFormSheet
-      hasUnsavedChanges={formState.isDirty}
-      onSubmit={submitForm}
-      {...sheetProps}>
+    <FormSheet control={control} onSave={submitForm} {...sheetProps}>
       <FormNumberField
         control={control}
         name="value"
@@ -49,6 +47,6 @@ export default function NumberRuleSheet({
         selectTextOnFocus
         onSubmitEditing={submitForm}
       />
-    </RuleFormSheet>
+    </FormSheet>
   );
 }

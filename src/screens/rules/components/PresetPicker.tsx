@@ -18,10 +18,9 @@ import type {
 } from '../../../services/generated/api';
 import {normalizeSearchText} from '../../../utils/normalizeSearchText';
 import {formatPresetName} from '../../../utils/rules/formatCitation';
+import {SPORTS} from '../../../utils/sports';
 import LiveStandingsWarning from './LiveStandingsWarning';
 import PresetList from './PresetList';
-
-const SPORTS = ['softball', 'baseball'] as const;
 
 interface Props {
   event: EventView;

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 
 import OptionSheet from '../../../components/sheets/OptionSheet';
 import type {RuleKey, RuleValue} from '../../../services/generated/api';
+import type {RuleSheetProps} from '../RuleSheetProps';
 import ExtraInningsSheet from './ExtraInningsSheet';
 import NumberRuleSheet from './NumberRuleSheet';
-import type {RuleSheetProps} from './RuleFormSheet';
 import RunRuleSheet from './RunRuleSheet';
 
 const HOME_TEAM_METHODS = {

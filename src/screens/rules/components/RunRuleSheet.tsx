@@ -5,10 +5,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import FormNumberField from '../../../components/form/FormNumberField';
+import FormSheet from '../../../components/sheets/FormSheet';
 import Text from '../../../components/ui/Text';
 import type {RunRuleThreshold} from '../../../services/generated/api';
 import {runRuleSchema} from '../../../utils/validation/ruleSchemas';
-import RuleFormSheet, {type RuleSheetProps} from './RuleFormSheet';
+import type {RuleSheetProps} from '../RuleSheetProps';
 
 const MIN_INNING_COUNT = 6;
 
@@ -29,7 +30,7 @@ export default function RunRuleSheet({
     {length: Math.max(MIN_INNING_COUNT, ...leadsByInning.keys())},
     (_, index) => leadsByInning.get(index + 1) ?? null,
   );
-  const {control, handleSubmit, formState} = useForm({
+  const {control, handleSubmit} = useForm({
     resolver: zodResolver(runRuleSchema),
     defaultValues: {runLeads: initialLeads},
   });
@@ -43,10 +44,7 @@ export default function RunRuleSheet({
   );
 
   return (
-    <RuleFormSheet
-      hasUnsavedChanges={formState.isDirty}
-      onSubmit={submitForm}
-      {...sheetProps}>
+    <FormSheet control={control} onSave={submitForm} {...sheetProps}>
       <Text>{t('valueForm.runRuleHint')}</Text>
       <View className="flex-row flex-wrap gap-3">
         {initialLeads.map((_, index) => (
@@ -59,6 +57,6 @@ export default function RunRuleSheet({
           />
         ))}
       </View>
-    </RuleFormSheet>
+    </FormSheet>
   );
 }

@@ -4,9 +4,9 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
+import FieldError from '../../../components/fields/FieldError';
 import TeamRow from '../../../components/teams/TeamRow';
 import IconButton from '../../../components/ui/IconButton';
-import Text from '../../../components/ui/Text';
 import type {Side} from '../../../services/generated/api';
 import {getRunsLabelClass} from '../../../theme/getRunsLabelClass';
 import {joinClasses} from '../../../utils/joinClasses';
@@ -67,15 +67,7 @@ export default function RunsField({
           />
         </View>
       </View>
-      {error ? (
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="danger-text">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

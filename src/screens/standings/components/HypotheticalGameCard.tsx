@@ -19,9 +19,7 @@ import {
   formatTimeSlot,
   getSideName,
 } from '../../../utils/gameFormat';
-import {SIDES} from '../../../utils/gameResult';
-
-const MAX_RUNS = 99;
+import {MAX_RUNS, SIDES} from '../../../utils/gameResult';
 
 /** The score that picking a winner starts from. */
 const INITIAL_RUNS = {

@@ -1,4 +1,4 @@
 import {createNavigationContainerRef} from '@react-navigation/native';
 import type {RootStackParamList} from './types';
 
-export const navigationRef = createNavigationContainerRef<RootStackParamList>();
+export const containerRef = createNavigationContainerRef<RootStackParamList>();

@@ -22,7 +22,7 @@ const CSS = `
 `;
 
 /** Returns one page for each of `slips`. */
-export async function buildSlipsDocument(
+export async function createSlipsDocument(
   event: EventView,
   slips: FieldSlipView[],
 ): Promise<PrintDocument> {

@@ -1,0 +1,3 @@
+import type {Sport} from '../services/generated/api';
+
+export const SPORTS = ['softball', 'baseball'] as const satisfies Sport[];
