@@ -1,13 +1,16 @@
 //! What the director can do to a game's result.
 
+use std::collections::BTreeSet;
+
 use serde::Deserialize;
 use utoipa::ToSchema;
 
 use super::transitions::{check_event_accepts_results, check_game_is_playable, record_score};
 use super::{RunTotals, ScoreInput, record_forfeit};
-use crate::brackets::{CorrectionPolicy, advance_teams};
-use crate::errors::{DomainResult, ResultError};
+use crate::brackets::{CorrectionPolicy, advance_teams, is_game_needed};
+use crate::errors::{DomainError, DomainResult, ResultError, SchedulingError};
 use crate::model::{GameId, GameStatus, ScoreAuthor, Side, Tournament};
+use crate::scheduling::validate_games;
 
 /// The new result of a game.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize, ToSchema)]
@@ -33,6 +36,7 @@ pub fn change_result(
     change: ResultChange,
     policy: Option<CorrectionPolicy>,
 ) -> DomainResult<()> {
+    let previous_upcoming_ids = collect_upcoming_game_ids(tournament);
     match change {
         ResultChange::Score { score } => {
             record_score(tournament, game_id, score, ScoreAuthor::Director)?;
@@ -43,7 +47,11 @@ pub fn change_result(
         }
         ResultChange::Reset => reset_game(tournament, game_id)?,
     }
-    advance_teams(tournament, policy)
+    advance_teams(tournament, policy)?;
+    for reopened_id in collect_upcoming_game_ids(tournament).difference(&previous_upcoming_ids) {
+        postpone_if_overlapping(tournament, *reopened_id)?;
+    }
+    Ok(())
 }
 
 /// Confirms a final score if it still equals `expected`, the score that the director saw.
@@ -74,6 +82,25 @@ fn reset_game(tournament: &mut Tournament, game_id: GameId) -> DomainResult<()> 
     if game.has_started() {
         game.status = GameStatus::Scheduled;
         game.score = None;
+    }
+    Ok(())
+}
+
+fn collect_upcoming_game_ids(tournament: &Tournament) -> BTreeSet<GameId> {
+    (tournament.games.iter())
+        .filter(|game| game.status == GameStatus::Scheduled && is_game_needed(tournament, game))
+        .map(|game| game.id)
+        .collect()
+}
+
+/// Another game may have taken the time slot while this one was final or not needed.
+fn postpone_if_overlapping(tournament: &mut Tournament, game_id: GameId) -> DomainResult<()> {
+    if let Err(DomainError::Scheduling(
+        SchedulingError::FieldConflict { .. } | SchedulingError::TeamConflict { .. },
+    )) = validate_games(tournament, &[game_id])
+    {
+        let game = tournament.get_game_mut(game_id)?;
+        game.previous_time_slot = game.time_slot.take();
     }
     Ok(())
 }

@@ -75,7 +75,7 @@ pub(super) fn build_ranking<'a>(
         .iter()
         .filter_map(|team_id| context.games_by_team.get(team_id))
         .collect_vec();
-    let awaits_schedule = team_games.is_empty() && team_ids.len() > 1;
+    let awaits_schedule = team_games.len() < team_ids.len() && team_ids.len() > 1;
     let mut ranking = Ranking {
         rows: Vec::new(),
         comparisons: Vec::new(),

@@ -96,6 +96,19 @@ fn pool_without_games_is_not_complete() {
 }
 
 #[test]
+fn pool_with_a_late_team_without_games_is_not_complete() {
+    let mut pool = PoolFixture::new(&["A 4-2 B"]);
+    add_team(
+        &mut pool.tournament,
+        pool.division_id,
+        Some(pool.pool_id),
+        "Late",
+    );
+
+    assert!(!pool.compute_ranking().is_complete);
+}
+
+#[test]
 fn extra_game_counts_only_for_the_opponent() {
     let mut pool = PoolFixture::new(&[]);
     pool.add_game("A 1-5 B").home.counts_in_standings = false;
