@@ -36,6 +36,7 @@ test('48 teams in four divisions go from New to Publish', async ({
 
   await pressButton('Add brackets');
   await pressButton('Add a bracket');
+  await page.getByRole('switch', {name: 'Use for every division'}).click();
   await pressButton('Save bracket');
   await page.getByRole('heading', {name: 'Gold'}).waitFor();
   await pressButton(/^Back/);

@@ -1,7 +1,12 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import type {SeedingIssue} from '../../src/services/generated/api';
-import {EVENT_ID} from '../support/fixtures';
+import {createDivision, EVENT_ID} from '../support/fixtures';
 import {renderApp} from '../support/renderApp';
 import {
   createBracketServer,
@@ -157,4 +162,59 @@ test('deleting a tier removes its games first', async () => {
 
   expect(await screen.findByText('No brackets in 12U yet')).toBeOnTheScreen();
   expect(server.findRequests('DELETE /tiers/:id/games')).toHaveLength(1);
+});
+
+describe('Use for every division', () => {
+  const CREATE_ROUTE = 'POST /divisions/:id/tiers';
+
+  /** Opens the form for Gold in 12U. Of 14U and 16U, only 16U has a tier of that name. */
+  async function openNewTierForm() {
+    const server = createBracketServer(undefined, {
+      divisions: ['12U', '14U', '16U'].map((name, index) =>
+        createDivision({id: `division-${index + 1}`, name}),
+      ),
+      tiers: [{...GOLD_TIER, divisionId: 'division-3', name: 'GOLD'}],
+    });
+    server.setResponse(CREATE_ROUTE, GOLD_TIER);
+    await renderApp(NEW_TIER_PATH, {server, isSignedIn: true});
+    fireEvent.press(await screen.findByLabelText('Use for every division'));
+    return server;
+  }
+
+  test('creates the tier in each division that has none of its name', async () => {
+    const server = await openNewTierForm();
+
+    await pressSave();
+
+    await waitForElementToBeRemoved(() => screen.queryByText('New bracket'));
+    expect(server.findRequests(CREATE_ROUTE).map(({route}) => route)).toEqual([
+      'POST /divisions/division-1/tiers',
+      'POST /divisions/division-2/tiers',
+    ]);
+  });
+
+  test('names the division of a refused copy', async () => {
+    const server = await openNewTierForm();
+    server.setRefusal('POST /divisions/division-2/tiers', 409, {
+      code: 'duplicate_name',
+      field: 'name',
+      name: 'Gold',
+    });
+
+    await pressSave();
+
+    expect(
+      await screen.findByText(/^Not added to 14U\. .*Gold/),
+    ).toBeOnTheScreen();
+  });
+
+  test('is not offered for seeding by the director', async () => {
+    await openNewTierForm();
+
+    fireEvent.press(screen.getByText('Pool finish'));
+    fireEvent.press(await screen.findByText('Your own seeding'));
+
+    await screen.findByLabelText('Move Owls up');
+    expect(screen.queryByLabelText('Use for every division')).toBeNull();
+  });
 });

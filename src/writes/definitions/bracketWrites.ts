@@ -61,8 +61,11 @@ export const bracketWrites = {
       url: `/divisions/${divisionId}/tiers`,
       data: {id: tierId, ...settings} satisfies CreateTierRequest,
     }),
-    describe: ({settings}) =>
-      t('brackets:writes.createTier', {name: settings.name}),
+    describe: ({divisionId, settings}, lookup) =>
+      t('brackets:writes.createTier', {
+        name: settings.name,
+        division: lookup.getDivisionName(divisionId),
+      }),
     overlays: {
       event: (event, {tierId, divisionId, settings}) => ({
         ...event,

@@ -9,6 +9,7 @@ import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/Button';
+import {useCreateTier} from '../../../hooks/brackets/useCreateTier';
 import {useUnsavedChangesGuard} from '../../../hooks/ui/useUnsavedChangesGuard';
 import {useQueuedWrite} from '../../../hooks/writes/useQueuedWrite';
 import {useRefusedInput} from '../../../hooks/writes/useRefusedInput';
@@ -23,12 +24,14 @@ import {
   listSeedingIssues,
 } from '../../../utils/brackets/bracketSelectors';
 import {createTierFormValues} from '../../../utils/brackets/createTierFormValues';
+import {listTierCopyDivisions} from '../../../utils/brackets/listTierCopyDivisions';
 import {createId} from '../../../utils/createId';
 import {
   tierSchema,
   type TierFormValues,
 } from '../../../utils/validation/tierSchema';
 import type {TierSettings} from '../../../writes/definitions/bracketWrites';
+import TierCopySwitch from './TierCopySwitch';
 import TierPreview from './TierPreview';
 import TierStructureFields from './TierStructureFields';
 
@@ -65,6 +68,7 @@ export default function TierForm({
     () => tier?.id ?? refusedCreate?.tierId ?? createId(),
   );
   const [isConfirmingRedraw, setIsConfirmingRedraw] = useState(false);
+  const [appliesToAll, setAppliesToAll] = useState(false);
   const bracket = findTierBracket(brackets, tier?.id);
   const gameCount = bracket?.games.length ?? 0;
 
@@ -85,7 +89,7 @@ export default function TierForm({
   const {control, handleSubmit, formState} = form;
   const {guardSheet, leaveScreen} = useUnsavedChangesGuard(formState.isDirty);
   const writeOptions = {onError: createFormErrorHandler(form)};
-  const createTier = useQueuedWrite('createTier', event.id, writeOptions);
+  const createTier = useCreateTier(event.id, writeOptions);
   const updateTier = useQueuedWrite('updateTier', event.id, writeOptions);
 
   function requiresRedraw(settings: TierSettings): boolean {
@@ -110,7 +114,10 @@ export default function TierForm({
         options,
       );
     } else {
-      createTier.mutate({tierId, divisionId, settings}, options);
+      const copyDivisions = appliesToAll
+        ? listTierCopyDivisions(event, divisionId, settings)
+        : [];
+      createTier.mutate({tierId, divisionId, settings, copyDivisions}, options);
     }
   }
 
@@ -123,6 +130,15 @@ export default function TierForm({
           label={t('editor.name')}
           autoCapitalize="words"
         />
+        {!tier && (
+          <TierCopySwitch
+            control={control}
+            event={event}
+            divisionId={divisionId}
+            value={appliesToAll}
+            onChange={setAppliesToAll}
+          />
+        )}
         {bracket?.hasStarted ? (
           <Banner message={t('editor.startedMessage')} />
         ) : (
