@@ -1,6 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {GOLD_TIER} from '../brackets/bracketFixtures';
 import {
+  createDivision,
   createGameView,
   createServer,
   createTeam,
@@ -32,6 +34,18 @@ test.each([
     expect(await screen.findByText(expectedStep)).toBeOnTheScreen();
   },
 );
+
+test('leaves Brackets incomplete and counts the divisions without a tier', async () => {
+  const divisions = [1, 2, 3, 4].map(number =>
+    createDivision({id: `division-${number}`}),
+  );
+  await renderDashboard({state: 'draft', divisions, tiers: [GOLD_TIER]}, []);
+
+  expect(
+    await screen.findByText('3 divisions have no bracket'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Brackets, done/)).toBeNull();
+});
 
 test('publishes a scheduled draft after confirmation', async () => {
   await renderDashboard({state: 'draft'});
@@ -86,4 +100,46 @@ test('reports teams that have no games', async () => {
   await renderDashboard({}, [createGameView()]);
 
   expect(await screen.findByText('2 teams have no games')).toBeOnTheScreen();
+});
+
+describe('after a withdrawal', () => {
+  /** Each team plays one game. Owls withdrew, which cancelled the game of Hawks. */
+  function renderWithdrawal(otherGameStatus) {
+    const teams = ['Hawks', 'Owls', 'Foxes', 'Bears'].map(name =>
+      createTeam(name, {isWithdrawn: name === 'Owls'}),
+    );
+    return renderDashboard(
+      {teams, divisions: [createDivision({poolGameCount: 1})]},
+      [
+        createGameView({status: 'cancelled'}),
+        createGameView({
+          id: 'game-2',
+          homeTeamId: 'foxes',
+          awayTeamId: 'bears',
+          status: otherGameStatus,
+        }),
+      ],
+    );
+  }
+
+  test('reports the opponent that needs a make-up game', async () => {
+    await renderWithdrawal('scheduled');
+
+    expect(
+      await screen.findByText('1 team is short of games'),
+    ).toBeOnTheScreen();
+  });
+
+  test('reports no make-up game once pool play has ended', async () => {
+    await renderWithdrawal('final');
+
+    await screen.findByText('1 of 1 game final');
+    expect(screen.queryByText(/short of games/)).toBeNull();
+  });
+
+  test('leaves the withdrawn team out of the team count', async () => {
+    await renderWithdrawal('scheduled');
+
+    expect(await screen.findByText('3 teams')).toBeOnTheScreen();
+  });
 });

@@ -77,6 +77,15 @@ export function formatDateRange(startDate: string, endDate: string): string {
   return `${start}–${formatDate(endDate, isSameMonth ? 'dayOfMonth' : 'monthDay')}`;
 }
 
+/** Adds the year unless it is the current one, which distinguishes the editions of an annual event. */
+export function formatEventDates(startDate: string, endDate: string): string {
+  const year = Number(endDate.slice(0, 4));
+  const dateRange = formatDateRange(startDate, endDate);
+  return year === new Date().getFullYear()
+    ? dateRange
+    : `${dateRange}, ${year}`;
+}
+
 /** Returns the date of `timestamp` in `timeZone`. */
 export function getLocalDate(
   timestamp: Timestamp,

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {EventState, EventSummary} from '../../services/generated/api';
 import type {Tone} from '../../theme/tones';
-import {formatDate, formatDateRange} from '../../utils/dateFormat';
+import {formatDate, formatEventDates} from '../../utils/dateFormat';
 import {joinDetails} from '../../utils/joinDetails';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
@@ -31,15 +31,6 @@ interface Props {
   extraTag?: ReactNode;
   /** A control that replaces the chevron. */
   trailing?: ReactNode;
-}
-
-/** Adds the year unless it is the current one, which distinguishes the editions of an annual event. */
-function formatEventDates(startDate: string, endDate: string): string {
-  const year = Number(endDate.slice(0, 4));
-  const dateRange = formatDateRange(startDate, endDate);
-  return year === new Date().getFullYear()
-    ? dateRange
-    : `${dateRange}, ${year}`;
 }
 
 export default function EventCard({

@@ -1,6 +1,7 @@
 import {t} from 'i18next';
-import type {EventView, GameView} from '../../services/generated/api';
+import type {EventView, GameView, Team} from '../../services/generated/api';
 import {isUnfinished} from '../../utils/gameSelectors';
+import {listTeamsBelowGameCount} from '../../utils/listTeamsBelowGameCount';
 
 export interface GameCounts {
   /** Excludes cancelled and unneeded games. */
@@ -24,6 +25,27 @@ export function countGames(games: GameView[]): GameCounts {
   };
 }
 
+/** Returns the teams that lack a pool game after a withdrawal, until their division's pool play ends. */
+function listTeamsNeedingMakeUpGames(
+  event: EventView,
+  games: GameView[],
+): Team[] {
+  const withdrawalDivisionIds = new Set(
+    event.teams.filter(team => team.isWithdrawn).map(team => team.divisionId),
+  );
+  const poolPlayDivisionIds = new Set(
+    games
+      .filter(game => game.kind === 'pool' && isUnfinished(game))
+      .map(game => game.divisionId),
+  );
+  return listTeamsBelowGameCount(event, games).filter(
+    ({poolId, divisionId}) =>
+      poolId &&
+      withdrawalDivisionIds.has(divisionId) &&
+      poolPlayDivisionIds.has(divisionId),
+  );
+}
+
 /** Names the first part of the setup that has no scheduled game, or returns undefined. */
 export function describeScheduleGap(
   event: EventView,
@@ -42,6 +64,7 @@ export function describeScheduleGap(
         team => team.poolId && !team.isWithdrawn && !usedIds.has(team.id),
       ),
     },
+    {key: 'makeUpGames', items: listTeamsNeedingMakeUpGames(event, games)},
     {key: 'tiers', items: event.tiers.filter(tier => !usedIds.has(tier.id))},
     {
       key: 'games',

@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 import type {EventView, GameView} from '../../services/generated/api';
-import {formatDateRange} from '../../utils/dateFormat';
+import {formatEventDates} from '../../utils/dateFormat';
 import {joinDetails} from '../../utils/joinDetails';
 import {describeScheduleGap} from './scheduleProgress';
 
@@ -14,6 +14,8 @@ export interface SetupStep {
     | 'Divisions'
     | 'Tiers'
     | 'DryRun';
+  /** The division that the route opens at. */
+  divisionId?: string;
   isComplete: boolean;
   isOptional?: boolean;
   /** Describes the step's progress. Undefined before the step is started. */
@@ -41,7 +43,8 @@ export function formatCount(
     | 'tiers'
     | 'games'
     | 'customRules'
-    | 'unassignedTeams',
+    | 'unassignedTeams'
+    | 'divisionsWithoutTier',
   count: number,
 ): string | undefined {
   return count > 0 ? t(`dashboard:counts.${key}`, {count}) : undefined;
@@ -62,6 +65,10 @@ export function buildSetupSteps(
   const unassignedCount = countUnassignedTeams(event);
   const rulesSummary = describeRules(event);
   const scheduleGap = describeScheduleGap(event, games);
+  const divisionsWithoutTier = divisions.filter(
+    ({id}) => !tiers.some(tier => tier.divisionId === id),
+  );
+  const hasTiers = tiers.length > 0;
   const hasTeams = teams.length > 1;
 
   return [
@@ -70,7 +77,7 @@ export function buildSetupSteps(
       routeName: 'EventSetup',
       isComplete: venue.fields.length > 0,
       summary: joinDetails(
-        formatDateRange(event.startDate, event.endDate),
+        formatEventDates(event.startDate, event.endDate),
         formatCount('fields', venue.fields.length),
       ),
     },
@@ -103,9 +110,13 @@ export function buildSetupSteps(
     {
       key: 'brackets',
       routeName: 'Tiers',
-      isComplete: tiers.length > 0,
+      divisionId: divisionsWithoutTier[0]?.id,
+      isComplete: hasTiers && divisionsWithoutTier.length === 0,
       isOptional: true,
-      summary: formatCount('tiers', tiers.length),
+      summary: hasTiers
+        ? (formatCount('divisionsWithoutTier', divisionsWithoutTier.length) ??
+          formatCount('tiers', tiers.length))
+        : undefined,
     },
     {
       key: 'schedule',

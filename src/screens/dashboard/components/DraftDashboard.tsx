@@ -36,7 +36,9 @@ export default function DraftDashboard({
 
   /** Publish follows the last step, so an undefined `step` opens it. */
   function openStep(step: SetupStep | undefined): void {
-    if (step) {
+    if (step?.routeName === 'Tiers' && step.divisionId) {
+      navigation.navigate('Tiers', {...params, divisionId: step.divisionId});
+    } else if (step) {
       navigation.navigate(step.routeName, params);
     } else {
       setIsConfirmingPublish(true);

@@ -25,10 +25,6 @@ export default function EventStatusHero({
   const rulingCount = reviews.filter(({kind}) => kind === 'ruling').length;
   const {totalCount, finalCount, unconfirmedCount, liveCount} = gameCounts;
   const params = {eventId: event.id};
-  const reviewAction = {
-    label: t('review'),
-    onPress: () => navigation.navigate('PendingReviews', params),
-  };
 
   function getContent(): HeroContent {
     if (event.state === 'complete') {
@@ -49,7 +45,10 @@ export default function EventStatusHero({
           unconfirmedCount > 0 && t('scores', {count: unconfirmedCount}),
           rulingCount > 0 && t('rulings', {count: rulingCount}),
         ),
-        action: reviewAction,
+        action: {
+          label: t('review'),
+          onPress: () => navigation.navigate('PendingReviews', params),
+        },
       };
     }
     if (totalCount > 0 && finalCount === totalCount) {
@@ -72,11 +71,7 @@ export default function EventStatusHero({
         },
       };
     }
-    return {
-      caption: t('pendingCaption'),
-      title: t('nothingPending'),
-      action: reviewAction,
-    };
+    return {caption: t('pendingCaption'), title: t('nothingPending')};
   }
 
   return (

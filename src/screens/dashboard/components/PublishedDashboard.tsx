@@ -25,6 +25,7 @@ export default function PublishedDashboard({
   const {navigate} = useNavigation();
   const params = {eventId: event.id};
   const isOpen = event.state !== 'complete';
+  const activeTeams = event.teams.filter(team => !team.isWithdrawn);
   const gameCounts = countGames(games);
   const remainingCount = gameCounts.totalCount - gameCounts.finalCount;
   const scheduleGap = describeScheduleGap(event, games);
@@ -57,7 +58,7 @@ export default function PublishedDashboard({
               title={t('divisions')}
               value={
                 formatCount('unassignedTeams', countUnassignedTeams(event)) ??
-                formatCount('teams', event.teams.length)
+                formatCount('teams', activeTeams.length)
               }
               onPress={() => navigate('Divisions', params)}
             />

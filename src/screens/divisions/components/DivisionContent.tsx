@@ -80,7 +80,6 @@ export default function DivisionContent({
             />
             <DivisionNotice
               event={event}
-              division={division}
               teams={activeTeams}
               poolCount={pools.length}
               games={games}

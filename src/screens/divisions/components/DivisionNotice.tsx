@@ -3,16 +3,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Banner from '../../../components/ui/Banner';
 import Text from '../../../components/ui/Text';
-import type {
-  DivisionView,
-  EventView,
-  Team,
-} from '../../../services/generated/api';
+import type {EventView, Team} from '../../../services/generated/api';
+import {listTeamsBelowGameCount} from '../../../utils/listTeamsBelowGameCount';
 import type {DivisionGames} from '../hooks/useDivisionGames';
 
 interface Props {
   event: EventView;
-  division: DivisionView;
   /** The division's teams that are not withdrawn. */
   teams: Team[];
   poolCount: number;
@@ -22,7 +18,6 @@ interface Props {
 /** Says what the director can or must do next in the division. */
 export default function DivisionNotice({
   event,
-  division,
   teams,
   poolCount,
   games,
@@ -70,11 +65,7 @@ export default function DivisionNotice({
     );
   }
 
-  const shortTeams = listTeamsBelowGameCount(
-    teams,
-    games,
-    division.poolGameCount ?? 0,
-  );
+  const shortTeams = listTeamsBelowGameCount({...event, teams}, games.allGames);
   if (shortTeams.length > 0) {
     return (
       <Banner
@@ -95,24 +86,4 @@ export default function DivisionNotice({
       action={dryRunAction}
     />
   ) : null;
-}
-
-/** Ignores the cancelled games against withdrawn teams. */
-function listTeamsBelowGameCount(
-  teams: Team[],
-  games: DivisionGames,
-  gameCount: number,
-): Team[] {
-  const teamIds = new Set<string | null>(teams.map(team => team.id));
-  return teams.filter(team => {
-    const poolGames = games
-      .getTeamGames(team.id)
-      .filter(
-        game =>
-          game.kind === 'pool' &&
-          (game.status !== 'cancelled' ||
-            (teamIds.has(game.homeTeamId) && teamIds.has(game.awayTeamId))),
-      );
-    return poolGames.length < gameCount;
-  });
 }

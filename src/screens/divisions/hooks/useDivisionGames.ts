@@ -3,6 +3,7 @@ import {useGetSchedule} from '../../../hooks/events/useGetSchedule';
 import type {GameView} from '../../../services/generated/api';
 
 export interface DivisionGames {
+  allGames: GameView[];
   /** True if the division has a game that is not cancelled. */
   hasActiveGames: boolean;
   getTeamGames: (teamId: string) => GameView[];
@@ -33,6 +34,7 @@ export function useDivisionGames(
       }
     }
     return {
+      allGames: games,
       hasActiveGames: games.some(isActive),
       getTeamGames,
       hasActiveTeamGames: teamId => getTeamGames(teamId).some(isActive),
