@@ -82,10 +82,7 @@ impl PlanInput {
         self.check_hash(&plan.hash)?;
         let mut tournament = self.tournament.clone();
         for (&game, &(_, time_slot)) in self.problem.pending_games.iter().zip(&plan.time_slots) {
-            let game = &mut tournament.games[game];
-            game.time_slot = time_slot;
-            game.previous_time_slot
-                .take_if(|previous| Some(*previous) == time_slot);
+            tournament.games[game].time_slot = time_slot;
         }
         let game_ids = plan.time_slots.iter().map(|(game_id, _)| *game_id);
         validate_games(&tournament, &game_ids.collect_vec())?;

@@ -189,7 +189,11 @@ fn index_instants(starts_by_division: &mut [Vec<Start>]) -> usize {
 
 fn list_start_rules(game: &Game, starts: &[Start], restrictions: &Restrictions) -> Vec<StartRule> {
     let classify_start = |start: &Start| {
-        if start.field_groups.is_empty()
+        // A postponed game must not return to the time at which it could not be played.
+        let is_too_early =
+            (game.previous_time_slot).is_some_and(|previous| start.timestamp <= previous.start);
+        if is_too_early
+            || start.field_groups.is_empty()
             || !restrictions
                 .list_time_conflicts(game, start.time)
                 .is_empty()
