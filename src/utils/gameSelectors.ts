@@ -50,6 +50,11 @@ export function isUnfinished(game: GameView): boolean {
   );
 }
 
+/** Includes a suspended game, which is `scheduled` and has a running score. */
+export function hasStarted(game: GameView): boolean {
+  return game.status === 'live' || game.homeRuns !== null;
+}
+
 export function includesTeam(game: GameView, teamId: string): boolean {
   return game.homeTeamId === teamId || game.awayTeamId === teamId;
 }

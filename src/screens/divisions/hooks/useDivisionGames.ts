@@ -1,6 +1,8 @@
 import {useMemo} from 'react';
+import {useGetEvent} from '../../../hooks/events/useGetEvent';
 import {useGetSchedule} from '../../../hooks/events/useGetSchedule';
-import type {GameView} from '../../../services/generated/api';
+import type {GameView, Team} from '../../../services/generated/api';
+import {hasStarted} from '../../../utils/gameSelectors';
 
 export interface DivisionGames {
   allGames: GameView[];
@@ -15,11 +17,18 @@ function isActive(game: GameView): boolean {
   return game.status !== 'cancelled';
 }
 
+function isWithdrawalForfeit(game: GameView, teams: Team[]): boolean {
+  const forfeitingTeamId =
+    game.forfeitedBy && game[`${game.forfeitedBy}TeamId`];
+  return teams.some(team => team.id === forfeitingTeamId && team.isWithdrawn);
+}
+
 export function useDivisionGames(
   eventId: string,
   divisionId: string,
 ): DivisionGames {
   const eventGames = useGetSchedule(eventId).data?.games;
+  const teams = useGetEvent(eventId).data?.teams;
 
   return useMemo(() => {
     const games = (eventGames ?? []).filter(
@@ -40,8 +49,8 @@ export function useDivisionGames(
       hasActiveTeamGames: teamId => getTeamGames(teamId).some(isActive),
       hasPlayed: teamId =>
         getTeamGames(teamId).some(
-          game => isActive(game) && game.status !== 'scheduled',
+          game => hasStarted(game) && !isWithdrawalForfeit(game, teams ?? []),
         ),
     };
-  }, [eventGames, divisionId]);
+  }, [eventGames, teams, divisionId]);
 }

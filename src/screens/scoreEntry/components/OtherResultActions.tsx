@@ -11,6 +11,7 @@ import ListCard from '../../../components/ui/ListCard';
 import ListRow from '../../../components/ui/ListRow';
 import type {GameView, ResultChange} from '../../../services/generated/api';
 import {SIDES, type TeamNames} from '../../../utils/gameResult';
+import {hasStarted} from '../../../utils/gameSelectors';
 
 interface Props {
   game: GameView;
@@ -44,7 +45,7 @@ export default function OtherResultActions({
           title={t('forfeit.action')}
           onPress={() => setOpenSheet('forfeit')}
         />
-        {game.status !== 'scheduled' && (
+        {hasStarted(game) && (
           <ListRow
             icon={Eraser}
             tone="danger"
@@ -53,7 +54,7 @@ export default function OtherResultActions({
             onPress={() => setOpenSheet('reset')}
           />
         )}
-        {game.status === 'scheduled' && game.kind === 'bracket' && (
+        {!hasStarted(game) && game.kind === 'bracket' && (
           <ListRow
             icon={People}
             tone="neutral"
