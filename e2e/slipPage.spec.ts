@@ -144,10 +144,13 @@ test('the new slip sends a score that the rotated slip could not', async ({
   director,
 }) => {
   const {event, slip} = await openSlip(page, director);
+  await failRequests(page, SCORES_URL);
+  await sendFinalScore(page, {Hawks: 5, Owls: 3});
   const {data: newSlip} = await director.http.post(
     `/fields/${slip.fieldId}/slip-rotations`,
   );
-  await sendFinalScore(page, {Hawks: 5, Owls: 3});
+  await page.unroute(SCORES_URL);
+  await expect(page.getByText('This slip is no longer valid.')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Hawks 5');
 
   const secondTab = await context.newPage();
