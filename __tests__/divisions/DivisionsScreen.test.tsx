@@ -121,7 +121,9 @@ test('a team refused after reconnecting can be corrected', async () => {
   await enterText('Team name', 'owls');
   await setOnline(false);
   await pressText('Save');
-  await waitFor(() => expect(screen.queryByLabelText('Team name')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Team name')).not.toBeOnTheScreen(),
+  );
   server.setRefusal('POST /events/:id/teams', 409, {
     code: 'duplicate_name',
     field: 'name',

@@ -100,7 +100,9 @@ test('sends a move made offline after reconnecting', async () => {
   await setOnline(false);
   fireEvent.changeText(timeField, '11:30');
   await pressText('Save move');
-  await waitFor(() => expect(screen.queryByText('Save move')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Save move')).not.toBeOnTheScreen(),
+  );
 
   await setOnline(true);
   await waitFor(() => expect(server.findRequests(MOVE_ROUTE)).toHaveLength(1));

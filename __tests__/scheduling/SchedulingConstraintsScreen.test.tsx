@@ -135,6 +135,8 @@ test('a link removed offline leaves the list', async () => {
   await pressControl('button', /Remove Hawks/);
 
   await waitFor(() =>
-    expect(screen.queryByText('Hawks (12U) + Owls (12U)')).toBeNull(),
+    expect(
+      screen.queryByText('Hawks (12U) + Owls (12U)'),
+    ).not.toBeOnTheScreen(),
   );
 });
