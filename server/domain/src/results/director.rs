@@ -5,10 +5,12 @@ use std::collections::BTreeSet;
 use serde::Deserialize;
 use utoipa::ToSchema;
 
+use super::score_input::MAX_RUNS;
 use super::transitions::{check_event_accepts_results, check_game_is_playable, record_score};
 use super::{RunTotals, ScoreInput, record_forfeit};
 use crate::brackets::{CorrectionPolicy, advance_teams, is_game_needed};
 use crate::errors::{DomainError, DomainResult, ResultError, SchedulingError};
+use crate::limits::check_range;
 use crate::model::{GameId, GameStatus, ScoreAuthor, Side, Tournament};
 use crate::scheduling::validate_games;
 
@@ -60,6 +62,8 @@ pub fn confirm_score(
     game_id: GameId,
     expected: RunTotals,
 ) -> DomainResult<()> {
+    check_range("homeRuns", expected.home_runs, 0..=MAX_RUNS)?;
+    check_range("awayRuns", expected.away_runs, 0..=MAX_RUNS)?;
     check_game_is_playable(tournament, game_id)?;
     let game = tournament.get_game_mut(game_id)?;
     let final_score = game.score.filter(|_| game.has_final_score());

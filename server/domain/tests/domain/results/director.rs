@@ -246,6 +246,13 @@ fn confirmation_of_a_changed_score_is_refused_with_both_scores() {
 }
 
 #[test]
+fn confirmation_of_more_than_99_runs_is_out_of_range() {
+    let (mut tournament, game_id) = build_pool_event();
+    let error = confirm_score(&mut tournament, game_id, build_run_totals(100, 0)).unwrap_err();
+    assert_eq!(error.to_string(), "homeRuns is 100; the range is 0 to 99");
+}
+
+#[test]
 fn running_score_cannot_be_confirmed() {
     let (mut tournament, game_id) = build_pool_event();
     save_score(&mut tournament, game_id, build_running_score(5, 3)).unwrap();
