@@ -7,15 +7,18 @@ use anyhow::{Context, Result};
 use homestand_api::clock::SystemClock;
 use homestand_api::config::{Settings, Url, read_variable, require_variable};
 use homestand_api::mailer::SmtpMailer;
-use homestand_api::server::{build_router, run_until_signal};
+use homestand_api::server::{bind_listener, build_router, run_until_signal};
 use homestand_api::state::AppState;
 use homestand_api::storage::connect_database;
 use lettre::message::Mailbox;
-use tokio::net::TcpListener;
 use tracing_subscriber::EnvFilter;
 
 const DEFAULT_HOST: IpAddr = IpAddr::V4(Ipv4Addr::UNSPECIFIED);
 const DEFAULT_PORT: u16 = 8080;
+
+/// A cached read spends much of its time in the system allocator.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
 
 #[tokio::main]
 async fn main() -> Result<()> {
@@ -37,8 +40,7 @@ async fn main() -> Result<()> {
     let database = connect_database(&database_url)
         .await
         .context("cannot connect to the MySQL database at DATABASE_URL")?;
-    let listener = TcpListener::bind((host, port))
-        .await
+    let listener = bind_listener((host, port).into())
         .with_context(|| format!("cannot listen on HOST {host} and PORT {port}"))?;
     let state = AppState::new(database, Arc::new(mailer), Arc::new(SystemClock), settings);
     run_until_signal(listener, build_router(&state)?, state).await

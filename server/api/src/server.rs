@@ -1,22 +1,24 @@
 //! Assembly of the router, and the life cycle of an instance.
 
+use std::io;
 use std::net::SocketAddr;
 use std::time::Duration;
 
 use anyhow::Result;
 use axum::Router;
 use axum::extract::DefaultBodyLimit;
-use axum::middleware::{from_fn, from_fn_with_state};
+use axum::middleware::from_fn_with_state;
 use axum::response::IntoResponse;
 use axum::serve::ListenerExt;
-use tokio::net::TcpListener;
+use tokio::net::{TcpListener, TcpSocket};
 use tokio::signal::unix::{SignalKind, signal};
 use tower::ServiceBuilder;
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::compression::CompressionLayer;
-use tower_http::compression::predicate::SizeAbove;
+use tower_http::compression::predicate::{
+    DefaultPredicate, NotForContentType, Predicate, SizeAbove,
+};
 
-use crate::access::acknowledge_replays;
 use crate::errors::RequestError;
 use crate::http::{MAX_BODY_BYTES, middleware};
 use crate::routes::API_PREFIX;
@@ -26,22 +28,26 @@ use crate::{jobs, routes, web};
 const POLL_INTERVAL: Duration = Duration::from_millis(500);
 const POLL_TIMEOUT: Duration = Duration::from_secs(10);
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
+/// One score makes every spectator connect at once. The kernel caps this at `somaxconn`.
+const LISTEN_BACKLOG: u32 = 16_384;
 const MIN_COMPRESSED_BYTES: u64 = 1024;
 
 pub fn build_router(state: &AppState) -> Result<Router> {
-    let compression = CompressionLayer::new().compress_when(SizeAbove::new(MIN_COMPRESSED_BYTES));
-    let api_layers = ServiceBuilder::new()
-        .layer(middleware::build_cors_layer(&state.settings)?)
-        .layer(compression)
-        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
-        .layer(from_fn_with_state(state.clone(), acknowledge_replays));
     let api = Router::from(routes::build_router())
         .fallback(async || RequestError::NotFound)
-        .method_not_allowed_fallback(async || RequestError::MethodNotAllowed)
-        .layer(api_layers);
-
-    let common_layers = ServiceBuilder::new()
-        .layer(from_fn(middleware::supervise_request))
+        .method_not_allowed_fallback(async || RequestError::MethodNotAllowed);
+    let is_compressible = DefaultPredicate::new()
+        .and(SizeAbove::new(MIN_COMPRESSED_BYTES))
+        .and(NotForContentType::const_new("font/"));
+    // One stack, because each call of `Router::layer` adds allocations to every request.
+    let layers = ServiceBuilder::new()
+        .layer(middleware::build_cors_layer(&state.settings)?)
+        .layer(CompressionLayer::new().compress_when(is_compressible))
+        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
+        .layer(from_fn_with_state(
+            state.clone(),
+            middleware::supervise_request,
+        ))
         .layer(CatchPanicLayer::custom(|_| {
             RequestError::InternalError.into_response()
         }));
@@ -49,8 +55,18 @@ pub fn build_router(state: &AppState) -> Result<Router> {
         .nest(API_PREFIX, api)
         .merge(routes::health::build_router())
         .merge(web::build_router(&state.settings)?)
-        .layer(common_layers)
+        .layer(layers)
         .with_state(state.clone()))
+}
+
+pub fn bind_listener(address: SocketAddr) -> io::Result<TcpListener> {
+    let socket = match address {
+        SocketAddr::V4(_) => TcpSocket::new_v4()?,
+        SocketAddr::V6(_) => TcpSocket::new_v6()?,
+    };
+    socket.set_reuseaddr(true)?;
+    socket.bind(address)?;
+    socket.listen(LISTEN_BACKLOG)
 }
 
 /// Serves `router` and runs the scheduled jobs until SIGINT or SIGTERM.

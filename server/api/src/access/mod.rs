@@ -6,6 +6,6 @@ mod transaction;
 mod writer;
 
 pub use reader::EventReader;
-pub use replay::acknowledge_replays;
+pub use replay::run_idempotent_request;
 pub use transaction::EventTransaction;
 pub use writer::{EventWriter, IDEMPOTENCY_KEY};

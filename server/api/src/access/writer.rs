@@ -14,6 +14,7 @@ use crate::auth::Director;
 use crate::errors::{ApiError, ApiResult, RequestError};
 use crate::event_store::{EventHead, Snapshot};
 use crate::rate_limiter::RateLimit;
+use crate::routes::API_PREFIX;
 use crate::state::AppState;
 use crate::storage::{EventLocator, begin_transaction, heads, idempotency, tournaments};
 
@@ -33,7 +34,9 @@ impl FromRequestParts<AppState> for EventWriter {
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let director = Director::from_request_parts(parts, state).await?;
         let idempotency_record_id = parts.headers.get(IDEMPOTENCY_KEY).map(|key| {
-            let request_line = format!("{} {} ", parts.method, parts.uri.path());
+            // Middleware sees the path with the prefix, and a nested handler without it.
+            let path = parts.uri.path().trim_start_matches(API_PREFIX);
+            let request_line = format!("{} {path} ", parts.method);
             Uuid::new_v5(
                 &director.id,
                 &[request_line.as_bytes(), key.as_bytes()].concat(),

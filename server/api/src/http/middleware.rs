@@ -2,16 +2,17 @@
 
 use std::time::{Duration, Instant};
 
-use axum::extract::{MatchedPath, Request};
+use axum::extract::{MatchedPath, Request, State};
 use axum::http::{HeaderName, HeaderValue, Method, header};
 use axum::middleware::Next;
 use axum::response::{IntoResponse, Response};
 use tower_http::cors::CorsLayer;
 use tracing::field::display;
 
-use crate::access::IDEMPOTENCY_KEY;
+use crate::access::{IDEMPOTENCY_KEY, run_idempotent_request};
 use crate::config::Settings;
 use crate::errors::{ApiError, RequestError};
+use crate::state::AppState;
 
 const REQUEST_ID: HeaderName = HeaderName::from_static("x-request-id");
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(60);
@@ -33,13 +34,25 @@ const DEFAULT_HEADERS: [(HeaderName, &str); 5] = [
 /// Gives the request an id, a timeout and one log entry, and the response its default headers.
 ///
 /// The log has the route pattern and never the URI, which can contain a slip token or a search.
-pub async fn supervise_request(request: Request, next: Next) -> Response {
+pub async fn supervise_request(
+    State(state): State<AppState>,
+    request: Request,
+    next: Next,
+) -> Response {
     let request_id = format!("{:016x}", rand::random::<u64>());
     let matched_path = request.extensions().get::<MatchedPath>().cloned();
     let method = request.method().clone();
     let start = Instant::now();
 
-    let mut response = tokio::time::timeout(REQUEST_TIMEOUT, next.run(request))
+    let handler = async {
+        if request.headers().contains_key(IDEMPOTENCY_KEY) {
+            // Boxed, so that a read does not copy this large future.
+            Box::pin(run_idempotent_request(&state, request, next)).await
+        } else {
+            next.run(request).await
+        }
+    };
+    let mut response = tokio::time::timeout(REQUEST_TIMEOUT, handler)
         .await
         .unwrap_or_else(|_| RequestError::ServiceUnavailable.into_response());
 
