@@ -8,7 +8,7 @@
     <meta name="referrer" content="no-referrer" />
     <meta name="color-scheme" content="light dark" />
     <title>Homestand</title>
-    <meta property="og:title" content="Homestand" />
+    <meta property="og:title" content="Homestand tournament scoreboard" />
     <meta
       name="description"
       property="og:description"

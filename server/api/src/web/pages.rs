@@ -11,9 +11,10 @@ use html_escape::encode_quoted_attribute;
 
 use crate::prelude::*;
 
-/// The texts of `public/index.html` that are replaced.
+/// The texts of `public/index.html` that are replaced. Each attribute value contains a space, so
+/// the minifier keeps its quotes.
 const DEFAULT_TITLE_ELEMENT: &str = "<title>Homestand</title>";
-const DEFAULT_TITLE_PROPERTY: &str = r#"property="og:title" content="Homestand""#;
+const DEFAULT_PREVIEW_TITLE: &str = "Homestand tournament scoreboard";
 const DEFAULT_DESCRIPTION: &str =
     "Free schedules, scores and brackets for youth softball and baseball tournaments.";
 
@@ -60,8 +61,7 @@ fn insert_preview(page: &str, event: &Event) -> String {
     );
     let name = encode_quoted_attribute(&event.name);
     let title_element = format!("<title>{name} · Homestand</title>");
-    let title_property = format!(r#"property="og:title" content="{name}""#);
     page.replace(DEFAULT_DESCRIPTION, &encode_quoted_attribute(&description))
         .replace(DEFAULT_TITLE_ELEMENT, &title_element)
-        .replace(DEFAULT_TITLE_PROPERTY, &title_property)
+        .replace(DEFAULT_PREVIEW_TITLE, &name)
 }
