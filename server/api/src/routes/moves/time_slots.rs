@@ -63,7 +63,9 @@ pub async fn preview_moves(
     Path(event_id): Path<EventId>,
     Json(request): Json<MoveGamesRequest>,
 ) -> ApiResult<Json<MoveGamesResponse>> {
-    let mut tournament = writer.read(event_id).await?.tournament.clone();
+    let snapshot = writer.read(event_id).await?;
+    AllowedStates::Open.check(snapshot.head.state)?;
+    let mut tournament = snapshot.tournament.clone();
     let conflicts = apply_moves(&mut tournament, &request)?;
     build_response(&tournament, &request, conflicts)
 }
