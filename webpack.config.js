@@ -170,6 +170,8 @@ module.exports = (_env, {mode = 'production'}) => {
     performance: false,
     stats: 'minimal',
     devServer: {
+      // Other hosts must opt in, because the proxy below exposes the development sign-in codes.
+      host: process.env.WEB_HOST ?? '127.0.0.1',
       port: 8080,
       static: false,
       historyApiFallback: {rewrites: [{from: /^\/s\//, to: '/slip.html'}]},
