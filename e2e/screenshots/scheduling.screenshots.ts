@@ -107,7 +107,7 @@ test('dry run with unscheduled games', async ({
   const event = await createEvent(director, {
     ...WEEKEND_DRAFT,
     dayCount: 1,
-    fieldCount: 3,
+    fieldCount: 2,
   });
   await page.goto(`/manage/${event.id}/dry-run`);
   await captureWith(page, 'Each one was tried', 'overfull');
