@@ -75,5 +75,6 @@ export function createTestServices(server: InMemoryServer): PlatformServices {
     DateTimePicker: TextDateTimePicker,
     printHtml: jest.fn(async () => {}),
     shareLink: jest.fn(async () => 'shared'),
+    blockUnload: jest.fn(() => () => {}),
   };
 }

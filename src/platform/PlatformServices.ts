@@ -32,6 +32,8 @@ export interface PlatformServices {
   /** Offers a complete HTML document for printing on Letter paper. */
   printHtml: (html: string, title: string) => Promise<void>;
   shareLink: (link: SharedLink) => Promise<ShareResult>;
+  /** Makes a browser ask before it reloads or closes the page, until the returned function is called. */
+  blockUnload: () => () => void;
 }
 
 export interface SocketHandlers {

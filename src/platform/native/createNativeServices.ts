@@ -47,5 +47,7 @@ export function createNativeServices(): PlatformServices {
     DateTimePicker: NativeDateTimePicker,
     printHtml,
     shareLink,
+    // A phone app has no page to unload.
+    blockUnload: () => () => {},
   };
 }

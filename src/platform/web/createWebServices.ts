@@ -2,6 +2,7 @@ import type {Unsubscribe} from '../../utils/ListenerSet';
 import {createServerPushGateway} from '../../push/ServerPushGateway';
 import {openWebSocket} from '../openWebSocket';
 import type {Alerts, PlatformServices} from '../PlatformServices';
+import {blockUnload} from './blockUnload';
 import {createIndexedDatabase} from './createIndexedDatabase';
 import {printHtml} from './printHtml';
 import {shareLink} from './shareLink';
@@ -32,6 +33,7 @@ export function createWebServices(): PlatformServices {
     DateTimePicker: WebDateTimePicker,
     printHtml,
     shareLink,
+    blockUnload,
   };
 }
 

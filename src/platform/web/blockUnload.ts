@@ -1,0 +1,6 @@
+export function blockUnload(): () => void {
+  const requestConfirmation = (event: BeforeUnloadEvent): void =>
+    event.preventDefault();
+  window.addEventListener('beforeunload', requestConfirmation);
+  return () => window.removeEventListener('beforeunload', requestConfirmation);
+}
