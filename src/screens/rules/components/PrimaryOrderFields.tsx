@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import SelectField from '../../../components/fields/SelectField';
-import StepperRow from '../../../components/rules/StepperRow';
+import StepperRow from '../../../components/fields/StepperRow';
 import Card from '../../../components/ui/Card';
 import type {PrimaryOrder} from '../../../services/generated/api';
 

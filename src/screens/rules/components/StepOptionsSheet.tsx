@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import SwitchField from '../../../components/fields/SwitchField';
-import StepperRow from '../../../components/rules/StepperRow';
+import StepperRow from '../../../components/fields/StepperRow';
 import Sheet from '../../../components/sheets/Sheet';
 import Button from '../../../components/ui/Button';
 import type {TiebreakerStep} from '../../../services/generated/api';

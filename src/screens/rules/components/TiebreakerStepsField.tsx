@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import SelectField from '../../../components/fields/SelectField';
-import ControlRow from '../../../components/rules/ControlRow';
+import ControlRow from '../../../components/fields/ControlRow';
 import ReorderButtons from '../../../components/rules/ReorderButtons';
 import OptionSheet from '../../../components/sheets/OptionSheet';
 import Button from '../../../components/ui/Button';

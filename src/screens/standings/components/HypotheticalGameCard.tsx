@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import StepperRow from '../../../components/rules/StepperRow';
+import StepperRow from '../../../components/fields/StepperRow';
 import TeamMonogram from '../../../components/teams/TeamMonogram';
 import Card from '../../../components/ui/Card';
 import Chip from '../../../components/ui/Chip';

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import ControlRow from '../../../components/rules/ControlRow';
+import ControlRow from '../../../components/fields/ControlRow';
 import ReorderButtons from '../../../components/rules/ReorderButtons';
 import Sheet from '../../../components/sheets/Sheet';
 import Button from '../../../components/ui/Button';

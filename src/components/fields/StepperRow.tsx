@@ -1,6 +1,6 @@
 import type {ComponentProps, ReactElement} from 'react';
 
-import Stepper from '../fields/Stepper';
+import Stepper from './Stepper';
 import Text from '../ui/Text';
 import ControlRow from './ControlRow';
 
