@@ -9,7 +9,7 @@ test('48 teams in four divisions go from New to Publish', async ({
     page.getByRole('button', {name}).last().click();
   await page.goto('/manage');
   await pressButton('New event');
-  await page.getByLabel('Tournament name').fill('Harvest Classic');
+  await page.getByLabel('Event name').fill('Harvest Classic');
   await page.getByLabel('First day').fill('2031-09-20');
   await page.getByLabel('Last day').fill('2031-09-21');
   await page.getByLabel('Venue name').fill('Lakeside Park');

@@ -60,7 +60,7 @@ test('a director runs pool play through the screens, and a parent sees the publi
     await pressButton(page, 'New event');
     const today = getLocalDate(Date.now(), 'UTC');
     await fillFields(page, {
-      'Tournament name': eventName,
+      'Event name': eventName,
       'First day': today,
       'Last day': today,
       'Venue name': 'Lamade Stadium',

@@ -24,7 +24,7 @@ test('a director creates an event and reads it back in Event Setup', async ({
   directorPage: page,
 }) => {
   await page.goto('/manage/new');
-  await page.getByLabel('Tournament name').fill('Harvest Cup');
+  await page.getByLabel('Event name').fill('Harvest Cup');
   await page.getByLabel('First day').fill('2031-09-20');
   await page.getByLabel('Venue name').fill('Lakeside Park');
   await page.getByLabel('Street address').fill('100 Lake Road');

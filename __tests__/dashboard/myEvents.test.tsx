@@ -18,7 +18,7 @@ test('deletes a draft after confirmation', async () => {
   fireEvent.press(await screen.findByText('Delete'));
 
   expect(
-    await screen.findByText('Run your first tournament'),
+    await screen.findByText('Run your first event'),
   ).toBeOnTheScreen();
 });
 

@@ -229,6 +229,6 @@ test('a late team prompts a dry run', async () => {
 
 test('a complete event has no editing controls', async () => {
   await renderScreen(createServer({state: 'complete'}));
-  await screen.findByText(/This tournament is closed, so its teams/);
+  await screen.findByText(/This event is closed, so its teams/);
   expect(screen.queryByRole('button', {name: /Add|Edit|Hawks/})).toBeNull();
 });

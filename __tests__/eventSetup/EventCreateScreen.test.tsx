@@ -8,7 +8,7 @@ async function renderCompletedForm(server = createServer()) {
   server.setResponse('POST /events', createEventView());
   const app = await renderApp('/manage/new', {server, isSignedIn: true});
   fireEvent.changeText(
-    await screen.findByLabelText('Tournament name'),
+    await screen.findByLabelText('Event name'),
     'Fall Classic',
   );
   enterText('First day', '2027-09-18');
@@ -69,7 +69,7 @@ test('returns to My Events when the event is created offline', async () => {
 });
 
 test.each([
-  ['Tournament name', '  ', 'Enter the tournament’s name.'],
+  ['Event name', '  ', 'Enter the event’s name.'],
   ['Last day', '2027-09-17', 'The last day can’t be before the first.'],
   ['Last day', '2027-10-02', /up to 14 days. This would be 15/],
   ['Finish by', '07:00', 'Choose a time after the first game.'],

@@ -8,7 +8,7 @@ async function renderSetup(server = createServer()) {
     server,
     isSignedIn: true,
   });
-  await screen.findByLabelText('Tournament name');
+  await screen.findByLabelText('Event name');
   return app;
 }
 

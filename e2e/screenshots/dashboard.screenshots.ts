@@ -11,7 +11,7 @@ import {doubleTextSize} from '../support/textSize';
 
 test('My Events and dashboards', async ({directorPage: page, director}) => {
   await page.goto('/manage');
-  await page.getByText('Run your first tournament').waitFor();
+  await page.getByText('Run your first event').waitFor();
   await captureScreen(page, 'my-events/empty');
 
   const events = {

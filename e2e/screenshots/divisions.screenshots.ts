@@ -75,7 +75,7 @@ test('divisions with pools', async ({director, directorPage: page}) => {
   await page.goto(`/manage/${event.id}/divisions`);
   await page.getByText('Pool A').waitFor();
   await captureScreen(page, 'divisions/full');
-  await captureSheet(page, 'add-menu', 'Add to this tournament');
+  await captureSheet(page, 'add-menu', 'Add to this event');
   await captureSheet(page, 'edit-division', 'Edit 12U');
   await captureSheet(page, 'pool-games', 'Pool games');
   await captureSheet(page, 'edit-pool', 'Edit Pool A');

@@ -54,7 +54,7 @@ async function captureWith(page: Page, text: string | RegExp, name: string) {
 
 test('new event', async ({directorPage: page}) => {
   await page.goto('/manage/new');
-  await captureWith(page, 'Tournament name', 'create');
+  await captureWith(page, 'Event name', 'create');
   await page.getByRole('button', {name: 'Create and choose rules'}).click();
   await captureWith(page, 'Choose a date.', 'create-invalid');
   await captureFrom(page, 'Time zone', 'create-venue');
@@ -69,7 +69,7 @@ test('event setup', async ({directorPage: page, director}) => {
     lastStep: 'games',
   });
   await page.goto(`/manage/${event.id}/setup`);
-  await captureWith(page, 'Tournament name', 'setup');
+  await captureWith(page, 'Event name', 'setup');
   await captureFrom(page, 'Add a field', 'setup-fields');
   await page.getByRole('button', {name: 'Edit Field 1'}).click();
   await captureWith(page, 'Field name', 'setup-field');

@@ -27,7 +27,7 @@ export async function sendAnnouncement(page: Page, text: string) {
 
 /** Adds a team on the Divisions screen, which must be showing. */
 export async function addTeam(page: Page, name: string) {
-  await page.getByRole('button', {name: 'Add to this tournament'}).click();
+  await page.getByRole('button', {name: 'Add to this event'}).click();
   await page
     .getByRole('dialog')
     .getByRole('button', {name: 'Add team'})

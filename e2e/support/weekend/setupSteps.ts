@@ -25,7 +25,7 @@ export async function createDraft(page: Page, timeZone: string) {
   await page.goto('/manage');
   await pressButton(page, 'New event');
   const valuesByLabel = {
-    'Tournament name': 'Harvest Classic',
+    'Event name': 'Harvest Classic',
     'First day': getLocalDate(Date.now(), timeZone),
     'Last day': getLocalDate(addHours(Date.now(), 24).getTime(), timeZone),
     'Venue name': 'Lakeside Park',
