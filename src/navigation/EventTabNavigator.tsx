@@ -3,15 +3,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCurrentEvent} from '../hooks/events/useCurrentEvent';
 import {BottomOverlayHeightContext} from '../hooks/ui/useContentPadding';
+import BracketsScreen from '../screens/brackets/BracketsScreen';
 import ScheduleScreen from '../screens/event/ScheduleScreen';
+import VenueScreen from '../screens/event/VenueScreen';
+import InboxScreen from '../screens/inbox/InboxScreen';
+import StandingsScreen from '../screens/standings/StandingsScreen';
 import {joinDetails} from '../utils/joinDetails';
 import EventTabBar, {TAB_BAR_HEIGHT} from './EventTabBar';
 import TabLayout from './TabLayout';
 import type {EventTabParamList} from './types';
-import BracketsScreen from '../screens/brackets/BracketsScreen';
-import VenueScreen from '../screens/event/VenueScreen';
-import InboxScreen from '../screens/inbox/InboxScreen';
-import StandingsScreen from '../screens/standings/StandingsScreen';
 
 const Tab = createBottomTabNavigator<EventTabParamList>();
 

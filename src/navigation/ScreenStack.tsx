@@ -1,42 +1,28 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import LoadingScreen from '../screens/system/LoadingScreen';
 import EventHomeScreen from '../screens/event/EventHomeScreen';
 import SearchScreen from '../screens/search/SearchScreen';
+import LoadingScreen from '../screens/system/LoadingScreen';
 import NotFoundScreen from '../screens/system/NotFoundScreen';
 import {
   createLazyComponent,
   type ComponentLoader,
 } from '../utils/createLazyComponent';
 import RouteLayout from './RouteLayout';
-import {accountRoutes} from './routes/accountRoutes';
-import {bracketsRoutes} from './routes/bracketsRoutes';
-import {eventRoutes} from './routes/eventRoutes';
-import {inboxRoutes} from './routes/inboxRoutes';
-import {schedulingRoutes} from './routes/schedulingRoutes';
-import {scoringRoutes} from './routes/scoringRoutes';
-import {standingsRoutes} from './routes/standingsRoutes';
-import {teamsRoutes} from './routes/teamsRoutes';
+import {SCREEN_LOADERS} from './screenLoaders';
 import type {RootStackParamList, RouteName} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const LAZY_SCREENS = Object.entries({
-  ...accountRoutes,
-  ...bracketsRoutes,
-  ...eventRoutes,
-  ...inboxRoutes,
-  ...schedulingRoutes,
-  ...scoringRoutes,
-  ...standingsRoutes,
-  ...teamsRoutes,
-}).map(([name, loadScreen]) => ({
-  name: name as RouteName,
-  component: createLazyComponent(
-    loadScreen as ComponentLoader<object>,
-    <LoadingScreen />,
-  ),
-}));
+const LAZY_SCREENS = Object.entries(SCREEN_LOADERS).map(
+  ([name, loadScreen]) => ({
+    name: name as RouteName,
+    component: createLazyComponent(
+      loadScreen as ComponentLoader<object>,
+      <LoadingScreen />,
+    ),
+  }),
+);
 
 export default function ScreenStack(): ReactElement {
   return (

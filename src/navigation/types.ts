@@ -3,7 +3,6 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type {ComponentLoader} from '../utils/createLazyComponent';
 
 export type EventTabParamList = {
   Schedule: undefined;
@@ -68,11 +67,6 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
 >;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
-
-/** A feature's screens, each as a dynamic import. */
-export type RouteRegistry = {
-  [Name in RouteName]?: ComponentLoader<ScreenProps<Name>>;
-};
 
 declare global {
   // React Navigation types `useNavigation` through this global interface.
