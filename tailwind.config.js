@@ -1,6 +1,9 @@
 const defaultTheme = require('tailwindcss/defaultTheme');
 const plugin = require('tailwindcss/plugin');
 const colors = require('./src/theme/colors.json');
+const typography = require('./src/theme/typography.json');
+
+const ROOT_FONT_SIZE = 16;
 
 function mapEntries(object, mapEntry) {
   return Object.fromEntries(Object.entries(object).map(mapEntry));
@@ -12,6 +15,10 @@ function formatChannels(hexColor) {
     .match(/\w\w/g)
     .map(channel => parseInt(channel, 16))
     .join(' ');
+}
+
+function formatRem(points) {
+  return `${points / ROOT_FONT_SIZE}rem`;
 }
 
 function createColorVariables(scheme) {
@@ -39,16 +46,16 @@ module.exports = {
     // the text, as a phone's does.
     spacing: mapEntries(defaultTheme.spacing, ([step, length]) => [
       step,
-      length.endsWith('rem') ? `${parseFloat(length) * 16}px` : length,
+      length.endsWith('rem')
+        ? `${parseFloat(length) * ROOT_FONT_SIZE}px`
+        : length,
     ]),
-    fontSize: {
-      display: ['1.75rem', '2.125rem'],
-      title: ['1.125rem', '1.5rem'],
-      input: '1rem',
-      headline: ['0.9375rem', '1.375rem'],
-      body: ['0.875rem', '1.25rem'],
-      caption: ['0.75rem', '1.0625rem'],
-    },
+    fontSize: mapEntries(typography, ([size, {fontSize, lineHeight}]) => [
+      size,
+      lineHeight
+        ? [formatRem(fontSize), formatRem(lineHeight)]
+        : formatRem(fontSize),
+    ]),
     extend: {
       borderRadius: {card: '24px', sheet: '32px', field: '18px'},
       fontFamily: {

@@ -67,7 +67,7 @@ export default function EventTabButton({
                 <Text
                   variant="captionStrong"
                   color="on-danger"
-                  allowFontScaling={false}
+                  maxFontSizeMultiplier={1}
                   numberOfLines={1}>
                   {badgeCount > MAX_BADGE_COUNT
                     ? `${MAX_BADGE_COUNT}+`
@@ -81,8 +81,8 @@ export default function EventTabButton({
               variant="bodyStrong"
               color="background"
               numberOfLines={1}
-              allowFontScaling={false}
-              className="shrink web:text-[14px]">
+              maxFontSizeMultiplier={1}
+              className="shrink">
               {label}
             </Text>
           )}

@@ -1,7 +1,6 @@
 import {useSyncExternalStore} from 'react';
 import {Dimensions, Platform} from 'react-native';
-
-const DEFAULT_ROOT_FONT_SIZE = 16;
+import {DEFAULT_ROOT_FONT_SIZE} from './fontScales';
 
 function measureFontScale(): number {
   if (Platform.OS !== 'web') {

@@ -4,13 +4,15 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {EventState, EventSummary} from '../../services/generated/api';
 import type {Tone} from '../../theme/tones';
-import {formatDate, formatEventDates} from '../../utils/dateFormat';
+import {useIsLargeText} from '../../theme/useIsLargeText';
+import {formatEventDates} from '../../utils/dateFormat';
 import {joinDetails} from '../../utils/joinDetails';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import Tag from '../ui/Tag';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
+import DateTile from './DateTile';
 
 const STATE_TONES: Record<EventState, Tone> = {
   draft: 'caution',
@@ -41,28 +43,13 @@ export default function EventCard({
   trailing,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Card hasPadding={false} className="flex-row items-center pr-2">
       <Touchable
         onPress={() => onPress()}
         className="flex-1 flex-row items-center gap-3.5 rounded-card py-4 pl-4 pr-2">
-        <View
-          aria-hidden
-          className="min-w-14 items-center rounded-field bg-background px-2 py-2.5">
-          <Text
-            variant="caption"
-            color="foreground-subtle"
-            allowFontScaling={false}
-            className="uppercase web:text-[12px] web:leading-[17px]">
-            {formatDate(event.startDate, 'month')}
-          </Text>
-          <Text
-            variant="title"
-            allowFontScaling={false}
-            className="web:text-[18px] web:leading-[24px]">
-            {formatDate(event.startDate, 'dayOfMonth')}
-          </Text>
-        </View>
+        {!isLargeText && <DateTile date={event.startDate} />}
         <View className="flex-1 gap-0.5">
           <Text variant="headline">{event.name}</Text>
           <Text variant="caption" color="foreground-subtle">

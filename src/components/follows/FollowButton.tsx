@@ -57,6 +57,7 @@ export default function FollowButton({
           label={t(isFollowed ? 'following' : 'follow')}
           accessibilityLabel={label}
           icon={StarIcon}
+          isIconFilled={isFollowed}
           variant={isFollowed ? 'secondary' : 'primary'}
           className="grow"
           onPress={toggleFollow}

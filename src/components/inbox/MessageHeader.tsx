@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
 import type {Tone} from '../../theme/tones';
+import {useIsLargeText} from '../../theme/useIsLargeText';
 import type {IconComponent} from '../ui/Icon';
 import IconBadge from '../ui/IconBadge';
 import Text from '../ui/Text';
@@ -23,9 +24,10 @@ export default function MessageHeader({
   time,
   trailing,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row items-start gap-3">
-      <IconBadge icon={icon} tone={tone} />
+      {!isLargeText && <IconBadge icon={icon} tone={tone} />}
       <View className="flex-1">
         <Text variant="headline">{title}</Text>
         <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
-import {Text, View} from 'react-native';
-import {joinClasses} from '../../utils/joinClasses';
+import {View} from 'react-native';
+import {MAX_HEADER_FONT_SCALE} from '../../theme/fontScales';
+import Text from '../ui/Text';
 
-/** The header does not scroll, so its text scales less than the body's. The `web:` classes match it. */
-const MAX_FONT_SCALE = 1.33;
-const MAX_SINGLE_LINE_LENGTH = 23;
+const MAX_SHORT_TITLE_LENGTH = 23;
 
 interface Props {
   title: string;
@@ -17,22 +16,20 @@ export default function ScreenTitle({title, subtitle}: Props): ReactElement {
       {title ? (
         <Text
           role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className={joinClasses(
-            'font-bold tracking-[-0.2px] text-foreground web:leading-[1.33]',
-            title.length > MAX_SINGLE_LINE_LENGTH
-              ? 'text-headline web:text-[length:min(0.9375rem,20px)]'
-              : 'text-title web:text-[length:min(1.125rem,24px)]',
-          )}>
+          variant={
+            title.length > MAX_SHORT_TITLE_LENGTH ? 'headlineStrong' : 'title'
+          }
+          numberOfLines={4}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </Text>
       ) : null}
       {subtitle ? (
         <Text
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className="font-medium text-caption text-foreground-subtle web:text-[length:min(0.75rem,16px)] web:leading-[1.42]">
+          variant="caption"
+          color="foreground-subtle"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {subtitle}
         </Text>
       ) : null}

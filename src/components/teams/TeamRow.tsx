@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
+import {useIsLargeText} from '../../theme/useIsLargeText';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import TeamMonogram from './TeamMonogram';
@@ -30,9 +31,12 @@ export default function TeamRow({
   trailing,
   onPress,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      <TeamMonogram teamName={isPlaceholder ? undefined : name} />
+      {!isLargeText && (
+        <TeamMonogram teamName={isPlaceholder ? undefined : name} />
+      )}
       <View className="shrink py-1">
         <Text
           variant={isPlaceholder ? 'body' : 'headline'}

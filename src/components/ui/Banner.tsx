@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {TONES, type Tone} from '../../theme/tones';
+import {useIsLargeText} from '../../theme/useIsLargeText';
 import {joinClasses} from '../../utils/joinClasses';
 import Button from './Button';
 import Icon, {type IconComponent} from './Icon';
@@ -24,6 +25,7 @@ export default function Banner({
   children,
 }: Props): ReactElement {
   const {backgroundClass, color} = TONES[tone];
+  const isLargeText = useIsLargeText();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -32,7 +34,7 @@ export default function Banner({
         'flex-row gap-3 rounded-card p-4',
         backgroundClass,
       )}>
-      {icon && <Icon icon={icon} color={color} isFilled />}
+      {icon && !isLargeText && <Icon icon={icon} color={color} isFilled />}
       <View className="flex-1 justify-center gap-1">
         {title ? <Text variant="headline">{title}</Text> : null}
         <Text variant={title ? 'caption' : 'body'} color={color}>

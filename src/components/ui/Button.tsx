@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {useThemeColors} from '../../theme/colors';
+import {MAX_CONTROL_FONT_SCALE} from '../../theme/fontScales';
 import {joinClasses} from '../../utils/joinClasses';
 import Icon, {type IconComponent} from './Icon';
 import Text from './Text';
@@ -21,7 +22,7 @@ const VARIANTS = {
 
 const SIZE_CLASSES = {
   small: 'min-h-11 px-4',
-  medium: 'min-h-[52px] px-6',
+  medium: 'min-h-[52px] px-5',
   large: 'min-h-14 px-6',
 };
 
@@ -31,6 +32,8 @@ interface Props {
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZE_CLASSES;
   icon?: IconComponent;
+  /** Defaults to true on a primary button. */
+  isIconFilled?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
   /** Replaces `label` for screen readers when several buttons share it. */
@@ -44,6 +47,7 @@ export default function Button({
   variant = 'primary',
   size = 'medium',
   icon,
+  isIconFilled = variant === 'primary',
   isLoading = false,
   isDisabled = false,
   accessibilityLabel,
@@ -65,11 +69,12 @@ export default function Button({
       )}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && (
-        <Icon icon={icon} color={color} isFilled={variant === 'primary'} />
+        <Icon icon={icon} color={color} isFilled={isIconFilled} />
       )}
       <Text
         variant={size === 'small' ? 'bodyStrong' : 'headline'}
         color={color}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         className="shrink text-center">
         {label}
       </Text>

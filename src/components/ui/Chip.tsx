@@ -1,5 +1,6 @@
 import ArrowDown2 from 'iconsax-react-native/dist/esm/ArrowDown2';
 import type {ReactElement, ReactNode} from 'react';
+import {MAX_CONTROL_FONT_SCALE} from '../../theme/fontScales';
 import {joinClasses} from '../../utils/joinClasses';
 import Icon from './Icon';
 import Text from './Text';
@@ -50,6 +51,7 @@ export default function Chip({
         variant="bodyStrong"
         color={color}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         className="shrink">
         {label}
       </Text>

@@ -2,6 +2,7 @@ import ArrowRight2 from 'iconsax-react-native/dist/esm/ArrowRight2';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Tone} from '../../theme/tones';
+import {useIsLargeText} from '../../theme/useIsLargeText';
 import Icon, {type IconComponent} from './Icon';
 import IconBadge from './IconBadge';
 import Text from './Text';
@@ -34,9 +35,11 @@ export default function ListRow({
   onPress,
   accessibilityLabel,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
+      {icon && !isLargeText && <IconBadge icon={icon} tone={tone} />}
+      {leading}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="headline" className="max-w-full">

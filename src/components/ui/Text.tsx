@@ -1,18 +1,27 @@
 import type {ReactElement} from 'react';
 import {Text as NativeText, type TextProps} from 'react-native';
+import {createWebScaleLimit} from '../../theme/createWebScaleLimit';
 import {joinClasses} from '../../utils/joinClasses';
 
-const VARIANT_CLASSES = {
-  display:
-    'font-bold text-display tracking-[-0.5px] web:text-[length:min(1.75rem,42px)] web:leading-[1.215]',
-  title: 'font-bold text-title tracking-[-0.2px]',
-  headline: 'font-semibold text-headline',
-  input: 'font-medium text-input',
-  body: 'font-medium text-body',
-  bodyStrong: 'font-semibold text-body',
-  caption: 'font-medium text-caption',
-  captionStrong: 'font-semibold text-caption',
-};
+const VARIANTS = {
+  display: {
+    size: 'display',
+    textClass: 'font-bold text-display tracking-[-0.5px]',
+  },
+  title: {size: 'title', textClass: 'font-bold text-title tracking-[-0.2px]'},
+  headline: {size: 'headline', textClass: 'font-semibold text-headline'},
+  headlineStrong: {
+    size: 'headline',
+    textClass: 'font-bold text-headline tracking-[-0.2px]',
+  },
+  input: {size: 'input', textClass: 'font-medium text-input'},
+  body: {size: 'body', textClass: 'font-medium text-body'},
+  bodyStrong: {size: 'body', textClass: 'font-semibold text-body'},
+  caption: {size: 'caption', textClass: 'font-medium text-caption'},
+  captionStrong: {size: 'caption', textClass: 'font-semibold text-caption'},
+} as const;
+
+type TextVariant = keyof typeof VARIANTS;
 
 const COLOR_CLASSES = {
   foreground: 'text-foreground',
@@ -29,32 +38,34 @@ const COLOR_CLASSES = {
   'on-hero-subtle': 'text-on-hero-subtle',
 };
 
-/** Display text is large already, and a word of it must fit a 320-point screen. */
-const MAX_DISPLAY_FONT_SCALE = 1.5;
+/** Headings are large already, and a word of one must fit a 320-point screen. */
+const DEFAULT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title: 1.75,
+};
 
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 interface Props extends TextProps {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: TextVariant;
   color?: TextColor;
 }
 
 export default function Text({
   variant = 'body',
   color = 'foreground',
+  maxFontSizeMultiplier,
   className,
+  style,
   ...textProps
 }: Props): ReactElement {
+  const {size, textClass} = VARIANTS[variant];
+  const maxScale = maxFontSizeMultiplier ?? DEFAULT_MAX_SCALES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined
-      }
-      className={joinClasses(
-        VARIANT_CLASSES[variant],
-        COLOR_CLASSES[color],
-        className,
-      )}
+      maxFontSizeMultiplier={maxScale}
+      className={joinClasses(textClass, COLOR_CLASSES[color], className)}
+      style={[createWebScaleLimit(size, maxScale), style]}
       {...textProps}
     />
   );
