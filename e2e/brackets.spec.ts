@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {createEvent, type DivisionDefinition} from '../dev/demo/createEvent';
+import type {DirectorClient} from '../dev/demo/DirectorClient';
 import {findGame, type GameResult, postResults} from '../dev/demo/playGames';
 import {expectNoSeriousAxeViolation} from './support/accessibility';
 import {expect, test} from './support/fixtures';
@@ -21,6 +22,16 @@ const LATER_POOL_RESULTS: GameResult[] = [
   {Bears: 3, Lynx: 0},
   {Wolves: 9, Lynx: 8},
 ];
+
+/** Pool play is over, and Hawks and Owls are in the final. */
+async function createEventWithFinal(director: DirectorClient) {
+  const tiers = [{name: 'Gold', poolRanks: [1, 2]}];
+  const event = await createEvent(director, {
+    divisions: [{name: '12U', pools: [['Hawks', 'Owls']], tiers}],
+  });
+  await postResults(director, event, [{Hawks: 5, Owls: 2}]);
+  return event;
+}
 
 async function addSuggestedTier(page: Page, expectedSummary: string) {
   await page.getByRole('button', {name: 'Add a bracket'}).click();
@@ -115,11 +126,7 @@ test('the bracket screens have no serious accessibility violation', async ({
   directorPage,
   director,
 }) => {
-  const tiers = [{name: 'Gold', poolRanks: [1, 2]}];
-  const event = await createEvent(director, {
-    divisions: [{name: '12U', pools: [['Hawks', 'Owls']], tiers}],
-  });
-  await postResults(director, event, [{Hawks: 5, Owls: 2}]);
+  const event = await createEventWithFinal(director);
   const final = await findGame(director, event, ['Hawks', 'Owls']);
   const managePath = `/manage/${event.id}`;
   const loadedTextByPath = {
@@ -144,15 +151,10 @@ test('a followed team is highlighted in its bracket', async ({
   page,
   director,
 }) => {
-  const tiers = [{name: 'Gold', poolRanks: [1, 2]}];
-  const event = await createEvent(director, {
-    divisions: [{name: '12U', pools: [['Hawks', 'Owls']], tiers}],
-  });
-  await postResults(director, event, [{Hawks: 5, Owls: 2}]);
-  await page.goto(`/e/${event.code}/standings`);
+  const event = await createEventWithFinal(director);
+  await page.goto(`/e/${event.code}/brackets`);
 
   await page.getByLabel('Follow Owls').click();
-  await page.getByRole('tab', {name: 'Brackets'}).click();
 
   await expect(page.getByTestId('followed-team')).toHaveText([/Owls/]);
 });

@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import type {BracketGameView} from '../../src/services/generated/api';
 import {createServer, EVENT_CODE} from '../support/fixtures';
+import {pressButton} from '../support/pressButton';
 import {renderApp} from '../support/renderApp';
 import {
   createBracketServer,
@@ -35,6 +36,24 @@ test('a game shows its time and field', async () => {
   await renderApp(BRACKETS_PATH, {server: createBracketServer()});
 
   expect(await screen.findByText('Sat 10:00 AM · Field 2')).toBeOnTheScreen();
+});
+
+test('a team can be followed from its bracket row', async () => {
+  await renderApp(BRACKETS_PATH, {server: createBracketServer()});
+
+  await pressButton('Follow Foxes');
+
+  expect(
+    await screen.findByRole('button', {name: 'Stop following Foxes'}),
+  ).toBeOnTheScreen();
+});
+
+test('a slot without a team has no Follow button', async () => {
+  await renderApp(BRACKETS_PATH, {server: createBracketServer()});
+
+  expect(await screen.findAllByRole('button', {name: /^Follow/})).toHaveLength(
+    3,
+  );
 });
 
 test('a tier without games says that it is not drawn', async () => {

@@ -1,11 +1,13 @@
-import {useRef, useState, type ReactElement} from 'react';
-import {useWindowDimensions, ScrollView, View} from 'react-native';
+import {type ReactElement, useRef, useState} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+
 import {useContentPadding} from '../../hooks/ui/useContentPadding';
+import {useFontScale} from '../../theme/useFontScale';
 import {
-  keepLastRounds,
-  listRounds,
   type BracketNode,
   type BracketRound,
+  keepLastRounds,
+  listRounds,
 } from '../../utils/brackets/bracketTree';
 import {isUnfinished} from '../../utils/gameSelectors';
 import ChipRow from '../layout/ChipRow';
@@ -14,8 +16,9 @@ import Text from '../ui/Text';
 import BracketBranch, {CONNECTOR_WIDTH} from './BracketBranch';
 import type {BracketCardOptions} from './BracketGameCard';
 
-const BASE_CARD_WIDTH = 216;
-const MAX_CARD_WIDTH = 280;
+const BASE_CARD_WIDTH = 240;
+/** The window width that a card leaves free, so that the edge of the next round is visible. */
+const MIN_FREE_WIDTH = 60;
 const MIN_EDGE_PADDING = 20;
 /** A deeper tree has tall gaps in its late rounds, so chips hide its early ones. */
 const MAX_ROUNDS_WITHOUT_CHIPS = 3;
@@ -40,7 +43,8 @@ export default function BracketTreeView({
   root,
   ...cardOptions
 }: Props): ReactElement {
-  const {width, fontScale} = useWindowDimensions();
+  const {width} = useWindowDimensions();
+  const fontScale = useFontScale();
   const {paddingHorizontal} = useContentPadding();
   const scrollViewRef = useRef<ScrollView>(null);
   const rounds = listRounds([root]);
@@ -51,7 +55,7 @@ export default function BracketTreeView({
 
   const cardWidth = Math.min(
     BASE_CARD_WIDTH * Math.max(fontScale, 1),
-    MAX_CARD_WIDTH,
+    width - MIN_FREE_WIDTH,
   );
   const roundWidth = cardWidth + CONNECTOR_WIDTH;
   const hasChips = maxHiddenCount > 0 && rounds.length * roundWidth > width;

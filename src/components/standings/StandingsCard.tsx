@@ -1,13 +1,14 @@
 import {
   Fragment,
-  useState,
   type PropsWithChildren,
   type ReactElement,
+  useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
 import type {Ranking, TiebreakerRules} from '../../services/generated/api';
+import {useFontScale} from '../../theme/useFontScale';
 import type {EventNames} from '../../utils/eventLookup';
 import {formatTiebreakerNote} from '../../utils/standings/formatStandings';
 import Card from '../ui/Card';
@@ -42,7 +43,8 @@ export default function StandingsCard({
   children,
 }: Props): ReactElement {
   const {t} = useTranslation('standings');
-  const {width, fontScale} = useWindowDimensions();
+  const {width} = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasColumns = width / fontScale >= MIN_WIDTH_FOR_COLUMNS;
   const [tracedTeamId, setTracedTeamId] = useState<string>();
   const tracedRow = ranking.rows.find(
