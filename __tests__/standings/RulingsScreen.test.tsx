@@ -1,14 +1,48 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import type {InMemoryServer} from '../../dev/InMemoryServer';
-import type {Ruling, RulingCase} from '../../src/services/generated/api';
+import type {
+  Criterion,
+  Ruling,
+  RulingCase,
+} from '../../src/services/generated/api';
+import {TIEBREAKER_RULES} from '../rules/rulesFixtures';
 import {createServer, EVENT_ID} from '../support/fixtures';
 import {pressButton} from '../support/pressButton';
 import {renderApp} from '../support/renderApp';
+import {createStandingsView} from './standingsFixtures';
 
 const RECORD_RULING = 'POST /events/:id/rulings';
 
-async function renderRuling(overrides: Partial<RulingCase> = {}) {
+const EXTERNAL_DATA_CASE = {
+  criterion: 'sanctioning_points',
+  canSkip: true,
+} as const;
+const USSSA_CRITERIA: Criterion[] = [
+  'runs_allowed',
+  'sanctioning_points',
+  'registration_date',
+  'coin_flip',
+];
+const SKIPPED_RULINGS = [
+  {criterion: 'sanctioning_points', method: 'skipped'},
+  {criterion: 'registration_date', method: 'skipped'},
+] as const;
+
+async function renderRuling(
+  overrides: Partial<RulingCase> = {},
+  criteria: Criterion[] = ['coin_flip'],
+) {
+  const procedure = {
+    ...TIEBREAKER_RULES.procedure,
+    steps: criteria.map(criterion => ({criterion})),
+  };
+  const standings = {
+    ...createStandingsView(),
+    divisions: [
+      {divisionId: 'division-1', tiebreakers: {...TIEBREAKER_RULES, procedure}},
+    ],
+  };
   const rulingCase: RulingCase = {
     divisionId: 'division-1',
     poolId: 'pool-a',
@@ -22,7 +56,7 @@ async function renderRuling(overrides: Partial<RulingCase> = {}) {
   };
   const server = createServer(
     {},
-    {rulings: {revision: 1, cases: [rulingCase]}},
+    {rulings: {revision: 1, cases: [rulingCase]}, standings},
   );
   server.setResponse(RECORD_RULING, {});
   const app = await renderApp(`/manage/${EVENT_ID}/rulings`, {
@@ -33,17 +67,19 @@ async function renderRuling(overrides: Partial<RulingCase> = {}) {
   return app;
 }
 
-async function expectSentRuling(
+async function expectSentRulings(
   server: InMemoryServer,
-  expected: Partial<Ruling>,
+  ...expected: Partial<Ruling>[]
 ) {
   await waitFor(() =>
-    expect(server.findRequests(RECORD_RULING)[0]?.body).toMatchObject(expected),
+    expect(
+      server.findRequests(RECORD_RULING).map(({body}) => body),
+    ).toMatchObject(expected),
   );
 }
 
 async function recordOwlsFirst() {
-  await pressButton('Enter the result');
+  await pressButton(/^Coin flip/);
   await pressButton('Move Owls up');
   await pressButton('Save this order');
 }
@@ -53,7 +89,7 @@ test('records the order of a real flip', async () => {
 
   await recordOwlsFirst();
 
-  await expectSentRuling(server, {
+  await expectSentRulings(server, {
     teamIds: ['owls', 'hawks'],
     method: 'recorded',
   });
@@ -74,24 +110,58 @@ test('requests a random draw after confirmation', async () => {
   await pressButton('Flip for me');
   await pressButton('Flip now');
 
-  await expectSentRuling(server, {method: 'random_draw'});
+  await expectSentRulings(server, {method: 'random_draw'});
 });
 
 test('a random draw cannot be changed', async () => {
   await renderRuling({method: 'random_draw'});
 
-  expect(screen.queryByRole('button', {name: /result|Flip/})).toBeNull();
+  expect(screen.queryByRole('button', {name: /flip/i})).toBeNull();
 });
 
-test('a step that needs external data can be skipped', async () => {
-  const {server} = await renderRuling({
-    criterion: 'sanctioning_points',
-    canSkip: true,
+test('a random draw skips the steps that need external data', async () => {
+  const {server} = await renderRuling(EXTERNAL_DATA_CASE, USSSA_CRITERIA);
+
+  await pressButton('Flip for me');
+  await pressButton('Flip now');
+
+  await expectSentRulings(server, ...SKIPPED_RULINGS, {
+    criterion: 'coin_flip',
+    method: 'random_draw',
   });
+});
 
-  await pressButton('Skip this step');
+test('recording a later step skips the earlier ones', async () => {
+  const {server} = await renderRuling(EXTERNAL_DATA_CASE, USSSA_CRITERIA);
 
-  await expectSentRuling(server, {method: 'skipped'});
+  await recordOwlsFirst();
+
+  await expectSentRulings(server, ...SKIPPED_RULINGS, {
+    criterion: 'coin_flip',
+    method: 'recorded',
+  });
+});
+
+test('a later step recorded offline settles the tie', async () => {
+  const {setOnline} = await renderRuling(EXTERNAL_DATA_CASE, USSSA_CRITERIA);
+  await screen.findByText('Coin flip');
+  await setOnline(false);
+
+  await recordOwlsFirst();
+
+  expect(await screen.findByText('Settled')).toBeOnTheScreen();
+});
+
+test('an external step that precedes a computed one is skipped alone', async () => {
+  const {server} = await renderRuling(EXTERNAL_DATA_CASE, [
+    'sanctioning_points',
+    'runs_scored',
+    'coin_flip',
+  ]);
+
+  await pressButton('Skip to the next tiebreaker');
+
+  await expectSentRulings(server, SKIPPED_RULINGS[0]);
 });
 
 test('a ruling on a tie that has changed is explained', async () => {

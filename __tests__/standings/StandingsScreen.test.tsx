@@ -18,6 +18,10 @@ function renderStandings(standings: StandingsView = createStandingsView()) {
   });
 }
 
+function createEqualTeams(value: number) {
+  return ['hawks', 'owls'].map(teamId => createComparedTeam(teamId, 1, value));
+}
+
 test('acceptance check 8: a placing decided by head-to-head cites it', async () => {
   await renderStandings(
     createStandingsView(createRanking({step: {criterion: 'head_to_head'}})),
@@ -55,6 +59,40 @@ test('the sheet ends at the step that placed the team', async () => {
     await screen.findByText('Fewest runs allowed decided it'),
   ).toBeOnTheScreen();
   expect(screen.queryByText(/Owls take 2nd/)).toBeNull();
+});
+
+test('the sheet omits a step that only restates equal records', async () => {
+  const ranking = createRanking(
+    {
+      step: {criterion: 'most_wins'},
+      outcome: 'equal',
+      teams: createEqualTeams(2),
+    },
+    {step: {criterion: 'head_to_head'}},
+  );
+  await renderStandings(createStandingsView(ranking));
+
+  await pressButton(/tie for Hawks/);
+
+  await screen.findByText('Head-to-head decided it');
+  expect(screen.queryByText('Most wins')).toBeNull();
+});
+
+test('a step with equal values states the value once, without bars', async () => {
+  const ranking = createRanking(
+    {
+      step: {criterion: 'runs_allowed'},
+      outcome: 'equal',
+      teams: createEqualTeams(11),
+    },
+    {step: {criterion: 'coin_flip'}},
+  );
+  await renderStandings(createStandingsView(ranking));
+
+  await pressButton(/tie for Hawks/);
+
+  expect(await screen.findByText('Still tied: 11 each.')).toBeOnTheScreen();
+  expect(screen.queryAllByText('11')).toEqual([]);
 });
 
 test('the sheet says when innings were assumed', async () => {

@@ -38,6 +38,11 @@ export default function ComparisonStep({
   const isDeciding = isLast && outcome === 'separated';
   const showsGames = teams.length === 2 && games.length > 0;
   const hasValues = games.length > 0 || teams.some(({value}) => value !== null);
+  const showsValues =
+    hasValues &&
+    !showsGames &&
+    outcome !== 'too_many_teams' &&
+    outcome !== 'equal';
 
   return (
     <View role="listitem" className="flex-row items-start gap-3">
@@ -55,7 +60,7 @@ export default function ComparisonStep({
           games.map(game => (
             <ComparedGameCard key={game.gameId} game={game} names={names} />
           ))}
-        {hasValues && !showsGames && outcome !== 'too_many_teams' && (
+        {showsValues && (
           <ComparedValues
             comparison={comparison}
             caption={

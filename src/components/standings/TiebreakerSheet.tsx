@@ -9,7 +9,7 @@ import {
   formatTraceTitle,
   type TraceContext,
 } from '../../utils/standings/describeTrace';
-import {listRowComparisons} from '../../utils/standings/listRowComparisons';
+import {listExplainedComparisons} from '../../utils/standings/listExplainedComparisons';
 import CitationCaption from '../rules/CitationCaption';
 import SourceLabel from '../rules/SourceLabel';
 import Sheet from '../sheets/Sheet';
@@ -26,7 +26,7 @@ export default function TiebreakerSheet({
   onClose,
 }: Props): ReactElement {
   const {row, ranking, rules, names} = context;
-  const comparisons = listRowComparisons(ranking, row);
+  const comparisons = listExplainedComparisons(ranking, row);
   const stepTexts = formatSteps(rules);
   return (
     <Sheet
@@ -40,11 +40,7 @@ export default function TiebreakerSheet({
             key={index}
             number={index + 1}
             comparison={comparison}
-            description={describeComparison(
-              context,
-              comparison,
-              comparisons[index + 1],
-            )}
+            description={describeComparison(context, comparison)}
             unstatedOptions={stepTexts[comparison.stepIndex]?.unstatedOptions}
             isLast={index === comparisons.length - 1}
             tracedTeamId={row.teamId}

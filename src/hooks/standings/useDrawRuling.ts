@@ -1,23 +1,24 @@
-import type {RulingCase, RulingsView} from '../../services/generated/api';
+import type {Ruling} from '../../services/generated/api';
 import {recordRuling} from '../../services/standingsService';
 import {
-  useOnlineMutation,
   type OnlineMutationResult,
+  useOnlineMutation,
 } from '../writes/useOnlineMutation';
 
-/** Has the server put the tied teams in a random order. The caller displays `error`. */
+/**
+ * Sends a random draw after the skips that precede it. None is queued, because the server draws
+ * the order. The caller displays `error`.
+ */
 export function useDrawRuling(
   eventId: string,
-): OnlineMutationResult<RulingsView, RulingCase> {
+): OnlineMutationResult<void, Ruling[]> {
   return useOnlineMutation({
     eventId,
-    mutationFn: ({divisionId, criterion, teamIds}: RulingCase) =>
-      recordRuling(eventId, {
-        divisionId,
-        criterion,
-        teamIds,
-        method: 'random_draw',
-      }),
+    async mutationFn(rulings: Ruling[]) {
+      for (const ruling of rulings) {
+        await recordRuling(eventId, ruling);
+      }
+    },
     onError: () => {},
   });
 }

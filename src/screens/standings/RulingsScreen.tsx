@@ -8,9 +8,11 @@ import QueryState from '../../components/states/QueryState';
 import {useEventNames} from '../../hooks/events/useEventNames';
 import {useGetEvent} from '../../hooks/events/useGetEvent';
 import {useGetRulings} from '../../hooks/standings/useGetRulings';
+import {useGetStandings} from '../../hooks/standings/useGetStandings';
+import {usePendingInputs} from '../../hooks/writes/usePendingInputs';
 import type {ScreenProps} from '../../navigation/types';
-import {getTieKey} from '../../utils/standings/getTieKey';
-import RulingCaseCard from './components/RulingCaseCard';
+import TieCard from './components/TieCard';
+import {listTies} from './ties';
 
 export default function RulingsScreen({
   route,
@@ -21,6 +23,8 @@ export default function RulingsScreen({
   const event = useGetEvent(eventId).data;
   const names = useEventNames(eventId);
   const rulingsQuery = useGetRulings(eventId);
+  const queuedRulings = usePendingInputs('recordRuling', eventId);
+  const standings = useGetStandings(eventId).data;
 
   return (
     <Screen title={t('rulings.title')} subtitle={event?.name}>
@@ -38,22 +42,21 @@ export default function RulingsScreen({
                 }}
               />
             )}
-            {[
-              ...cases.filter(
-                rulingCase => rulingCase.divisionId === divisionId,
-              ),
-              ...cases.filter(
-                rulingCase => rulingCase.divisionId !== divisionId,
-              ),
-            ].map(rulingCase => (
-              <RulingCaseCard
-                key={getTieKey(rulingCase)}
-                eventId={eventId}
-                rulingCase={rulingCase}
-                names={names}
-                isReadOnly={event?.state === 'complete'}
-              />
-            ))}
+            {listTies(cases, queuedRulings, standings)
+              .sort(
+                (first, second) =>
+                  Number(second.divisionId === divisionId) -
+                  Number(first.divisionId === divisionId),
+              )
+              .map(tie => (
+                <TieCard
+                  key={tie.key}
+                  eventId={eventId}
+                  tie={tie}
+                  names={names}
+                  isReadOnly={event?.state === 'complete'}
+                />
+              ))}
           </ScreenScrollView>
         )}
       </QueryState>

@@ -8,6 +8,8 @@ import type {
 } from '../../services/generated/api';
 import type {EventNames} from '../eventLookup';
 import {formatOrdinal} from '../formatOrdinal';
+import {formatStepOptions} from '../rules/formatTiebreakers';
+import {formatComparedValue} from './formatComparedValue';
 import {formatShortRecord, formatTeamNames} from './formatStandings';
 import {listRowComparisons} from './listRowComparisons';
 
@@ -65,15 +67,24 @@ export function describeTie({
   });
 }
 
-/** Returns what one step did. `nextComparison` is the step that followed for the traced team. */
+/** Returns what one step did for the traced team. */
 export function describeComparison(
   context: TraceContext,
   comparison: Comparison,
-  nextComparison: Comparison | undefined,
 ): string {
-  const {outcome, teams, rulingMethod} = comparison;
+  const {step, outcome, teams, rulingMethod} = comparison;
+  const [firstTeam] = teams;
   if (outcome === 'not_all_met' && teams.length === 2) {
     return t('standings:trace.pairNotMet');
+  }
+  if (outcome === 'equal' && firstTeam && step.criterion !== 'head_to_head') {
+    const options = formatStepOptions(step).toLowerCase();
+    return t(
+      options
+        ? 'standings:trace.equalValuesWithOptions'
+        : 'standings:trace.equalValues',
+      {value: formatComparedValue(step, firstTeam), options},
+    );
   }
   if (outcome !== 'separated') {
     return t(`standings:trace.outcomes.${outcome}`);
@@ -82,6 +93,8 @@ export function describeComparison(
   if (rulingMethod === 'recorded' || rulingMethod === 'random_draw') {
     sentences.push(t(`standings:trace.rulings.${rulingMethod}`));
   }
+  const comparisons = listRowComparisons(context.ranking, context.row);
+  const nextComparison = comparisons[comparisons.indexOf(comparison) + 1];
   if (nextComparison) {
     const teamIds = nextComparison.teams.map(team => team.teamId);
     const transition = nextComparison.stepIndex === 0 ? 'restart' : 'continue';

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import ControlRow from '../../../components/fields/ControlRow';
@@ -7,35 +7,40 @@ import Sheet from '../../../components/sheets/Sheet';
 import Button from '../../../components/ui/Button';
 import ListRow from '../../../components/ui/ListRow';
 import Text from '../../../components/ui/Text';
-import type {RulingCase} from '../../../services/generated/api';
+import type {Criterion} from '../../../services/generated/api';
 import type {EventNames} from '../../../utils/eventLookup';
 import {formatOrdinal} from '../../../utils/formatOrdinal';
 import {moveItem} from '../../../utils/moveItem';
+import {formatCriterion} from '../../../utils/rules/formatTiebreakers';
+import type {Tie} from '../ties';
 
 interface Props {
-  title: string;
-  rulingCase: RulingCase;
+  tie: Tie;
+  criterion: Criterion;
   names: EventNames;
   onSave: (teamIds: string[]) => void;
   onClose: () => void;
 }
 
 export default function RulingOrderSheet({
-  title,
-  rulingCase,
+  tie,
+  criterion,
   names,
   onSave,
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation('standings');
-  const [teamIds, setTeamIds] = useState(rulingCase.teamIds);
+  const [teamIds, setTeamIds] = useState(tie.teamIds);
 
   return (
     <Sheet
       isOpen
-      title={title}
+      title={t('rulings.orderTitle', {
+        criterion: formatCriterion(criterion),
+        rank: formatOrdinal(tie.firstRank),
+      })}
       subtitle={t('rulings.orderHint')}
-      hasUnsavedChanges={teamIds.join() !== rulingCase.teamIds.join()}
+      hasUnsavedChanges={teamIds.join() !== tie.teamIds.join()}
       onClose={onClose}>
       {teamIds.map((teamId, index) => (
         <ControlRow
@@ -52,7 +57,7 @@ export default function RulingOrderSheet({
             title={names.getTeamName(teamId)}
             leading={
               <Text color="foreground-subtle" className="min-w-8">
-                {formatOrdinal(rulingCase.firstRank + index)}
+                {formatOrdinal(tie.firstRank + index)}
               </Text>
             }
           />
