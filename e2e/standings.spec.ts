@@ -74,7 +74,7 @@ test('a coin flip recorded from Waiting on you reaches open standings', async ({
   ]);
 
   await directorPage.goto(`/manage/${event.id}/reviews`);
-  await directorPage.getByRole('button', {name: /Break the tie/}).click();
+  await directorPage.getByRole('button', {name: /Settle the tie/}).click();
   await directorPage.getByRole('button', {name: 'Coin flip'}).click();
   await directorPage.getByRole('button', {name: 'Move Owls up'}).click();
   await directorPage.getByRole('button', {name: 'Save this order'}).click();

@@ -150,7 +150,7 @@ test('slot assignment and Close', async ({directorPage: page, director}) => {
   await pressButton(page, 'Close and publish placings');
   await captureAt(page, 'This event is closed', 'close/closed');
   await pressButton(page, 'Duplicate event');
-  await captureAt(page, 'Tournament name', 'close/duplicate');
+  await captureAt(page, 'Event name', 'close/duplicate');
   await page.goto(`/e/${event.code}/brackets`);
   await captureAt(page, 'Co-champions', 'brackets/complete');
   await page.getByRole('tab', {name: 'Schedule'}).click();

@@ -21,12 +21,12 @@ function formatMissingPlacings(placings: MissingPlacing[]): string {
 
 export const bracketRefusals = {
   tier_too_small: (problem, lookup) =>
-    t('brackets:issues.tooSmall', {
+    t('tiers:issues.tooSmall', {
       tier: formatGroupName(problem, lookup),
       count: problem.teamCount,
     }),
   tier_too_large: (problem, lookup) =>
-    t('brackets:issues.tooLarge', {
+    t('tiers:issues.tooLarge', {
       tier: formatGroupName(problem, lookup),
       count: problem.teamCount,
     }),

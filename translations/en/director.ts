@@ -1,9 +1,13 @@
+export {default as closeEvent} from './closeEvent.json';
 export {default as dashboard} from './dashboard.json';
+export {default as duplicateEvent} from './duplicateEvent.json';
 export {default as eventSetup} from './eventSetup.json';
 export {default as import} from './import.json';
 export {default as moves} from './moves.json';
 export {default as print} from './print.json';
 export {default as results} from './results.json';
+export {default as rulings} from './rulings.json';
 export {default as scheduling} from './scheduling.json';
 export {default as scoreForm} from './scoreForm.json';
 export {default as teams} from './teams.json';
+export {default as tiers} from './tiers.json';

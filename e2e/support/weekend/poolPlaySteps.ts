@@ -151,7 +151,7 @@ export async function flipCoin(weekend: Weekend) {
   await playGames(director, event, game => game.kind === 'pool');
   await captureStep(page, '18-pending-tie', /^1 tie$/);
   await pressButton(page, /^Review$/);
-  await pressButton(page, 'Break the tie');
+  await pressButton(page, 'Settle the tie');
   await captureStep(page, '19-ruling', 'Registration date');
   await pressButton(page, 'Flip for me');
   await submitSheet(page, 'Flip now');

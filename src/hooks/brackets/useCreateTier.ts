@@ -1,5 +1,6 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
+
 import {showToast} from '../../components/ui/showToast';
 import {describeError} from '../../refusals/describeError';
 import type {DivisionView} from '../../services/generated/api';
@@ -7,8 +8,8 @@ import {createId} from '../../utils/createId';
 import type {WriteInput} from '../../writes/writeDefinitions';
 import {useEventLookup} from '../events/useEventLookup';
 import {
-  useQueuedWrite,
   type QueuedWriteOptions,
+  useQueuedWrite,
 } from '../writes/useQueuedWrite';
 
 type CreateTierInput = WriteInput<'createTier'> & {
@@ -23,7 +24,7 @@ export function useCreateTier(
   eventId: string,
   options: QueuedWriteOptions,
 ): UseMutationResult<void, Error, CreateTierInput> {
-  const {t} = useTranslation('brackets');
+  const {t} = useTranslation('tiers');
   const lookup = useEventLookup(eventId);
   const createTier = useQueuedWrite('createTier', eventId, options);
   const createCopy = useQueuedWrite('createTier', eventId, {onError: () => {}});

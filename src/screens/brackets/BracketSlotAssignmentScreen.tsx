@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import Screen from '../../components/layout/Screen';
 import QueryState from '../../components/states/QueryState';
 import {useGetBrackets} from '../../hooks/brackets/useGetBrackets';
@@ -12,7 +13,7 @@ import SlotAssignmentForm from './components/SlotAssignmentForm';
 export default function BracketSlotAssignmentScreen({
   route,
 }: ScreenProps<'BracketSlotAssignment'>): ReactElement {
-  const {t} = useTranslation('brackets', {keyPrefix: 'assignment'});
+  const {t} = useTranslation('tiers', {keyPrefix: 'assignment'});
   const {eventId, gameId} = route.params;
   const eventQuery = useGetEvent(eventId);
   const bracketsQuery = useGetBrackets(eventId);

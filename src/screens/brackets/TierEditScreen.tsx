@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import Screen from '../../components/layout/Screen';
 import QueryState from '../../components/states/QueryState';
 import {useGetBrackets} from '../../hooks/brackets/useGetBrackets';
@@ -11,7 +12,7 @@ import TierForm from './components/TierForm';
 export default function TierEditScreen({
   route,
 }: ScreenProps<'TierEdit'>): ReactElement {
-  const {t} = useTranslation('brackets');
+  const {t} = useTranslation('tiers');
   const {eventId, divisionId, tierId} = route.params;
   const eventQuery = useGetEvent(eventId);
   const bracketsQuery = useGetBrackets(eventId);

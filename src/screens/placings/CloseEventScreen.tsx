@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import EmptyState from '../../components/states/EmptyState';
@@ -15,7 +16,7 @@ export default function CloseEventScreen({
   route,
   navigation,
 }: ScreenProps<'CloseEvent'>): ReactElement {
-  const {t} = useTranslation('placings');
+  const {t} = useTranslation(['closeEvent', 'duplicateEvent']);
   const {eventId} = route.params;
   const eventQuery = useGetEvent(eventId);
   const proposalQuery = useGetPlacingProposal(eventId);
@@ -27,10 +28,10 @@ export default function CloseEventScreen({
           <ScreenScrollView>
             <EmptyState
               artwork="clipboard"
-              title={t('close.draftTitle')}
-              message={t('close.draftMessage')}
+              title={t('draftTitle')}
+              message={t('draftMessage')}
               action={{
-                label: t('close.draftAction'),
+                label: t('draftAction'),
                 onPress: () => navigation.popTo('EventDashboard', {eventId}),
               }}
             />
@@ -41,15 +42,15 @@ export default function CloseEventScreen({
           <ScreenScrollView>
             <EmptyState
               artwork="trophy"
-              title={t('close.completeTitle')}
-              message={t('close.completeMessage')}
+              title={t('completeTitle')}
+              message={t('completeMessage')}
               action={{
-                label: t('close.seePlacings'),
+                label: t('seePlacings'),
                 onPress: () =>
                   navigation.replace('FinalPlacings', {code: event.code}),
               }}
               secondaryAction={{
-                label: t('duplicate.title'),
+                label: t('duplicateEvent:title'),
                 onPress: () => navigation.replace('DuplicateEvent', {eventId}),
               }}
             />
@@ -71,7 +72,7 @@ export default function CloseEventScreen({
   }
 
   return (
-    <Screen title={t('close.title')} subtitle={eventQuery.data?.name}>
+    <Screen title={t('title')} subtitle={eventQuery.data?.name}>
       <QueryState query={eventQuery} skeleton={<HeroSkeleton />}>
         {renderBody}
       </QueryState>

@@ -18,7 +18,7 @@ export default function RulingsScreen({
   route,
   navigation,
 }: ScreenProps<'Rulings'>): ReactElement {
-  const {t} = useTranslation(['standings', 'common']);
+  const {t} = useTranslation(['rulings', 'common']);
   const {eventId, divisionId} = route.params;
   const event = useGetEvent(eventId).data;
   const names = useEventNames(eventId);
@@ -27,15 +27,15 @@ export default function RulingsScreen({
   const standings = useGetStandings(eventId).data;
 
   return (
-    <Screen title={t('rulings.title')} subtitle={event?.name}>
+    <Screen title={t('title')} subtitle={event?.name}>
       <QueryState query={rulingsQuery}>
         {({cases}) => (
           <ScreenScrollView onRefresh={rulingsQuery.refetch}>
             {cases.length === 0 && (
               <EmptyState
                 artwork="complete"
-                title={t('rulings.emptyTitle')}
-                message={t('rulings.emptyMessage')}
+                title={t('emptyTitle')}
+                message={t('emptyMessage')}
                 action={{
                   label: t('common:actions.done'),
                   onPress: () => navigation.goBack(),

@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+
 import type {EventView, SeedingIssue} from '../../services/generated/api';
 import type {TierSettings} from '../../writes/definitions/bracketWrites';
 import {TIER_SIZE, type TierFormValues} from '../validation/tierSchema';
@@ -66,7 +67,7 @@ export function createTierFormValues(
   issues: SeedingIssue[],
   settings: Partial<TierSettings>,
 ): TierFormValues {
-  const unusedName = t('brackets:editor.defaultNames', {
+  const unusedName = t('tiers:editor.defaultNames', {
     returnObjects: true,
   }).find(
     name =>

@@ -1,6 +1,7 @@
 import {t} from 'i18next';
 import type {Control} from 'react-hook-form';
 import {z} from 'zod';
+
 import {createTextSchema} from './textSchema';
 
 export const TIER_SIZE = {minimum: 2, maximum: 64};
@@ -8,7 +9,7 @@ const MAX_OVERALL_RANK = 1000;
 
 const rankSchema = z
   .int({
-    error: () => t('brackets:editor.errors.rank', {maximum: MAX_OVERALL_RANK}),
+    error: () => t('tiers:editor.errors.rank', {maximum: MAX_OVERALL_RANK}),
   })
   .min(1)
   .max(MAX_OVERALL_RANK);
@@ -18,7 +19,7 @@ const seedingSchema = z.discriminatedUnion('kind', [
     kind: z.literal('pool_ranks'),
     poolRanks: z
       .array(z.number())
-      .min(1, {error: () => t('brackets:editor.errors.poolRanks')}),
+      .min(1, {error: () => t('tiers:editor.errors.poolRanks')}),
     isOrderedByRecord: z.boolean(),
   }),
   z
@@ -29,13 +30,13 @@ const seedingSchema = z.discriminatedUnion('kind', [
     })
     .refine(({firstRank, lastRank}) => firstRank < lastRank, {
       path: ['lastRank'],
-      error: () => t('brackets:editor.errors.rankOrder'),
+      error: () => t('tiers:editor.errors.rankOrder'),
     }),
   z.object({
     kind: z.literal('seed_order'),
     teamIds: z
       .array(z.string(), {
-        error: () => t('brackets:editor.errors.teamIds', TIER_SIZE),
+        error: () => t('tiers:editor.errors.teamIds', TIER_SIZE),
       })
       .min(TIER_SIZE.minimum)
       .max(TIER_SIZE.maximum),
@@ -45,7 +46,7 @@ const seedingSchema = z.discriminatedUnion('kind', [
 /** The settings that decide a tier's games. */
 export const tierStructureSchema = z.object({
   size: z
-    .int({error: () => t('brackets:editor.errors.size', TIER_SIZE)})
+    .int({error: () => t('tiers:editor.errors.size', TIER_SIZE)})
     .min(TIER_SIZE.minimum)
     .max(TIER_SIZE.maximum)
     .nullable(),
@@ -61,7 +62,7 @@ export const tierStructureSchema = z.object({
 
 export const tierSchema = tierStructureSchema.extend({
   name: createTextSchema().min(1, {
-    error: () => t('brackets:editor.errors.name'),
+    error: () => t('tiers:editor.errors.name'),
   }),
 });
 

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import More from 'iconsax-react-native/dist/esm/More';
-import {useCallback, useState, type ReactElement} from 'react';
+import {type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+
 import BracketDiagram from '../../../components/brackets/BracketDiagram';
 import TierHeader from '../../../components/brackets/TierHeader';
 import Banner from '../../../components/ui/Banner';
@@ -33,7 +34,7 @@ export default function DirectorTierSection({
   bracket,
   names,
 }: Props): ReactElement {
-  const {t} = useTranslation('brackets');
+  const {t} = useTranslation('tiers');
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<TierSheetName>();
   const eventId = event.id;
@@ -57,7 +58,7 @@ export default function DirectorTierSection({
           isEditable && (
             <IconButton
               icon={More}
-              label={t('tiers.options', {name: tier.name})}
+              label={t('list.options', {name: tier.name})}
               onPress={() => setOpenSheet('menu')}
             />
           )
@@ -66,18 +67,18 @@ export default function DirectorTierSection({
       {isEditable && bracket?.isOutdated && !bracket.hasStarted && (
         <Banner
           tone="caution"
-          title={t('tiers.outdatedTitle')}
-          message={t('tiers.outdatedMessage', {name: tier.name})}
+          title={t('list.outdatedTitle')}
+          message={t('list.outdatedMessage', {name: tier.name})}
           action={{
-            label: t('tiers.redraw'),
+            label: t('list.redraw'),
             onPress: () => setOpenSheet('redraw'),
           }}
         />
       )}
       {isEditable && lockedLabels.length > 0 && (
         <Banner
-          title={t('tiers.overridesTitle')}
-          message={t('tiers.overridesMessage', {
+          title={t('list.overridesTitle')}
+          message={t('list.overridesMessage', {
             count: lockedLabels.length,
             labels: formatList(lockedLabels),
           })}
@@ -91,15 +92,15 @@ export default function DirectorTierSection({
       />
       {isEditable && games.length > 0 && (
         <Text variant="caption" color="foreground-subtle">
-          {t('tiers.tapHint')}
+          {t('list.tapHint')}
         </Text>
       )}
       {isEditable && games.length === 0 && (
         <ListCard>
           <ListRow
-            title={t('tiers.noGames')}
+            title={t('list.noGames')}
             value={bracket && t('teamCount', {count: bracket.teamCount})}
-            subtitle={t('tiers.needsDryRun')}
+            subtitle={t('list.needsDryRun')}
             onPress={() => navigation.navigate('DryRun', {eventId})}
           />
         </ListCard>

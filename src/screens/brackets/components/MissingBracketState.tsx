@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import EmptyState from '../../../components/states/EmptyState';
 import type {RootNavigation} from '../../../navigation/types';
@@ -15,7 +16,7 @@ export default function MissingBracketState({
   eventId,
   title,
 }: Props): ReactElement {
-  const {t} = useTranslation('brackets');
+  const {t} = useTranslation('tiers');
   const navigation = useNavigation<RootNavigation>();
   return (
     <ScreenScrollView>
@@ -23,7 +24,7 @@ export default function MissingBracketState({
         artwork="bracket"
         title={title}
         action={{
-          label: t('tiers.open'),
+          label: t('list.open'),
           onPress: () => navigation.popTo('Tiers', {eventId}),
         }}
       />

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+
 import FieldFrame from '../../../components/fields/FieldFrame';
 import Chip from '../../../components/ui/Chip';
 import type {Team} from '../../../services/generated/api';
@@ -17,7 +18,7 @@ interface Props {
 }
 
 export default function PoolRanksField({control, teams}: Props): ReactElement {
-  const {t} = useTranslation('brackets', {keyPrefix: 'editor'});
+  const {t} = useTranslation('tiers', {keyPrefix: 'editor'});
   const {field, fieldState} = useController({
     control,
     name: 'seeding.poolRanks',

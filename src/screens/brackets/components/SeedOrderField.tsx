@@ -1,6 +1,7 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+
 import FieldFrame from '../../../components/fields/FieldFrame';
 import OptionList from '../../../components/fields/OptionList';
 import ReorderButtons from '../../../components/rules/ReorderButtons';
@@ -19,7 +20,7 @@ interface Props {
 }
 
 export default function SeedOrderField({control, teams}: Props): ReactElement {
-  const {t} = useTranslation(['brackets', 'common']);
+  const {t} = useTranslation(['tiers', 'common']);
   const {field, fieldState} = useController({control, name: 'seeding.teamIds'});
   const [isChoosing, setIsChoosing] = useState(false);
   const activeTeams = teams.filter(team => !team.isWithdrawn);

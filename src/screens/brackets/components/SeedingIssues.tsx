@@ -2,6 +2,7 @@ import {t} from 'i18next';
 import InfoCircle from 'iconsax-react-native/dist/esm/InfoCircle';
 import Warning2 from 'iconsax-react-native/dist/esm/Warning2';
 import type {ReactElement} from 'react';
+
 import Banner from '../../../components/ui/Banner';
 import type {EntrantGroup, SeedingIssue} from '../../../services/generated/api';
 import {formatOverallRanks} from '../../../utils/brackets/formatTier';
@@ -17,7 +18,7 @@ interface Props {
 function formatEntrants(entrants: EntrantGroup, names: EventNames): string {
   switch (entrants.kind) {
     case 'pool_rank':
-      return t('brackets:issues.poolRank', {
+      return t('tiers:issues.poolRank', {
         rank: formatOrdinal(entrants.poolRank),
         count: entrants.teamCount,
       });
@@ -34,19 +35,19 @@ function formatBlockingIssue(
 ): string {
   switch (issue.kind) {
     case 'too_small':
-      return t('brackets:issues.tooSmall', {
+      return t('tiers:issues.tooSmall', {
         tier: names.getTierName(issue.tierId),
         count: issue.teamCount,
       });
     case 'too_large':
-      return t('brackets:issues.tooLarge', {
+      return t('tiers:issues.tooLarge', {
         tier: names.getTierName(issue.tierId),
         count: issue.teamCount,
       });
     case 'mixed_seeding':
-      return t('brackets:issues.mixedSeeding');
+      return t('tiers:issues.mixedSeeding');
     case 'overlap':
-      return t('brackets:issues.overlap', {
+      return t('tiers:issues.overlap', {
         tiers: formatList(issue.tierIds.map(names.getTierName)),
         entrants: formatEntrants(issue.entrants, names),
       });
@@ -62,7 +63,7 @@ export default function SeedingIssues({issues, names}: Props): ReactElement {
         <Banner
           tone="caution"
           icon={Warning2}
-          title={t('brackets:issues.blockingTitle')}
+          title={t('tiers:issues.blockingTitle')}
           message={blockingIssues
             .map(issue => formatBlockingIssue(issue, names))
             .join('\n')}
@@ -71,7 +72,7 @@ export default function SeedingIssues({issues, names}: Props): ReactElement {
       {unclaimedIssues.length > 0 && (
         <Banner
           icon={InfoCircle}
-          message={t('brackets:issues.unclaimed', {
+          message={t('tiers:issues.unclaimed', {
             entrants: formatList(
               unclaimedIssues.map(({entrants}) =>
                 formatEntrants(entrants, names),

@@ -1,5 +1,6 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import SelectField from '../../../components/fields/SelectField';
 import GameCard from '../../../components/games/GameCard';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
@@ -26,7 +27,7 @@ interface Props {
 }
 
 export default function SlotAssignmentForm({event, game}: Props): ReactElement {
-  const {t} = useTranslation('brackets', {keyPrefix: 'assignment'});
+  const {t} = useTranslation('tiers', {keyPrefix: 'assignment'});
   const names = useEventNames(event.id);
   const assignBracketSlot = useQueuedWrite('assignBracketSlot', event.id);
   const [isConfirmingReplay, setIsConfirmingReplay] = useState(false);

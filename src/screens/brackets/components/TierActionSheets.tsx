@@ -5,6 +5,7 @@ import Refresh2 from 'iconsax-react-native/dist/esm/Refresh2';
 import Trash from 'iconsax-react-native/dist/esm/Trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import ActionSheet, {
   type SheetAction,
 } from '../../../components/sheets/ActionSheet';
@@ -29,7 +30,7 @@ export default function TierActionSheets({
   openSheet,
   onSheetChange,
 }: Props): ReactElement {
-  const {t} = useTranslation('brackets', {keyPrefix: 'tiers'});
+  const {t} = useTranslation('tiers', {keyPrefix: 'list'});
   const navigation = useNavigation();
   const moveTier = useQueuedWrite('moveTier', eventId);
   const discardTierGames = useQueuedWrite('discardTierGames', eventId);

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+
 import SwitchField from '../../../components/fields/SwitchField';
 import type {EventView} from '../../../services/generated/api';
 import {listTierCopyDivisions} from '../../../utils/brackets/listTierCopyDivisions';
@@ -22,7 +23,7 @@ export default function TierCopySwitch({
   divisionId,
   ...switchProps
 }: Props): ReactElement | null {
-  const {t} = useTranslation('brackets', {keyPrefix: 'editor'});
+  const {t} = useTranslation('tiers', {keyPrefix: 'editor'});
   const [name, seeding] = useWatch({control, name: ['name', 'seeding']});
   const divisions = listTierCopyDivisions(event, divisionId, {name, seeding});
 

@@ -1,8 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {hashKey} from '@tanstack/react-query';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+
 import FormTextField from '../../../components/form/FormTextField';
 import ActionBar from '../../../components/layout/ActionBar';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
@@ -27,8 +28,8 @@ import {createTierFormValues} from '../../../utils/brackets/createTierFormValues
 import {listTierCopyDivisions} from '../../../utils/brackets/listTierCopyDivisions';
 import {createId} from '../../../utils/createId';
 import {
-  tierSchema,
   type TierFormValues,
+  tierSchema,
 } from '../../../utils/validation/tierSchema';
 import type {TierSettings} from '../../../writes/definitions/bracketWrites';
 import TierCopySwitch from './TierCopySwitch';
@@ -61,7 +62,7 @@ export default function TierForm({
   divisionId,
   tier,
 }: Props): ReactElement {
-  const {t} = useTranslation('brackets');
+  const {t} = useTranslation('tiers');
   const refusedCreate = useRefusedInput('createTier');
   const refusedUpdate = useRefusedInput('updateTier');
   const [tierId] = useState(
@@ -170,8 +171,8 @@ export default function TierForm({
       </ActionBar>
       <ConfirmSheet
         isOpen={isConfirmingRedraw}
-        title={t('tiers.redrawTitle', {name: tier?.name})}
-        message={t('tiers.redrawMessage', {count: gameCount})}
+        title={t('list.redrawTitle', {name: tier?.name})}
+        message={t('list.redrawMessage', {count: gameCount})}
         confirmLabel={t('editor.saveAndRedraw')}
         isDestructive
         onConfirm={handleSubmit(saveTier)}

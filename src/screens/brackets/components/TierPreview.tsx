@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+
 import BracketDiagram from '../../../components/brackets/BracketDiagram';
 import LoadingState from '../../../components/states/LoadingState';
 import Banner from '../../../components/ui/Banner';
@@ -11,8 +12,8 @@ import {useEventNames} from '../../../hooks/events/useEventNames';
 import type {EventNames} from '../../../utils/eventLookup';
 import {joinDetails} from '../../../utils/joinDetails';
 import {
-  tierStructureSchema,
   type TierFormControl,
+  tierStructureSchema,
 } from '../../../utils/validation/tierSchema';
 import BracketSkeleton from './BracketSkeleton';
 import SeedingIssues from './SeedingIssues';
@@ -30,7 +31,7 @@ export default function TierPreview({
   divisionId,
   tierId,
 }: Props): ReactElement {
-  const {t} = useTranslation(['brackets', 'common']);
+  const {t} = useTranslation(['tiers', 'common']);
   const values = useWatch({control});
   const structure = tierStructureSchema.safeParse(values).data;
   // The name does not affect the games, so typing it requests no new preview.

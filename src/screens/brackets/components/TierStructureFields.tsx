@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+
 import FormNumberField from '../../../components/form/FormNumberField';
 import FormSegmentedField from '../../../components/form/FormSegmentedField';
 import FormSelectField from '../../../components/form/FormSelectField';
@@ -24,7 +25,7 @@ export default function TierStructureFields({
   control,
   teams,
 }: Props): ReactElement {
-  const {t} = useTranslation('brackets', {keyPrefix: 'editor'});
+  const {t} = useTranslation('tiers', {keyPrefix: 'editor'});
   const [seedingKind, formatKind] = useWatch({
     control,
     name: ['seeding.kind', 'format.kind'],

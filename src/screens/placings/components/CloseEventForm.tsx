@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import ActionBar from '../../../components/layout/ActionBar';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
@@ -33,7 +34,7 @@ export default function CloseEventForm({
   proposal,
   onRefresh,
 }: Props): ReactElement {
-  const {t} = useTranslation('placings', {keyPrefix: 'close'});
+  const {t} = useTranslation('closeEvent');
   const navigation = useNavigation();
   const lookup = useEventLookup(event.id);
   const closeEvent = useCloseEvent(event.id);

@@ -1,5 +1,6 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import Stepper from '../../../components/fields/Stepper';
 import Button from '../../../components/ui/Button';
 import ListRow from '../../../components/ui/ListRow';
@@ -19,7 +20,7 @@ export default function PlacingForm({
   onSet,
   onClear,
 }: Props): ReactElement {
-  const {t} = useTranslation('placings', {keyPrefix: 'close'});
+  const {t} = useTranslation('closeEvent');
   const [rank, setRank] = useState(entry.placing.place);
   return (
     <>

@@ -1,5 +1,6 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import OptionSheet from '../../../components/sheets/OptionSheet';
 import Sheet from '../../../components/sheets/Sheet';
 import Banner from '../../../components/ui/Banner';
@@ -35,7 +36,7 @@ export default function PlacingGroupEditor({
   onSet,
   onClear,
 }: Props): ReactElement {
-  const {t} = useTranslation('placings', {keyPrefix: 'close'});
+  const {t} = useTranslation('closeEvent');
   const [openSheet, setOpenSheet] = useState<'placing' | 'teams'>();
   const [editedEntry, setEditedEntry] = useState<PlacingEntry>();
   const {divisionId, tierId} = group;

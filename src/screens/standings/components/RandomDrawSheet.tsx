@@ -26,7 +26,7 @@ export default function RandomDrawSheet({
   criterion,
   onClose,
 }: Props): ReactElement {
-  const {t} = useTranslation('standings', {keyPrefix: 'rulings'});
+  const {t} = useTranslation('rulings');
   const {divisionId, teamIds, steps} = tie;
   const lookup = useEventLookup(eventId);
   const drawRuling = useDrawRuling(eventId);

@@ -29,17 +29,17 @@ export default function RulingOrderSheet({
   onSave,
   onClose,
 }: Props): ReactElement {
-  const {t} = useTranslation('standings');
+  const {t} = useTranslation('rulings');
   const [teamIds, setTeamIds] = useState(tie.teamIds);
 
   return (
     <Sheet
       isOpen
-      title={t('rulings.orderTitle', {
+      title={t('orderTitle', {
         criterion: formatCriterion(criterion),
         rank: formatOrdinal(tie.firstRank),
       })}
-      subtitle={t('rulings.orderHint')}
+      subtitle={t('orderHint')}
       hasUnsavedChanges={teamIds.join() !== tie.teamIds.join()}
       onClose={onClose}>
       {teamIds.map((teamId, index) => (
@@ -63,7 +63,7 @@ export default function RulingOrderSheet({
           />
         </ControlRow>
       ))}
-      <Button label={t('rulings.saveOrder')} onPress={() => onSave(teamIds)} />
+      <Button label={t('saveOrder')} onPress={() => onSave(teamIds)} />
     </Sheet>
   );
 }

@@ -28,7 +28,7 @@ export default function RulingSteps({
   names,
   isReadOnly,
 }: Props): ReactElement {
-  const {t} = useTranslation('standings', {keyPrefix: 'rulings'});
+  const {t} = useTranslation('rulings');
   const {divisionId, steps, decidingStep} = tie;
   const [editedCriterion, setEditedCriterion] = useState<Criterion>();
   const [isConfirmingDraw, setIsConfirmingDraw] = useState(false);

@@ -26,7 +26,7 @@ export default function TieCard({
   names,
   isReadOnly,
 }: Props): ReactElement {
-  const {t} = useTranslation('standings');
+  const {t} = useTranslation('rulings');
   const {divisionId, poolId, poolRank, firstRank, teamIds, decidingStep} = tie;
 
   return (
@@ -34,7 +34,7 @@ export default function TieCard({
       <View className="flex-row flex-wrap items-start justify-between gap-2">
         <View className="max-w-full">
           <Text role="heading" aria-level={2} variant="title">
-            {t('rulings.tieTitle', {rank: formatOrdinal(firstRank)})}
+            {t('tieTitle', {rank: formatOrdinal(firstRank)})}
           </Text>
           <Text variant="caption" color="foreground-subtle">
             {joinDetails(
@@ -46,9 +46,9 @@ export default function TieCard({
           </Text>
         </View>
         {decidingStep ? (
-          <Tag label={t('rulings.settledTag')} tone="accent" />
+          <Tag label={t('settledTag')} tone="accent" />
         ) : (
-          <Tag label={t('rulings.pendingTag')} tone="caution" />
+          <Tag label={t('pendingTag')} tone="caution" />
         )}
       </View>
       <View aria-live="polite">
@@ -68,7 +68,7 @@ export default function TieCard({
       </View>
       {!decidingStep && (
         <Text variant="caption" color="foreground-subtle">
-          {t('rulings.hint', {count: tie.steps.length})}
+          {t('hint', {count: tie.steps.length})}
         </Text>
       )}
       <RulingSteps

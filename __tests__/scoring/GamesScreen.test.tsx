@@ -1,0 +1,38 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {createServer} from '../support/fixtures';
+import {pressButton} from '../support/pressButton';
+import {expectRoute, openDirectorScreen} from './directorRoutes';
+import {createBracketGame, createServerWithGames} from './fixtures';
+
+test('marks a game that was started offline as not sent', async () => {
+  const {setOnline} = await openDirectorScreen('games');
+  await screen.findByText('Hawks');
+  await setOnline(false);
+  await pressButton('Start: Owls vs Hawks');
+  expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
+});
+
+test('opens GameEdit with both selected games', async () => {
+  await openDirectorScreen('games');
+  await pressButton(/^Select/);
+  fireEvent.press(await screen.findByRole('checkbox', {name: /Hawks/}));
+  fireEvent.press(screen.getByRole('checkbox', {name: /Foxes/}));
+  await pressButton('Move or swap');
+  await expectRoute('GameEdit', {gameId: 'game-1', secondGameId: 'game-2'});
+});
+
+test('opens BracketSlotAssignment for a game with an unfilled slot', async () => {
+  await openDirectorScreen(
+    'games',
+    createServerWithGames([createBracketGame({homeTeamId: null})]),
+  );
+  await pressButton('Choose teams: Foxes vs Winner of W1-1');
+  await expectRoute('BracketSlotAssignment', {gameId: 'game-2'});
+});
+
+test('offers no score entry in a draft', async () => {
+  await openDirectorScreen('games', createServer({state: 'draft'}));
+  await screen.findByRole('button', {name: 'Move: Owls vs Hawks'});
+  expect(screen.queryAllByRole('button', {name: /^Score/})).toEqual([]);
+});
