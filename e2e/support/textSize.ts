@@ -6,7 +6,7 @@ async function setRootFontSize(page: Page, fontSize: string): Promise<string> {
     const {style} = document.documentElement;
     const previousFontSize = style.fontSize;
     style.fontSize = nextFontSize;
-    window.dispatchEvent(new Event('resize'));
+    window.visualViewport?.dispatchEvent(new Event('resize'));
     return previousFontSize;
   }, fontSize);
 }
