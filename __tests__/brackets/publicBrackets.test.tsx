@@ -59,6 +59,20 @@ test('a division without tiers offers the standings', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a champion can be shared before the event is closed', async () => {
+  const server = createBracketServer(
+    createBracketsView({championTeamIds: ['hawks']}),
+  );
+  const {services} = await renderApp(BRACKETS_PATH, {server});
+
+  await pressButton('Share the 12U Gold champions');
+
+  expect(services.shareLink).toHaveBeenCalledWith({
+    title: 'Hawks: 12U Gold champions at Lakeside Summer Slam',
+    url: `https://homestand.example/e/${EVENT_CODE}/teams/hawks`,
+  });
+});
+
 test('a deep bracket hides a finished round until its chip is pressed', async () => {
   const games = [1, 2, 3, 4].map((round): BracketGameView => ({
     ...FINAL,

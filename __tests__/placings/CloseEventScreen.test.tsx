@@ -1,14 +1,16 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import type {PlacingProposalView} from '../../src/services/generated/api';
 import {GOLD_TIER} from '../brackets/bracketFixtures';
 import {createEventView, createServer, EVENT_ID} from '../support/fixtures';
+import {pressButton} from '../support/pressButton';
 import {renderApp} from '../support/renderApp';
 
 const CLOSE_ROUTE = 'POST /events/:id/close';
 const GOLD_GROUP = {divisionId: 'division-1', tierId: 'gold'};
 
 /** The final between Hawks and Owls was not played. */
-async function openCloseEvent() {
+async function openCloseEvent(overrides: Partial<PlacingProposalView> = {}) {
   const placings = [
     {place: 1, teamId: 'hawks', isDecided: false},
     {place: 2, teamId: 'owls', isDecided: false},
@@ -19,6 +21,7 @@ async function openCloseEvent() {
     groups: [{...GOLD_GROUP, placings}],
     unconfirmedGameIds: [],
     unfinishedGameIds: ['game-1'],
+    ...overrides,
   };
   const server = createServer(
     {tiers: [GOLD_TIER]},
@@ -85,6 +88,33 @@ test('the director records co-champions', async () => {
       })),
     }),
   );
+});
+
+test('one press accepts the suggestions of every tier', async () => {
+  const groups = [
+    {...GOLD_GROUP, placings: [{place: 1, teamId: 'hawks', isDecided: false}]},
+    {
+      ...GOLD_GROUP,
+      tierId: 'silver',
+      placings: [{place: 1, teamId: 'foxes', isDecided: false}],
+    },
+  ];
+  await openCloseEvent({groups});
+
+  await pressButton('Use all suggested places');
+
+  expect(screen.getByText('Ready to close')).toBeOnTheScreen();
+});
+
+test('an unconfirmed score is named as the only obstacle', async () => {
+  await openCloseEvent({
+    groups: [
+      {...GOLD_GROUP, placings: [{place: 1, teamId: 'hawks', isDecided: true}]},
+    ],
+    unconfirmedGameIds: ['game-1'],
+  });
+
+  expect(screen.getByText(/Confirm the umpires’ scores/)).toBeOnTheScreen();
 });
 
 test('Close says that it needs a connection', async () => {

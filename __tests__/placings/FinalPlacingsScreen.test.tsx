@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {GOLD_TIER} from '../brackets/bracketFixtures';
 import {createServer, EVENT_CODE} from '../support/fixtures';
+import {pressButton} from '../support/pressButton';
 import {renderApp} from '../support/renderApp';
 
 function createCompleteServer() {
@@ -19,7 +20,7 @@ function createCompleteServer() {
 test('the schedule of a complete event opens its final placings', async () => {
   await renderApp(`/e/${EVENT_CODE}`, {server: createCompleteServer()});
 
-  fireEvent.press(await screen.findByText('Champions and final placings'));
+  await pressButton(/final placings/i);
 
   expect(await screen.findByLabelText('3rd place, Foxes')).toBeOnTheScreen();
 });

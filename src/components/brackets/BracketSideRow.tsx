@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 
 import type {BracketGameView, Side} from '../../services/generated/api';
+import {useIsLargeText} from '../../theme/useIsLargeText';
 import type {EventNames} from '../../utils/eventLookup';
 import {getSideName} from '../../utils/gameFormat';
 import {getLosingSide} from '../../utils/gameSelectors';
@@ -24,6 +25,7 @@ export default function BracketSideRow({
   names,
   followedTeamIds,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   const teamId = game[`${side}TeamId`];
   const seed = game[`${side}Seed`];
   const name = getSideName(game, side, names);
@@ -40,27 +42,29 @@ export default function BracketSideRow({
         followedTeamIds ? 'min-h-11' : 'min-h-8',
         isFollowed && 'bg-accent-tint',
       )}>
-      <View className="justify-center">
-        <TeamMonogram
-          teamName={teamId === null ? undefined : name}
-          size="small"
-        />
-        {teamId === null && (
-          <Text
-            variant="caption"
-            color={color}
-            allowFontScaling={false}
-            className="absolute w-full text-center web:text-[12px]">
-            {seed}
-          </Text>
-        )}
-      </View>
+      {!isLargeText && (
+        <View className="justify-center">
+          <TeamMonogram
+            teamName={teamId === null ? undefined : name}
+            size="small"
+          />
+          {teamId === null && (
+            <Text
+              variant="caption"
+              color={color}
+              allowFontScaling={false}
+              className="absolute w-full text-center web:text-[12px]">
+              {seed}
+            </Text>
+          )}
+        </View>
+      )}
       <View className="flex-1 flex-row items-center">
         <Text
           variant={teamId === null ? 'body' : 'bodyStrong'}
           color={color}
-          className="shrink py-1">
-          {teamId !== null && seed !== null && (
+          className="min-w-0 shrink py-1">
+          {(teamId !== null || isLargeText) && seed !== null && (
             <Text variant="caption" color="foreground-subtle">
               {`#${seed} `}
             </Text>

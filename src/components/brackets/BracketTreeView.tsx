@@ -16,7 +16,7 @@ import Text from '../ui/Text';
 import BracketBranch, {CONNECTOR_WIDTH} from './BracketBranch';
 import type {BracketCardOptions} from './BracketGameCard';
 
-const BASE_CARD_WIDTH = 240;
+const BASE_CARD_WIDTH = 228;
 /** The window width that a card leaves free, so that the edge of the next round is visible. */
 const MIN_FREE_WIDTH = 60;
 const MIN_EDGE_PADDING = 20;

@@ -2,18 +2,14 @@ import Cup from 'iconsax-react-native/dist/esm/Cup';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+
 import type {EventView, TierView} from '../../services/generated/api';
 import {formatSeeding} from '../../utils/brackets/formatTier';
 import {joinClasses} from '../../utils/joinClasses';
 import {joinDetails} from '../../utils/joinDetails';
+import {getMedalClass} from '../placings/getMedalClass';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
-
-const MEDAL_CLASSES = [
-  'bg-palette-gold',
-  'bg-on-hero-subtle',
-  'bg-palette-peach',
-];
 
 interface Props {
   event: EventView;
@@ -35,7 +31,7 @@ export default function TierHeader({
       <View
         className={joinClasses(
           'h-10 w-10 items-center justify-center rounded-full',
-          MEDAL_CLASSES[tier.order] ?? 'bg-palette-sky',
+          getMedalClass(tier.order) ?? 'bg-palette-sky',
         )}>
         <Icon icon={Cup} color="on-accent" isFilled />
       </View>

@@ -4,9 +4,11 @@ import Cup from 'iconsax-react-native/dist/esm/Cup';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+
 import {useEventNames} from '../../hooks/events/useEventNames';
 import {useGetPlacings} from '../../hooks/placings/useGetPlacings';
 import type {EventView} from '../../services/generated/api';
+import {useIsLargeText} from '../../theme/useIsLargeText';
 import {formatList} from '../../utils/formatList';
 import HeroCard from '../ui/HeroCard';
 import Icon from '../ui/Icon';
@@ -20,6 +22,7 @@ export default function ChampionsBanner({
 }): ReactElement {
   const {t} = useTranslation('placings');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const {getTeamName} = useEventNames(event.id);
   const placings = useGetPlacings(event.id).data?.placings ?? [];
   const champions = placings.filter(({place}) => place === 1);
@@ -30,7 +33,7 @@ export default function ChampionsBanner({
       <Icon icon={Cup} size={28} color="palette-gold" isFilled />
       <View className="flex-1">
         <Text variant="headline" color="on-hero">
-          {t('banner.title')}
+          {t(isLargeText ? 'final.title' : 'banner.title')}
         </Text>
         <Text variant="caption" color="on-hero-subtle" numberOfLines={1}>
           {formatList(champions.map(({teamId}) => getTeamName(teamId)))}

@@ -26,3 +26,9 @@ export function listPlacingEntries(
     (first, second) => first.placing.place - second.placing.place,
   );
 }
+
+export function listSuggestedPlacings(entries: PlacingEntry[]): Placing[] {
+  return entries
+    .filter(({origin}) => origin === 'suggested')
+    .map(({placing}) => placing);
+}

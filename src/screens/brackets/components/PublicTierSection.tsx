@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import MedalStar from 'iconsax-react-native/dist/esm/MedalStar';
-import {useCallback, type ReactElement} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+
 import BracketDiagram from '../../../components/brackets/BracketDiagram';
 import TierHeader from '../../../components/brackets/TierHeader';
+import ChampionsCard from '../../../components/placings/ChampionsCard';
 import Banner from '../../../components/ui/Banner';
 import Text from '../../../components/ui/Text';
 import {useEventNames} from '../../../hooks/events/useEventNames';
@@ -15,7 +16,7 @@ import type {
   TierBracketView,
   TierView,
 } from '../../../services/generated/api';
-import {formatList} from '../../../utils/formatList';
+import {formatGroupName} from '../../../utils/brackets/formatTier';
 
 interface Props {
   event: EventView;
@@ -52,11 +53,14 @@ export default function PublicTierSection({
     <View className="gap-3 pb-3">
       <TierHeader event={event} tier={tier} />
       {championTeamIds.length > 0 && (
-        <Banner
-          tone="accent"
-          icon={MedalStar}
-          title={formatList(championTeamIds.map(names.getTeamName))}
-          message={t('champions', {count: championTeamIds.length})}
+        <ChampionsCard
+          event={event}
+          divisionId={tier.divisionId}
+          groupName={formatGroupName(
+            {divisionId: tier.divisionId, tierId: tier.id},
+            names,
+          )}
+          teamIds={championTeamIds}
         />
       )}
       {games.length === 0 && <Banner tone="neutral" message={t('notDrawn')} />}

@@ -7,8 +7,6 @@ import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/Button';
-import HeroCard from '../../../components/ui/HeroCard';
-import Text from '../../../components/ui/Text';
 import {useEventLookup} from '../../../hooks/events/useEventLookup';
 import {useCloseEvent} from '../../../hooks/placings/useCloseEvent';
 import {useUnsavedChangesGuard} from '../../../hooks/ui/useUnsavedChangesGuard';
@@ -19,8 +17,8 @@ import type {
   PlacingProposalView,
 } from '../../../services/generated/api';
 import {formatGroupName} from '../../../utils/brackets/formatTier';
-import {formatList} from '../../../utils/formatList';
-import {listPlacingEntries} from '../placingEntries';
+import {listPlacingEntries, listSuggestedPlacings} from '../placingEntries';
+import CloseReadinessCard from './CloseReadinessCard';
 import PlacingGroupEditor from './PlacingGroupEditor';
 
 interface Props {
@@ -55,13 +53,23 @@ export default function CloseEventForm({
         entries.some(({origin}) => origin === 'suggested'),
     )
     .map(({group}) => formatGroupName(group, lookup));
+  const suggestionGroups = sections
+    .map(({entries}) => listSuggestedPlacings(entries))
+    .filter(placings => placings.length > 0);
   const isReady = openGroupNames.length === 0 && unconfirmedCount === 0;
 
-  function replacePlacings(teamIds: string[], placings: Placing[]): void {
+  function setPlacings(placings: Placing[]): void {
+    const teamIds = placings.map(({teamId}) => teamId);
     setManualPlacings(current => [
       ...current.filter(({teamId}) => !teamIds.includes(teamId)),
       ...placings,
     ]);
+  }
+
+  function clearPlacing(teamId: string): void {
+    setManualPlacings(current =>
+      current.filter(placing => placing.teamId !== teamId),
+    );
   }
 
   function openConfirmation(): void {
@@ -72,16 +80,18 @@ export default function CloseEventForm({
   return (
     <>
       <ScreenScrollView onRefresh={onRefresh}>
-        <HeroCard className="gap-1">
-          <Text variant="display" color="on-hero">
-            {t(isReady ? 'readyTitle' : 'openTitle')}
-          </Text>
-          <Text color="on-hero-subtle">
-            {openGroupNames.length > 0
-              ? t('openMessage', {groups: formatList(openGroupNames)})
-              : t('readyMessage')}
-          </Text>
-        </HeroCard>
+        <CloseReadinessCard
+          openGroupNames={openGroupNames}
+          hasUnconfirmedScores={unconfirmedCount > 0}>
+          {suggestionGroups.length > 1 && (
+            <Button
+              size="small"
+              label={t('useAllSuggestions')}
+              onPress={() => setPlacings(suggestionGroups.flat())}
+              className="mt-2 self-start"
+            />
+          )}
+        </CloseReadinessCard>
         {unconfirmedCount > 0 && (
           <Banner
             tone="caution"
@@ -103,19 +113,15 @@ export default function CloseEventForm({
               team => team.divisionId === group.divisionId,
             )}
             names={lookup}
-            onSet={placings =>
-              replacePlacings(
-                placings.map(({teamId}) => teamId),
-                placings,
-              )
-            }
-            onClear={teamId => replacePlacings([teamId], [])}
+            onSet={setPlacings}
+            onClear={clearPlacing}
           />
         ))}
       </ScreenScrollView>
       <ActionBar>
         <Button
           label={t('title')}
+          variant={isReady ? 'primary' : 'secondary'}
           onPress={openConfirmation}
           className="grow"
         />

@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import DivisionChips from '../../../components/divisions/DivisionChips';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
+import ChampionsCard from '../../../components/placings/ChampionsCard';
 import EmptyState from '../../../components/states/EmptyState';
 import HeroSkeleton from '../../../components/states/HeroSkeleton';
 import QueryState from '../../../components/states/QueryState';
@@ -10,10 +12,10 @@ import ListCard from '../../../components/ui/ListCard';
 import {useEventNames} from '../../../hooks/events/useEventNames';
 import {useSelectedDivision} from '../../../hooks/events/useSelectedDivision';
 import {useGetPlacings} from '../../../hooks/placings/useGetPlacings';
+import type {RootNavigation} from '../../../navigation/types';
 import type {EventView} from '../../../services/generated/api';
 import {formatGroupName} from '../../../utils/brackets/formatTier';
 import {groupBy} from '../../../utils/groupBy';
-import ChampionsCard from './ChampionsCard';
 import PlacingRow from './PlacingRow';
 
 interface Props {
@@ -29,7 +31,7 @@ export default function DivisionPlacings({
   onDivisionChange,
 }: Props): ReactElement {
   const {t} = useTranslation('placings');
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootNavigation>();
   const names = useEventNames(event.id);
   const placingsQuery = useGetPlacings(event.id);
   const {division: tabDivision} = useSelectedDivision(event);
@@ -59,9 +61,9 @@ export default function DivisionPlacings({
                   event={event}
                   divisionId={selectedId}
                   groupName={groupName}
-                  teamNames={placings
+                  teamIds={placings
                     .filter(({place}) => place === 1)
-                    .map(({teamId}) => names.getTeamName(teamId))}
+                    .map(({teamId}) => teamId)}
                 />
                 <ListCard>
                   {placings.map(({place, teamId}) => (
@@ -78,7 +80,19 @@ export default function DivisionPlacings({
               </Fragment>
             ))}
             {groups.size === 0 && (
-              <EmptyState artwork="trophy" title={t('final.emptyDivision')} />
+              <EmptyState
+                artwork="trophy"
+                title={t('final.emptyDivisionTitle')}
+                message={t('final.emptyDivisionMessage')}
+                action={{
+                  label: t('final.emptyDivisionAction'),
+                  onPress: () =>
+                    navigation.popTo('EventHome', {
+                      code: event.code,
+                      screen: 'Schedule',
+                    }),
+                }}
+              />
             )}
           </ScreenScrollView>
         )}

@@ -1,8 +1,8 @@
+import Add from 'iconsax-react-native/dist/esm/Add';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import OptionSheet from '../../../components/sheets/OptionSheet';
-import Sheet from '../../../components/sheets/Sheet';
 import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/Button';
 import ListCard from '../../../components/ui/ListCard';
@@ -14,9 +14,9 @@ import type {
 } from '../../../services/generated/api';
 import {formatGroupName} from '../../../utils/brackets/formatTier';
 import type {EventNames} from '../../../utils/eventLookup';
-import type {PlacingEntry} from '../placingEntries';
-import PlacingForm from './PlacingForm';
+import {listSuggestedPlacings, type PlacingEntry} from '../placingEntries';
 import PlacingRow from './PlacingRow';
+import PlacingSheet from './PlacingSheet';
 
 interface Props {
   group: PlacingGroup;
@@ -37,17 +37,14 @@ export default function PlacingGroupEditor({
   onClear,
 }: Props): ReactElement {
   const {t} = useTranslation('closeEvent');
-  const [openSheet, setOpenSheet] = useState<'placing' | 'teams'>();
+  const [isAddingTeam, setIsAddingTeam] = useState(false);
   const [editedEntry, setEditedEntry] = useState<PlacingEntry>();
   const {divisionId, tierId} = group;
   const groupName = formatGroupName(group, names);
-  const suggestions = entries
-    .filter(({origin}) => origin === 'suggested')
-    .map(({placing}) => placing);
+  const suggestions = listSuggestedPlacings(entries);
   const otherTeams = teams.filter(
     ({id}) => !entries.some(({placing}) => placing.teamId === id),
   );
-  const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
     <>
@@ -61,7 +58,9 @@ export default function PlacingGroupEditor({
               size="small"
               label={t('addTeam')}
               accessibilityLabel={t('addTeamLabel', {group: groupName})}
-              onPress={() => setOpenSheet('teams')}
+              icon={Add}
+              className="-mx-4"
+              onPress={() => setIsAddingTeam(true)}
             />
           )
         }
@@ -92,43 +91,29 @@ export default function PlacingGroupEditor({
               subtitle={
                 entry.origin === 'results' ? undefined : t(entry.origin)
               }
-              onPress={() => {
-                setEditedEntry(entry);
-                setOpenSheet('placing');
-              }}
+              onPress={() => setEditedEntry(entry)}
             />
           ))}
         </ListCard>
       )}
-      <Sheet
-        isOpen={openSheet === 'placing'}
-        title={names.getTeamName(editedEntry?.placing.teamId)}
-        subtitle={t('placeHint')}
-        onClose={closeSheet}>
-        {editedEntry && (
-          <PlacingForm
-            key={editedEntry.placing.teamId}
-            entry={editedEntry}
-            teamCount={teams.length}
-            onSet={placing => {
-              onSet([placing]);
-              closeSheet();
-            }}
-            onClear={() => {
-              onClear(editedEntry.placing.teamId);
-              closeSheet();
-            }}
-          />
-        )}
-      </Sheet>
+      {editedEntry && (
+        <PlacingSheet
+          entry={editedEntry}
+          teamName={names.getTeamName(editedEntry.placing.teamId)}
+          teamCount={teams.length}
+          onSet={placing => onSet([placing])}
+          onClear={() => onClear(editedEntry.placing.teamId)}
+          onClose={() => setEditedEntry(undefined)}
+        />
+      )}
       <OptionSheet
-        isOpen={openSheet === 'teams'}
+        isOpen={isAddingTeam}
         title={t('addTeamLabel', {group: groupName})}
         options={otherTeams.map(({id, name}) => ({value: id, label: name}))}
         onSelect={teamId =>
           onSet([{divisionId, tierId, teamId, place: entries.length + 1}])
         }
-        onClose={closeSheet}
+        onClose={() => setIsAddingTeam(false)}
       />
     </>
   );
