@@ -6,7 +6,9 @@ import {
 } from '@testing-library/react-native';
 
 import type {SeedingIssue} from '../../src/services/generated/api';
+import {expectRoute} from '../scoring/directorRoutes';
 import {createDivision, EVENT_ID} from '../support/fixtures';
+import {pressButton} from '../support/pressButton';
 import {renderApp} from '../support/renderApp';
 import {
   createBracketServer,
@@ -41,6 +43,17 @@ test('names a place that two tiers take', async () => {
   expect(
     await screen.findByText('Gold and Silver each take 3rd place (2 teams).'),
   ).toBeOnTheScreen();
+});
+
+test('Done returns to the dashboard once the division has a tier', async () => {
+  await renderApp(TIERS_PATH, {
+    server: createBracketServer(),
+    isSignedIn: true,
+  });
+
+  await pressButton('Done');
+
+  await expectRoute('EventDashboard', {eventId: EVENT_ID});
 });
 
 test('the preview names a place that no tier takes', async () => {

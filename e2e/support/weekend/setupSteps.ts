@@ -3,11 +3,11 @@ import {addHours} from 'date-fns';
 
 import {getLocalDate} from '../../../src/utils/dateFormat';
 import {pressBack} from '../directorActions';
+import {pressButton} from '../pressButton';
 import {createRegistrationExport, previewTeamList} from '../teamImport';
 import {
   captureStep,
   expectText,
-  pressButton,
   selectDivision,
   submitSheet,
   type Weekend,
@@ -67,7 +67,7 @@ export async function importTeams(page: Page) {
 async function saveBracket(page: Page) {
   await pressButton(page, 'Save bracket');
   await expect(page).not.toHaveURL(/\/tier$/);
-  await pressBack(page);
+  await pressButton(page, /^Done/);
 }
 
 /** Adds a tier to 10U alone, then one to the other three divisions at once. */

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Comparison} from '../../services/generated/api';
+import {useIsLargeText} from '../../theme/useIsLargeText';
 import type {EventNames} from '../../utils/eventLookup';
 import {joinClasses} from '../../utils/joinClasses';
 import {
@@ -21,7 +22,7 @@ interface Props {
   names: EventNames;
 }
 
-/** A bar for each team's value. A large group shows only the traced team and its neighbours. */
+/** A bar for each team's value. A large group shows only the traced team and its neighbors. */
 export default function ComparedValues({
   comparison,
   caption,
@@ -29,12 +30,13 @@ export default function ComparedValues({
   names,
 }: Props): ReactElement {
   const {t} = useTranslation('standings');
+  const isLargeText = useIsLargeText();
   const {step, teams, outcome, firstRank} = comparison;
   const tracedIndex = teams.findIndex(team => team.teamId === tracedTeamId);
-  const centredStartIndex = tracedIndex - MAX_VISIBLE_TEAM_COUNT / 2;
+  const centeredStartIndex = tracedIndex - MAX_VISIBLE_TEAM_COUNT / 2;
   const startIndex = Math.max(
     0,
-    Math.min(centredStartIndex, teams.length - MAX_VISIBLE_TEAM_COUNT),
+    Math.min(centeredStartIndex, teams.length - MAX_VISIBLE_TEAM_COUNT),
   );
   const visibleTeams = teams.slice(
     startIndex,
@@ -66,15 +68,17 @@ export default function ComparedValues({
                 className="flex-[3]">
                 {names.getTeamName(team.teamId)}
               </Text>
-              <View className="flex-[2]">
-                <View
-                  style={{width: `${fraction * 100}%`}}
-                  className={joinClasses(
-                    'h-2.5 min-w-2.5 rounded-full',
-                    isBest ? 'bg-accent' : 'bg-outline-strong opacity-50',
-                  )}
-                />
-              </View>
+              {!isLargeText && (
+                <View className="flex-[2]">
+                  <View
+                    style={{width: `${fraction * 100}%`}}
+                    className={joinClasses(
+                      'h-2.5 min-w-2.5 rounded-full',
+                      isBest ? 'bg-accent' : 'bg-outline-strong opacity-50',
+                    )}
+                  />
+                </View>
+              )}
               <Text variant="captionStrong" className="min-w-11 text-right">
                 {formatComparedValue(step, team)}
               </Text>

@@ -8,6 +8,7 @@ import {
   formatCriterion,
   formatStepOptions,
 } from '../../utils/rules/formatTiebreakers';
+import {formatComparedValue} from '../../utils/standings/formatComparedValue';
 import StepNumber from '../ui/StepNumber';
 import Text from '../ui/Text';
 import ComparedGameCard from './ComparedGameCard';
@@ -38,11 +39,14 @@ export default function ComparisonStep({
   const isDeciding = isLast && outcome === 'separated';
   const showsGames = teams.length === 2 && games.length > 0;
   const hasValues = games.length > 0 || teams.some(({value}) => value !== null);
+  const hasDistinctValues =
+    outcome === 'separated' ||
+    new Set(teams.map(team => formatComparedValue(step, team))).size > 1;
   const showsValues =
     hasValues &&
+    hasDistinctValues &&
     !showsGames &&
-    outcome !== 'too_many_teams' &&
-    outcome !== 'equal';
+    outcome !== 'too_many_teams';
 
   return (
     <View role="listitem" className="flex-row items-start gap-3">

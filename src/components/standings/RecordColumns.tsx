@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {useFontScale} from '../../theme/useFontScale';
 import Text from '../ui/Text';
+
+/** In points at 100% text size. */
+const COLUMN_WIDTHS = {record: 42, runs: 28};
 
 interface Props {
   record: string;
@@ -17,6 +21,7 @@ export default function RecordColumns({
   runsAgainst,
   accessibilityLabel,
 }: Props): ReactElement {
+  const fontScale = useFontScale();
   const isHeading = accessibilityLabel === undefined;
   return (
     <View
@@ -28,7 +33,8 @@ export default function RecordColumns({
       <Text
         variant={isHeading ? 'caption' : 'bodyStrong'}
         color={isHeading ? 'foreground-subtle' : 'foreground'}
-        className="min-w-10 text-right">
+        style={{minWidth: COLUMN_WIDTHS.record * fontScale}}
+        className="text-right">
         {record}
       </Text>
       {[runsFor, runsAgainst].map((runs, index) => (
@@ -36,7 +42,8 @@ export default function RecordColumns({
           key={index}
           variant={isHeading ? 'caption' : 'body'}
           color="foreground-subtle"
-          className="min-w-7 text-right">
+          style={{minWidth: COLUMN_WIDTHS.runs * fontScale}}
+          className="text-right">
           {runs}
         </Text>
       ))}

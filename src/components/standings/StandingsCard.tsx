@@ -7,6 +7,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
+import {COLUMN_WIDTH} from '../../hooks/ui/useContentPadding';
 import type {Ranking, TiebreakerRules} from '../../services/generated/api';
 import {useFontScale} from '../../theme/useFontScale';
 import type {EventNames} from '../../utils/eventLookup';
@@ -19,7 +20,7 @@ import RecordColumns from './RecordColumns';
 import StandingsTeamRow from './StandingsTeamRow';
 import TiebreakerSheet from './TiebreakerSheet';
 
-/** Below this window width, in points at 100% text size, the columns leave no room for a name. */
+/** Below this width, in points at 100% text size, the columns leave no room for a name. */
 const MIN_WIDTH_FOR_COLUMNS = 360;
 
 interface Props extends PropsWithChildren {
@@ -45,7 +46,8 @@ export default function StandingsCard({
   const {t} = useTranslation('standings');
   const {width} = useWindowDimensions();
   const fontScale = useFontScale();
-  const hasColumns = width / fontScale >= MIN_WIDTH_FOR_COLUMNS;
+  const hasColumns =
+    Math.min(width, COLUMN_WIDTH) / fontScale >= MIN_WIDTH_FOR_COLUMNS;
   const [tracedTeamId, setTracedTeamId] = useState<string>();
   const tracedRow = ranking.rows.find(
     row => row.teamId === tracedTeamId && row.tiebreaker,

@@ -78,7 +78,9 @@ export function describeComparison(
     return t('standings:trace.pairNotMet');
   }
   if (outcome === 'equal' && firstTeam && step.criterion !== 'head_to_head') {
-    const options = formatStepOptions(step).toLowerCase();
+    const options = formatStepOptions(step)
+      .toLowerCase()
+      .replaceAll(' · ', ', ');
     return t(
       options
         ? 'standings:trace.equalValuesWithOptions'

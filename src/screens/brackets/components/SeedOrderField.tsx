@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import ControlRow from '../../../components/fields/ControlRow';
 import FieldFrame from '../../../components/fields/FieldFrame';
 import OptionList from '../../../components/fields/OptionList';
 import ReorderButtons from '../../../components/rules/ReorderButtons';
@@ -42,11 +43,9 @@ export default function SeedOrderField({control, teams}: Props): ReactElement {
       {seededTeams.length > 0 && (
         <ListCard>
           {seededTeams.map(({id, name}, index) => (
-            <ListRow
+            <ControlRow
               key={id}
-              title={name}
-              leading={<StepNumber value={index + 1} />}
-              trailing={
+              control={
                 <ReorderButtons
                   name={name}
                   index={index}
@@ -55,8 +54,12 @@ export default function SeedOrderField({control, teams}: Props): ReactElement {
                     field.onChange(moveItem(teamIds, index, toIndex))
                   }
                 />
-              }
-            />
+              }>
+              <ListRow
+                title={name}
+                leading={<StepNumber value={index + 1} />}
+              />
+            </ControlRow>
           ))}
         </ListCard>
       )}

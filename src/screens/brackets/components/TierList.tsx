@@ -32,7 +32,7 @@ export default function TierList({
   onDivisionChange,
   onRefresh,
 }: Props): ReactElement {
-  const {t} = useTranslation('tiers');
+  const {t} = useTranslation(['tiers', 'common']);
   const navigation = useNavigation();
   const eventId = event.id;
   const names = useEventNames(eventId);
@@ -89,6 +89,7 @@ export default function TierList({
         <ActionBar>
           <Button
             label={t('list.add')}
+            variant={tiers.length > 0 ? 'secondary' : 'primary'}
             onPress={() =>
               navigation.navigate('TierEdit', {
                 eventId,
@@ -97,6 +98,13 @@ export default function TierList({
             }
             className="grow"
           />
+          {tiers.length > 0 && (
+            <Button
+              label={t('common:actions.done')}
+              onPress={navigation.goBack}
+              className="grow"
+            />
+          )}
         </ActionBar>
       )}
     </>

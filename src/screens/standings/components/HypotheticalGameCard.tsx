@@ -2,10 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import StepperRow from '../../../components/fields/StepperRow';
-import TeamMonogram from '../../../components/teams/TeamMonogram';
 import Card from '../../../components/ui/Card';
-import Chip from '../../../components/ui/Chip';
 import Text from '../../../components/ui/Text';
 import TextLink from '../../../components/ui/TextLink';
 import type {
@@ -19,7 +16,8 @@ import {
   formatTimeSlot,
   getSideName,
 } from '../../../utils/gameFormat';
-import {MAX_RUNS, SIDES} from '../../../utils/gameResult';
+import {SIDES} from '../../../utils/gameResult';
+import HypotheticalSideRow from './HypotheticalSideRow';
 
 /** The score that picking a winner starts from. */
 const INITIAL_RUNS = {
@@ -44,16 +42,12 @@ export default function HypotheticalGameCard({
 }: Props): ReactElement {
   const {t} = useTranslation('standings');
   const matchup = formatMatchup(game, names);
-  const teams = SIDES.map(side => ({
-    side,
-    team: getSideName(game, side, names),
-  }));
   const winningSide = score && findWinningSide(score);
 
   return (
     <Card hasPadding={false} className="gap-2 px-4 pb-4 pt-1">
       <View className="-mb-2 min-h-11 flex-row items-center justify-between gap-2">
-        <Text variant="captionStrong" className="shrink">
+        <Text variant="bodyStrong" className="shrink">
           {formatTimeSlot(game, names, timeZone)}
         </Text>
         {score && (
@@ -67,33 +61,23 @@ export default function HypotheticalGameCard({
       <View
         role="radiogroup"
         aria-label={t('whatIf.winner', {matchup})}
-        className="flex-row flex-wrap gap-2">
-        {teams.map(({side, team}) => (
-          <View key={side} className="max-w-full">
-            <Chip
-              label={team}
-              leading={<TeamMonogram teamName={team} size="small" />}
-              isSelected={side === winningSide}
-              onPress={() =>
-                side !== winningSide &&
-                onChange({gameId: game.id, ...INITIAL_RUNS[side]})
-              }
-            />
-          </View>
-        ))}
-      </View>
-      {score &&
-        teams.map(({side, team}) => (
-          <StepperRow
+        className="gap-2">
+        {SIDES.map(side => (
+          <HypotheticalSideRow
             key={side}
-            title={team}
-            label={t('whatIf.runs', {team})}
-            value={score[`${side}Runs`]}
-            minimum={0}
-            maximum={MAX_RUNS}
-            onChange={runs => onChange({...score, [`${side}Runs`]: runs})}
+            teamName={getSideName(game, side, names)}
+            runs={score?.[`${side}Runs`]}
+            isWinner={side === winningSide}
+            onPick={() =>
+              side !== winningSide &&
+              onChange({gameId: game.id, ...INITIAL_RUNS[side]})
+            }
+            onRunsChange={runs =>
+              score && onChange({...score, [`${side}Runs`]: runs})
+            }
           />
         ))}
+      </View>
     </Card>
   );
 }

@@ -1,11 +1,9 @@
-import Magicpen from 'iconsax-react-native/dist/esm/Magicpen';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import ErrorState from '../../../components/states/ErrorState';
-import Banner from '../../../components/ui/Banner';
 import SectionHeader from '../../../components/ui/SectionHeader';
 import Tag from '../../../components/ui/Tag';
 import Text from '../../../components/ui/Text';
@@ -51,7 +49,11 @@ export default function WhatIfScenario({
   return (
     <>
       <ScreenSection>
-        <Banner tone="caution" icon={Magicpen} message={t('whatIf.warning')} />
+        <Tag
+          tone="caution"
+          label={t('whatIf.warning')}
+          className="self-start"
+        />
       </ScreenSection>
       <ScreenScrollView>
         <SectionHeader title={t('whatIf.gamesTitle')} />
