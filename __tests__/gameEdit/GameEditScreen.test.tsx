@@ -79,7 +79,7 @@ test('names the blocking game before the move is saved', async () => {
 
 test('swaps two games in one write', async () => {
   const {server} = await renderScreen();
-  await pressText('Swap with another game');
+  await pressText('Swap');
   await pressText('Bears vs Foxes');
   await pressText('Save both moves');
 
@@ -109,16 +109,19 @@ test('sends a move made offline after reconnecting', async () => {
 });
 
 test.each([
-  ['Postpone', 'POST /games/:id/postpone'],
-  ['Cancel', 'POST /games/:id/cancel'],
-] as const)('%s is sent after a confirmation', async (verb, route) => {
-  const {server} = await renderScreen();
-  server.setResponse(route, createGameView());
-  await pressText(`${verb} game`);
-  await screen.findByText(`${verb} this game?`);
-  fireEvent.press(screen.getAllByText(`${verb} game`).at(-1)!);
-  await waitFor(() => expect(server.findRequests(route)).toHaveLength(1));
-});
+  ['Postpone', 'Postpone', 'POST /games/:id/postpone'],
+  ['Cancel', 'Cancel game', 'POST /games/:id/cancel'],
+] as const)(
+  '%s is sent after a confirmation',
+  async (verb, buttonLabel, route) => {
+    const {server} = await renderScreen();
+    server.setResponse(route, createGameView());
+    await pressText(buttonLabel);
+    await screen.findByText(`${verb} this game?`);
+    fireEvent.press(screen.getAllByText(`${verb} game`).at(-1)!);
+    await waitFor(() => expect(server.findRequests(route)).toHaveLength(1));
+  },
+);
 
 test('a game with a final score has no Save button', async () => {
   const games = [createGameView({status: 'final', homeRuns: 5, awayRuns: 3})];

@@ -1,9 +1,19 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createServer} from '../support/fixtures';
+import {createGameView, createServer} from '../support/fixtures';
 import {pressButton} from '../support/pressButton';
 import {expectRoute, openDirectorScreen} from './directorRoutes';
 import {createBracketGame, createServerWithGames} from './fixtures';
+
+function createPostponedGame(awayTeamId: string, previousStart: string) {
+  return createGameView({
+    id: `game-${awayTeamId}`,
+    awayTeamId,
+    fieldId: null,
+    start: null,
+    previousStart,
+  });
+}
 
 test('marks a game that was started offline as not sent', async () => {
   const {setOnline} = await openDirectorScreen('games');
@@ -35,4 +45,25 @@ test('offers no score entry in a draft', async () => {
   await openDirectorScreen('games', createServer({state: 'draft'}));
   await screen.findByRole('button', {name: 'Move: Owls vs Hawks'});
   expect(screen.queryAllByRole('button', {name: /^Score/})).toEqual([]);
+});
+
+test('lists postponed games in their original order', async () => {
+  const games = [
+    createPostponedGame('foxes', '2027-06-12T16:30:00Z'),
+    createPostponedGame('owls', '2027-06-12T13:00:00Z'),
+  ];
+  await openDirectorScreen('games', createServerWithGames(games));
+  const [firstButton] = await screen.findAllByRole('button', {
+    name: /^Set a time/,
+  });
+  expect(firstButton).toHaveAccessibleName('Set a time: Owls vs Hawks');
+});
+
+test('opens GameEdit to restore a cancelled game', async () => {
+  await openDirectorScreen(
+    'games',
+    createServerWithGames([createGameView({status: 'cancelled'})]),
+  );
+  await pressButton(/^Put back on the schedule/);
+  await expectRoute('GameEdit', {gameId: 'game-1'});
 });

@@ -2,6 +2,7 @@ import {expect} from '@playwright/test';
 
 import {playGames} from '../../../dev/demo/playGames';
 import {pressBack, sendAnnouncement} from '../directorActions';
+import {pressButton} from '../pressButton';
 import {sendFinalScore} from '../slips';
 import {applyDryRun} from './setupSteps';
 import {
@@ -10,7 +11,6 @@ import {
   fetchPlayableGames,
   getName,
   leaveGames,
-  pressButton,
   pressGameAction,
   selectDivision,
   submitScore,
@@ -92,7 +92,7 @@ export async function rescheduleAfterRain(weekend: Weekend) {
   );
   for (const game of games) {
     await pressGameAction(weekend, game, 'Move');
-    await pressButton(page, 'Postpone game');
+    await pressButton(page, /^Postpone$/);
     await submitSheet(page, 'Postpone game');
     await leaveGames(page);
   }

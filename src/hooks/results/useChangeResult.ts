@@ -3,7 +3,7 @@ import {useState} from 'react';
 
 import {describeError} from '../../refusals/describeError';
 import {showErrorToast} from '../../refusals/showErrorToast';
-import {findProblem, type ApiError} from '../../services/ApiError';
+import {type ApiError, findProblem} from '../../services/ApiError';
 import type {
   AffectedGame,
   CorrectionPolicy,
@@ -13,6 +13,7 @@ import type {
   ResultOptions,
 } from '../../services/generated/api';
 import {fetchCorrectionPreview} from '../../services/resultService';
+import type {WriteOutcome} from '../../writes/WriteQueue';
 import {useEventLookup} from '../events/useEventLookup';
 import {useQueuedWrite} from '../writes/useQueuedWrite';
 
@@ -34,7 +35,7 @@ interface ChangeResultState {
 export function useChangeResult(
   game: GameView,
   {forfeitRuns}: DivisionView,
-  onSaved: (change: ResultChange) => void,
+  onSaved: (change: ResultChange, outcome: WriteOutcome) => void,
 ): ChangeResultState {
   const [correction, setCorrection] = useState<Correction>();
   const preview = useMutation({
@@ -76,7 +77,7 @@ export function useChangeResult(
     write.mutate(
       {gameId: game.id, change, correctionPolicy, previous, forfeitRuns},
       {
-        onSuccess: () => onSaved(change),
+        onSuccess: outcome => onSaved(change, outcome),
         onError: error => handleRefusal(error, change),
       },
     );

@@ -1,5 +1,6 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import type {Option} from '../../../components/fields/OptionRow';
 import SelectField from '../../../components/fields/SelectField';
 import ActionBar from '../../../components/layout/ActionBar';
@@ -15,7 +16,7 @@ import {useRefusedInput} from '../../../hooks/writes/useRefusedInput';
 import type {EventView, Team} from '../../../services/generated/api';
 import {createId} from '../../../utils/createId';
 import {joinDetails} from '../../../utils/joinDetails';
-import {showOutcomeToast} from '../showOutcomeToast';
+import {showOutcomeToast} from '../../games/showOutcomeToast';
 import {createDraft, parseDraft, type TimeSlotDraft} from '../timeSlotDraft';
 import MoveFeedback from './MoveFeedback';
 import StandingsInclusionFields from './StandingsInclusionFields';

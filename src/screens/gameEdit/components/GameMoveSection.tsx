@@ -1,6 +1,7 @@
 import ArrowRight from 'iconsax-react-native/dist/esm/ArrowRight';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import GameCard from '../../../components/games/GameCard';
 import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/Button';
@@ -23,6 +24,8 @@ interface Props {
   move: TimeSlot | undefined;
   isMovable: boolean;
   isInitiallyExpanded: boolean;
+  /** The footer of the game's card while the fields are expanded. */
+  shortcuts: ReactNode;
   onChange: (draft: TimeSlotDraft) => void;
 }
 
@@ -34,6 +37,7 @@ export default function GameMoveSection({
   move,
   isMovable,
   isInitiallyExpanded,
+  shortcuts,
   onChange,
 }: Props): ReactElement {
   const {t} = useTranslation('moves');
@@ -41,7 +45,7 @@ export default function GameMoveSection({
   const names = useEventNames(event.id);
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
 
-  const collapsedFooter = isMovable && !isExpanded && (
+  const collapsedFooter = isMovable && (
     <>
       {move && (
         <Tag
@@ -69,7 +73,7 @@ export default function GameMoveSection({
         names={names}
         timeZone={timeZone}
         showsDay
-        footer={collapsedFooter}
+        footer={isExpanded ? shortcuts : collapsedFooter}
       />
       {isMovable && isExpanded && (
         <TimeSlotFields

@@ -1,10 +1,8 @@
-import Notification from 'iconsax-react-native/dist/esm/Notification';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView} from 'react-native';
+
 import Banner from '../../../components/ui/Banner';
-import Icon from '../../../components/ui/Icon';
-import Text from '../../../components/ui/Text';
 import {useEventLookup} from '../../../hooks/events/useEventLookup';
 import {useContentPadding} from '../../../hooks/ui/useContentPadding';
 import {describeError} from '../../../refusals/describeError';
@@ -16,15 +14,13 @@ interface Props {
   eventId: string;
   error: ApiError | null;
   conflicts?: Conflict[];
-  audience?: string;
 }
 
-/** The refusal or the warnings of a move, and who is notified. It stays next to the Save button. */
+/** The refusal or the warnings of a move. It stays next to the Save button. */
 export default function MoveFeedback({
   eventId,
   error,
   conflicts = [],
-  audience,
 }: Props): ReactElement {
   const {t} = useTranslation('moves');
   const {paddingHorizontal} = useContentPadding();
@@ -55,14 +51,6 @@ export default function MoveFeedback({
           title={t('check.warningTitle')}
           message={[...warnings].join('\n')}
         />
-      )}
-      {!isRefused && audience && (
-        <View className="flex-row items-center gap-2 px-1">
-          <Icon icon={Notification} size={18} color="foreground-subtle" />
-          <Text variant="caption" color="foreground-subtle" className="flex-1">
-            {audience}
-          </Text>
-        </View>
       )}
     </ScrollView>
   );

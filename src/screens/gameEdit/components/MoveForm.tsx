@@ -1,6 +1,9 @@
 import ArrowSwapVertical from 'iconsax-react-native/dist/esm/ArrowSwapVertical';
-import type {ReactElement} from 'react';
+import TimerPause from 'iconsax-react-native/dist/esm/TimerPause';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
 import ActionBar from '../../../components/layout/ActionBar';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import Button from '../../../components/ui/Button';
@@ -9,14 +12,15 @@ import {useUnsavedChangesGuard} from '../../../hooks/ui/useUnsavedChangesGuard';
 import {useQueuedWrite} from '../../../hooks/writes/useQueuedWrite';
 import type {EventView, GameView} from '../../../services/generated/api';
 import {hasFinalScore} from '../../../utils/gameResult';
-import {describeAudience} from '../describeAudience';
-import {showOutcomeToast} from '../showOutcomeToast';
+import {showOutcomeToast} from '../../games/showOutcomeToast';
 import {createDraft} from '../timeSlotDraft';
 import {useMoveDrafts} from '../useMoveDrafts';
+import AudienceNote from './AudienceNote';
 import GameMoveSection from './GameMoveSection';
+import GameStatusSheet, {type GameStatusWrite} from './GameStatusSheet';
 import MoveFeedback from './MoveFeedback';
-import OtherGameActions from './OtherGameActions';
 import StandingsInclusionSection from './StandingsInclusionSection';
+import SwapGameButton from './SwapGameButton';
 
 interface Props {
   event: EventView;
@@ -42,6 +46,7 @@ export default function MoveForm({
   const {moves, hasIncompleteDraft, hasUnsavedChanges, getDraft, setDraft} =
     useMoveDrafts(movableGames, timeZone);
   const {guardSheet, leaveScreen} = useUnsavedChangesGuard(hasUnsavedChanges);
+  const [statusWrite, setStatusWrite] = useState<GameStatusWrite>();
   const preview = usePreviewMoves(event.id, moves);
   const moveGames = useQueuedWrite('moveGames', event.id);
   const movedGames = movableGames.filter(game =>
@@ -66,6 +71,27 @@ export default function MoveForm({
     );
   }
 
+  const isCancellable =
+    onlyGame && firstGame && onlyGame.status !== 'cancelled';
+  const shortcuts = isCancellable && onlyGame.start !== null && (
+    <View className="flex-row flex-wrap gap-2">
+      <SwapGameButton
+        event={event}
+        game={onlyGame}
+        eventGames={eventGames}
+        onSwap={other => swapGames(onlyGame, other)}
+      />
+      <Button
+        label={t('postponeGame.button')}
+        icon={TimerPause}
+        variant="tonal"
+        size="small"
+        className="grow"
+        onPress={() => setStatusWrite('postponeGame')}
+      />
+    </View>
+  );
+
   return (
     <>
       <ScreenScrollView key={games.length}>
@@ -86,20 +112,26 @@ export default function MoveForm({
             move={moves.find(move => move.gameId === game.id)}
             isMovable={movableGames.includes(game)}
             isInitiallyExpanded={game === onlyGame}
+            shortcuts={shortcuts}
             onChange={draft => setDraft(game, draft)}
           />
         ))}
-        {onlyGame && firstGame && (
-          <OtherGameActions
+        {firstGame && (
+          <AudienceNote
             event={event}
-            game={onlyGame}
-            eventGames={eventGames}
-            onSwap={other => swapGames(onlyGame, other)}
-            onSaved={() => leaveScreen()}
+            games={movedGames.length > 0 ? movedGames : movableGames}
           />
         )}
         {onlyGame?.kind === 'pool' && !isClosed && (
           <StandingsInclusionSection game={onlyGame} />
+        )}
+        {isCancellable && (
+          <Button
+            label={t('cancelGame.action')}
+            variant="dangerTonal"
+            size="small"
+            onPress={() => setStatusWrite('cancelGame')}
+          />
         )}
       </ScreenScrollView>
       {firstGame && (
@@ -108,10 +140,6 @@ export default function MoveForm({
             eventId={event.id}
             error={preview.error}
             conflicts={preview.data?.conflicts}
-            audience={describeAudience(
-              event,
-              movedGames.length > 0 ? movedGames : movableGames,
-            )}
           />
           <ActionBar>
             <Button
@@ -131,6 +159,15 @@ export default function MoveForm({
             />
           </ActionBar>
         </>
+      )}
+      {onlyGame && statusWrite && (
+        <GameStatusSheet
+          event={event}
+          game={onlyGame}
+          type={statusWrite}
+          onSaved={() => leaveScreen()}
+          onClose={() => setStatusWrite(undefined)}
+        />
       )}
       {guardSheet}
     </>

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import {useEventNames} from '../../../hooks/events/useEventNames';
 import {useQueuedWrite} from '../../../hooks/writes/useQueuedWrite';
 import type {GameView} from '../../../services/generated/api';
 import {getSideName} from '../../../utils/gameFormat';
-import {showOutcomeToast} from '../showOutcomeToast';
+import {showOutcomeToast} from '../../games/showOutcomeToast';
 import StandingsInclusionFields from './StandingsInclusionFields';
 
 interface Props {

@@ -1,15 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+
 import DateTimeField from '../../../components/fields/DateTimeField';
 import SelectField from '../../../components/fields/SelectField';
 import Card from '../../../components/ui/Card';
 import type {EventView} from '../../../services/generated/api';
 import type {TimeSlotSubject} from '../../../services/moveService';
+import {useIsLargeText} from '../../../theme/useIsLargeText';
 import {
   createDraft,
-  parseDraft,
   type OptionalTimeSlot,
+  parseDraft,
   type TimeSlotDraft,
 } from '../timeSlotDraft';
 import TimeSlotSuggestions from './TimeSlotSuggestions';
@@ -32,6 +34,7 @@ export default function TimeSlotFields({
 }: Props): ReactElement {
   const {t} = useTranslation(['moves', 'common']);
   const {fields, timeZone} = event.venue;
+  const isLargeText = useIsLargeText();
   const isStarted = Object.values(value).some(Boolean);
 
   function bindValue(name: keyof TimeSlotDraft): {
@@ -68,13 +71,13 @@ export default function TimeSlotFields({
         <DateTimeField
           mode="date"
           label={t('timeSlot.date')}
-          className="grow basis-40"
+          className={isLargeText ? 'w-full' : 'grow basis-40'}
           {...bindValue('date')}
         />
         <DateTimeField
           mode="time"
           label={t('timeSlot.time')}
-          className="grow basis-32"
+          className={isLargeText ? 'w-full' : 'grow basis-32'}
           {...bindValue('time')}
         />
       </View>

@@ -1,6 +1,7 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+
 import FieldFrame from '../../../components/fields/FieldFrame';
 import OptionSheet from '../../../components/sheets/OptionSheet';
 import LoadingState from '../../../components/states/LoadingState';
@@ -12,6 +13,7 @@ import {useEventNames} from '../../../hooks/events/useEventNames';
 import {useGetFreeTimeSlots} from '../../../hooks/moves/useGetFreeTimeSlots';
 import type {EventView, TimeSlot} from '../../../services/generated/api';
 import type {TimeSlotSubject} from '../../../services/moveService';
+import {useIsLargeText} from '../../../theme/useIsLargeText';
 import {formatDayAndTime} from '../../../utils/dateFormat';
 import {formatTimeSlot} from '../../../utils/gameFormat';
 import {joinClasses} from '../../../utils/joinClasses';
@@ -42,6 +44,7 @@ export default function TimeSlotSuggestions({
     error,
   } = useGetFreeTimeSlots(event.id, subject);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const suggestions = selectSuggestions(timeSlots, currentTimeSlot);
   const emptyHint = t(
     error ? 'timeSlot.suggestionsUnavailable' : 'timeSlot.noSuggestions',
@@ -79,7 +82,8 @@ export default function TimeSlotSuggestions({
               aria-label={formatTimeSlot(timeSlot, names, timeZone)}
               onPress={() => onSelect(timeSlot)}
               className={joinClasses(
-                'min-h-[52px] grow basis-[45%] justify-center rounded-field px-3 py-2',
+                'min-h-[52px] grow justify-center rounded-field px-3 py-2',
+                isLargeText ? 'w-full' : 'basis-[45%]',
                 isSelected ? 'bg-foreground' : 'bg-surface-variant',
               )}>
               <Text

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, type ReactElement} from 'react';
+import {type ReactElement, useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import ScheduleList from '../../../components/schedule/ScheduleList';
 import EmptyState from '../../../components/states/EmptyState';
@@ -8,6 +9,7 @@ import Banner from '../../../components/ui/Banner';
 import {useEventNames} from '../../../hooks/events/useEventNames';
 import {useUnsentGameIds} from '../../../hooks/results/useUnsentGameIds';
 import type {EventView, GameView} from '../../../services/generated/api';
+import {sortUnscheduledGames} from '../../../utils/sortUnscheduledGames';
 import DirectorGameCard from './DirectorGameCard';
 
 interface Props {
@@ -30,6 +32,7 @@ export default function DirectorGameList({
   const navigation = useNavigation();
   const names = useEventNames(event.id);
   const unsentGameIds = useUnsentGameIds(event.id);
+  const sortedGames = useMemo(() => sortUnscheduledGames(games), [games]);
   const {state} = event;
   const {timeZone} = event.venue;
 
@@ -66,7 +69,7 @@ export default function DirectorGameList({
   return (
     <ScheduleList
       event={event}
-      games={games}
+      games={sortedGames}
       renderGame={renderGame}
       onRefresh={onRefresh}
       header={

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+
 import Button from '../../../components/ui/Button';
 import {useQueuedWrite} from '../../../hooks/writes/useQueuedWrite';
 import type {GameView} from '../../../services/generated/api';
@@ -11,6 +12,8 @@ import {isGamePlayable} from '../../../utils/gameResult';
 
 const ACTION_ROUTES = {
   move: 'GameEdit',
+  setTime: 'GameEdit',
+  restore: 'GameEdit',
   chooseTeams: 'BracketSlotAssignment',
   score: 'ScoreEntry',
   review: 'ScoreEntry',
@@ -19,6 +22,8 @@ const ACTION_ROUTES = {
 
 type GameAction = keyof typeof ACTION_ROUTES | 'start';
 
+const PRIMARY_ACTIONS: GameAction[] = ['score', 'review', 'setTime'];
+
 interface Props {
   game: GameView;
   names: EventNames;
@@ -26,22 +31,25 @@ interface Props {
 }
 
 function listActions(game: GameView, isPublished: boolean): GameAction[] {
+  if (game.status === 'cancelled') {
+    return ['restore'];
+  }
+  const moveAction = game.start ? 'move' : 'setTime';
   if (!isPublished || !game.isNeeded) {
-    return ['move'];
+    return [moveAction];
   }
   switch (game.status) {
     case 'scheduled':
-      return isGamePlayable(game)
-        ? ['move', 'start', 'score']
-        : ['move', 'chooseTeams'];
+      if (!isGamePlayable(game)) {
+        return [moveAction, 'chooseTeams'];
+      }
+      return game.start ? ['move', 'start', 'score'] : ['score', 'setTime'];
     case 'live':
-      return ['move', 'score'];
+      return [moveAction, 'score'];
     case 'final_unconfirmed':
       return ['review'];
     case 'final':
       return ['correct'];
-    case 'cancelled':
-      return ['move'];
   }
 }
 
@@ -53,6 +61,10 @@ export default function GameActions({
   const {t} = useTranslation('results');
   const navigation = useNavigation();
   const startGame = useQueuedWrite('startGame', game.eventId);
+  const actions = listActions(game, isPublished);
+  const primaryAction = actions.findLast(action =>
+    PRIMARY_ACTIONS.includes(action),
+  );
 
   function runAction(action: GameAction): void {
     if (action === 'start') {
@@ -67,14 +79,12 @@ export default function GameActions({
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {listActions(game, isPublished).map(action => (
+      {actions.map(action => (
         <Button
           key={action}
           label={t(`games.actions.${action}`)}
           accessibilityLabel={`${t(`games.actions.${action}`)}: ${formatMatchup(game, names)}`}
-          variant={
-            action === 'score' || action === 'review' ? 'primary' : 'tonal'
-          }
+          variant={action === primaryAction ? 'primary' : 'tonal'}
           size="small"
           className="grow"
           onPress={() => runAction(action)}

@@ -2,16 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import Eraser from 'iconsax-react-native/dist/esm/Eraser';
 import Flag from 'iconsax-react-native/dist/esm/Flag';
 import People from 'iconsax-react-native/dist/esm/People';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
-import Sheet from '../../../components/sheets/Sheet';
-import Button from '../../../components/ui/Button';
 import ListCard from '../../../components/ui/ListCard';
 import ListRow from '../../../components/ui/ListRow';
 import type {GameView, ResultChange} from '../../../services/generated/api';
-import {SIDES, type TeamNames} from '../../../utils/gameResult';
+import type {TeamNames} from '../../../utils/gameResult';
 import {hasStarted} from '../../../utils/gameSelectors';
+import ForfeitSheet from './ForfeitSheet';
 
 interface Props {
   game: GameView;
@@ -26,7 +26,7 @@ export default function OtherResultActions({
   forfeitRuns,
   onChange,
 }: Props): ReactElement {
-  const {t} = useTranslation(['results', 'common']);
+  const {t} = useTranslation('results');
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<'forfeit' | 'reset'>();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -68,25 +68,13 @@ export default function OtherResultActions({
           />
         )}
       </ListCard>
-      <Sheet
+      <ForfeitSheet
         isOpen={openSheet === 'forfeit'}
-        title={t('forfeit.title')}
-        subtitle={t('forfeit.message', {runs: forfeitRuns})}
-        onClose={closeSheet}>
-        {SIDES.map(side => (
-          <Button
-            key={side}
-            label={t('forfeit.confirm', {team: teamNames[side]})}
-            variant="secondary"
-            onPress={() => submitChange({kind: 'forfeit', forfeitedBy: side})}
-          />
-        ))}
-        <Button
-          label={t('common:actions.cancel')}
-          variant="tonal"
-          onPress={closeSheet}
-        />
-      </Sheet>
+        teamNames={teamNames}
+        forfeitRuns={forfeitRuns}
+        onSelect={forfeitedBy => submitChange({kind: 'forfeit', forfeitedBy})}
+        onClose={closeSheet}
+      />
       <ConfirmSheet
         isOpen={openSheet === 'reset'}
         title={t('reset.title')}

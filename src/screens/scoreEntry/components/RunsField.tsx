@@ -4,11 +4,13 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
+
 import FieldError from '../../../components/fields/FieldError';
 import TeamRow from '../../../components/teams/TeamRow';
 import IconButton from '../../../components/ui/IconButton';
 import type {Side} from '../../../services/generated/api';
 import {getRunsLabelClass} from '../../../theme/getRunsLabelClass';
+import type {TeamNames} from '../../../utils/gameResult';
 import {joinClasses} from '../../../utils/joinClasses';
 import {stepRuns} from '../../../utils/validation/scoreSchema';
 import type {ScoreFormControl} from '../useScoreForm';
@@ -16,22 +18,26 @@ import type {ScoreFormControl} from '../useScoreForm';
 interface Props {
   control: ScoreFormControl;
   side: Side;
-  teamName: string;
+  teamNames: TeamNames;
 }
 
 export default function RunsField({
   control,
   side,
-  teamName,
+  teamNames,
 }: Props): ReactElement {
   const {t} = useTranslation('scoreForm');
   const {field, fieldState} = useController({control, name: `${side}Runs`});
+  const teamName = teamNames[side];
+  // Both rows follow the longer name, so that their steppers wrap alike.
+  const {away, home} = teamNames;
+  const labelClass = getRunsLabelClass(away.length > home.length ? away : home);
   const error = fieldState.error?.message;
 
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className={getRunsLabelClass(teamName)}>
+        <View className={labelClass}>
           <TeamRow name={teamName} subtitle={t(`sides.${side}`)} />
         </View>
         <View className="flex-row items-center gap-1.5">

@@ -1,6 +1,7 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+
 import GameStatusTag from '../../../components/games/GameStatusTag';
 import ActionBar from '../../../components/layout/ActionBar';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
@@ -8,7 +9,6 @@ import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import Button from '../../../components/ui/Button';
 import Card from '../../../components/ui/Card';
 import Divider from '../../../components/ui/Divider';
-import {showToast} from '../../../components/ui/showToast';
 import Text from '../../../components/ui/Text';
 import {useChangeResult} from '../../../hooks/results/useChangeResult';
 import {useUnsavedChangesGuard} from '../../../hooks/ui/useUnsavedChangesGuard';
@@ -21,6 +21,7 @@ import type {EventNames} from '../../../utils/eventLookup';
 import {formatStage} from '../../../utils/gameFormat';
 import {hasFinalScore} from '../../../utils/gameResult';
 import {getSideNames} from '../../../utils/getSideNames';
+import {showOutcomeToast} from '../../games/showOutcomeToast';
 import {useScoreForm} from '../useScoreForm';
 import CorrectionSheet from './CorrectionSheet';
 import InningsFields from './InningsFields';
@@ -49,8 +50,8 @@ export default function ScoreEntryForm({
     correction,
     saveCorrection,
     cancelCorrection,
-  } = useChangeResult(game, division, change => {
-    showToast(t(`scoreEntry.saved.${change.kind}`));
+  } = useChangeResult(game, division, (change, outcome) => {
+    showOutcomeToast(outcome, t(`scoreEntry.saved.${change.kind}`));
     leaveScreen();
   });
 
@@ -80,9 +81,9 @@ export default function ScoreEntryForm({
             </Text>
             <GameStatusTag game={game} />
           </View>
-          <RunsField control={control} side="away" teamName={teamNames.away} />
+          <RunsField control={control} side="away" teamNames={teamNames} />
           <Divider />
-          <RunsField control={control} side="home" teamName={teamNames.home} />
+          <RunsField control={control} side="home" teamNames={teamNames} />
           <ScoreSummary control={control} game={game} teamNames={teamNames} />
           {!hasFinalScore(game) && (
             <Button

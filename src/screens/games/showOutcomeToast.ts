@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+
 import {showToast} from '../../components/ui/showToast';
 import type {WriteOutcome} from '../../writes/WriteQueue';
 
