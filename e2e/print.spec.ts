@@ -17,20 +17,25 @@ const EVENT: EventDefinition = {
   ],
 };
 
-test('the QR code on the poster opens the event', async ({
-  page,
-  directorPage,
-  director,
-}) => {
-  const event = await createEvent(director, EVENT);
-  await directorPage.goto(`/manage/${event.id}/print`);
-  await directorPage.getByRole('button', {name: 'Event poster'}).click();
-  await loadPrintout(directorPage, page);
+for (const name of ['Event poster', 'Schedule by field']) {
+  test(`the QR code on "${name}" opens the event`, async ({
+    page,
+    directorPage,
+    director,
+  }) => {
+    const event = await createEvent(director, EVENT);
+    await directorPage.goto(`/manage/${event.id}/print`);
+    await directorPage.getByRole('button', {name}).click();
+    await loadPrintout(directorPage, page);
 
-  await page.goto(await decodeQrCode(page.locator('.page')));
+    // A screen has too few pixels for the code in a page header.
+    await page.addStyleTag({content: 'header svg { width: 3in; }'});
 
-  await expect(page.getByRole('heading', {name: event.name})).toBeVisible();
-});
+    await page.goto(await decodeQrCode(page.locator('svg')));
+
+    await expect(page.getByRole('heading', {name: event.name})).toBeVisible();
+  });
+}
 
 test('names that contain markup stay text in every printout', async ({
   page,

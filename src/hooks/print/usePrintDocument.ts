@@ -1,13 +1,14 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
+
 import {showToast} from '../../components/ui/showToast';
 import {
-  renderDocument,
   type PrintDocument,
+  renderDocument,
 } from '../../utils/print/renderDocument';
 import {usePlatformServices} from '../runtime/usePlatformServices';
 
-type DocumentBuilder = () => PrintDocument | Promise<PrintDocument>;
+type DocumentBuilder = () => Promise<PrintDocument>;
 
 /** Prints the document that the builder passed to `mutate` returns. Needs no connection. */
 export function usePrintDocument(): UseMutationResult<

@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+
 import type {
   DivisionBracketsView,
   EventView,
@@ -6,10 +7,10 @@ import type {
   Side,
 } from '../../services/generated/api';
 import {
+  type BracketNode,
   buildBracketTrees,
   keepLastRounds,
   listRounds,
-  type BracketNode,
 } from '../brackets/bracketTree';
 import {formatGroupName} from '../brackets/formatTier';
 import {createEventNames, type EventNames} from '../eventLookup';
@@ -19,6 +20,7 @@ import {joinDetails} from '../joinDetails';
 import {html, type Html} from './html';
 import type {PrintDocument} from './renderDocument';
 import {renderEventHeader} from './renderEventHeader';
+import {renderQrCode} from './renderQrCode';
 
 /** Four rounds hold 16 teams, which fill a sheet. */
 const ROUNDS_PER_BLOCK = 4;
@@ -99,10 +101,11 @@ function splitIntoBlocks(root: BracketNode): BracketNode[] {
   ];
 }
 
-export function createBracketsDocument(
+export async function createBracketsDocument(
   event: EventView,
   divisions: DivisionBracketsView[],
-): PrintDocument {
+): Promise<PrintDocument> {
+  const qrCode = await renderQrCode(event.shareUrl);
   const names = createEventNames(event);
 
   function renderBlock(heading: string, block: BracketNode): Html {
@@ -140,7 +143,7 @@ export function createBracketsDocument(
             ),
           ),
         );
-        return html`${renderEventHeader(event, groupName)}${blocks}`;
+        return html`${renderEventHeader(event, qrCode, groupName)}${blocks}`;
       }),
   );
   return {

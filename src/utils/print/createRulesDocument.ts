@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+
 import type {
   DivisionView,
   EventView,
@@ -11,6 +12,7 @@ import {formatRulesSheet, type RulesSheetRow} from '../rules/formatRulesSheet';
 import {html, type Html} from './html';
 import type {PrintDocument} from './renderDocument';
 import {renderEventHeader} from './renderEventHeader';
+import {renderQrCode} from './renderQrCode';
 
 const CSS = `
   tbody { font-size: 10pt; }
@@ -35,15 +37,16 @@ function renderRuleRow({
   </tr>`;
 }
 
-export function createRulesDocument(
+export async function createRulesDocument(
   event: EventView,
   rules: RulesView,
   divisions: DivisionView[],
-): PrintDocument {
+): Promise<PrintDocument> {
+  const qrCode = await renderQrCode(event.shareUrl);
   const pages = divisions.map(division => {
     const sheet = findRulesSheet(rules, division.id);
     return html`
-      ${renderEventHeader(event, joinDetails(division.name, t('print:rules.title')))}
+      ${renderEventHeader(event, qrCode, joinDetails(division.name, t('print:rules.title')))}
       <h2>${formatPresetName(sheet.preset)}</h2>
       <table>
         <thead>

@@ -1,65 +1,84 @@
 import {t} from 'i18next';
-import type {EventView, GameView} from '../../services/generated/api';
+
+import type {EventView, GameView, Side} from '../../services/generated/api';
 import {formatDate, formatTime, getLocalDate} from '../dateFormat';
 import {createEventNames, type EventNames} from '../eventLookup';
 import {formatStage, getSideName} from '../gameFormat';
 import {getDisplayStatus} from '../gameSelectors';
 import {groupBy} from '../groupBy';
 import {joinDetails} from '../joinDetails';
+import {sortUnscheduledGames} from '../sortUnscheduledGames';
 import {html, type Html} from './html';
 import type {PrintDocument} from './renderDocument';
 import {renderEventHeader} from './renderEventHeader';
+import {renderQrCode} from './renderQrCode';
 
-const COLUMN_WIDTH_PERCENTAGES = {
-  time: 12,
-  field: 12,
-  game: 19,
-  away: 21,
-  home: 21,
-  score: 15,
+/** The game property that all games of a sheet share. */
+type GroupKey = 'fieldId' | 'divisionId';
+type ColumnName = 'time' | 'field' | 'game' | 'away' | 'home' | 'score';
+
+const COLUMN_NAMES: Record<GroupKey, ColumnName[]> = {
+  fieldId: ['time', 'game', 'away', 'home', 'score'],
+  divisionId: ['time', 'field', 'game', 'away', 'home', 'score'],
 };
-const COLUMN_NAMES = Object.keys(
-  COLUMN_WIDTH_PERCENTAGES,
-) as (keyof typeof COLUMN_WIDTH_PERCENTAGES)[];
 
 const CSS = `
-  td { font-size: 10pt; padding: 7pt 5pt; }
+  td { font-size: 10pt; padding: 5pt; }
   thead th { padding: 4pt 5pt; }
   thead .day { background: none; border: 0; font-size: 13pt; padding: 10pt 0 4pt; }
+  col.time, col.field, col.score { width: 11%; }
+  col.game { width: 21%; }
+  col.time + col.game { width: 25%; }
   .cancelled .team { text-decoration: line-through; }
 `;
 
+function renderTeam(game: GameView, side: Side, names: EventNames): Html {
+  return html`<span class="team ${game[`${side}TeamId`] === null && 'subtle'}"
+    >${getSideName(game, side, names)}</span
+  >`;
+}
+
 function renderGameRow(
   game: GameView,
+  groupKey: GroupKey,
   names: EventNames,
   timeZone: string,
 ): Html {
   const status = getDisplayStatus(game);
+  const stageNames =
+    groupKey === 'divisionId' ? {...names, getDivisionName: () => ''} : names;
+  const cells: Record<ColumnName, Html | string> = {
+    time: html`<b>${game.start && formatTime(game.start, timeZone)}</b>`,
+    field: names.getFieldName(game.fieldId),
+    game: html`<span class="subtle">${formatStage(game, stageNames)}</span>`,
+    away: renderTeam(game, 'away', names),
+    home: renderTeam(game, 'home', names),
+    score: html`<b
+        >${game.awayRuns !== null && `${game.awayRuns}–${game.homeRuns}`}</b
+      >
+      ${status && status !== 'final' && t(`game.statuses.${status}`)}`,
+  };
   return html`<tr class="${game.status}">
-    <td><b>${game.start && formatTime(game.start, timeZone)}</b></td>
-    <td>${names.getFieldName(game.fieldId)}</td>
-    <td class="subtle">${formatStage(game, names)}</td>
-    <td class="team">${getSideName(game, 'away', names)}</td>
-    <td class="team">${getSideName(game, 'home', names)}</td>
-    <td>
-      <b>${game.awayRuns !== null && `${game.awayRuns}–${game.homeRuns}`}</b>
-      ${status && status !== 'final' && t(`game.statuses.${status}`)}
-    </td>
+    ${COLUMN_NAMES[groupKey].map(name => html`<td>${cells[name]}</td>`)}
   </tr>`;
 }
 
 /** The heading is in the table head, which repeats on each sheet. */
-function renderDayTable(heading: string, rows: Html[]): Html {
+function renderDayTable(
+  heading: string,
+  columnNames: ColumnName[],
+  rows: Html[],
+): Html {
   return html`<table>
     <colgroup>
-      ${COLUMN_NAMES.map(name => html`<col style="width: ${COLUMN_WIDTH_PERCENTAGES[name]}%" />`)}
+      ${columnNames.map(name => html`<col class="${name}" />`)}
     </colgroup>
     <thead>
       <tr>
-        <th class="day" colspan="${COLUMN_NAMES.length}">${heading}</th>
+        <th class="day" colspan="${columnNames.length}">${heading}</th>
       </tr>
       <tr>
-        ${COLUMN_NAMES.map(name => html`<th>${t(`print:schedule.${name}`)}</th>`)}
+        ${columnNames.map(name => html`<th>${t(`print:schedule.${name}`)}</th>`)}
       </tr>
     </thead>
     <tbody>
@@ -72,6 +91,7 @@ function renderDayTable(heading: string, rows: Html[]): Html {
 interface ScheduleSheet {
   id: string;
   name: string;
+  groupKey: GroupKey;
   games: GameView[];
 }
 
@@ -79,18 +99,22 @@ interface ScheduleSheet {
 export function listScheduleSheets(
   subjects: {id: string; name: string}[],
   games: GameView[],
-  key: 'fieldId' | 'divisionId',
+  groupKey: GroupKey,
 ): ScheduleSheet[] {
-  const gamesById = groupBy(games, game => game[key]);
+  const gamesById = groupBy(
+    sortUnscheduledGames(games),
+    game => game[groupKey],
+  );
   return subjects
-    .map(({id, name}) => ({id, name, games: gamesById.get(id) ?? []}))
+    .map(({id, name}) => ({id, name, groupKey, games: gamesById.get(id) ?? []}))
     .filter(sheet => sheet.games.length > 0);
 }
 
-export function createScheduleDocument(
+export async function createScheduleDocument(
   event: EventView,
   sheets: ScheduleSheet[],
-): PrintDocument {
+): Promise<PrintDocument> {
+  const qrCode = await renderQrCode(event.shareUrl);
   const names = createEventNames(event);
   const {timeZone} = event.venue;
   const formatDay = ({start}: GameView): string =>
@@ -98,14 +122,15 @@ export function createScheduleDocument(
       ? formatDate(getLocalDate(start, timeZone))
       : t('game.timeToBeAnnounced');
 
-  const pages = sheets.map(({name, games}) => {
+  const pages = sheets.map(({name, groupKey, games}) => {
     const tables = [...groupBy(games, formatDay)].map(([day, dayGames]) =>
       renderDayTable(
         joinDetails(day, name),
-        dayGames.map(game => renderGameRow(game, names, timeZone)),
+        COLUMN_NAMES[groupKey],
+        dayGames.map(game => renderGameRow(game, groupKey, names, timeZone)),
       ),
     );
-    return html`${renderEventHeader(event, name)}${tables}`;
+    return html`${renderEventHeader(event, qrCode, joinDetails(name, t('print:schedule.title')))}${tables}`;
   });
   return {
     title: joinDetails(t('print:schedule.title'), event.name),

@@ -28,7 +28,9 @@ const BASE_CSS = `
   }
   .page + .page { page-break-before: always; }
   .subtle { color: var(--subtle); }
-  header { border-bottom: 3pt solid var(--accent); margin-bottom: 10pt; padding-bottom: 6pt; }
+  header { align-items: center; border-bottom: 3pt solid var(--accent); display: flex; margin-bottom: 8pt; padding-bottom: 4pt; }
+  header div { flex: 1; min-width: 0; }
+  header svg { width: 0.75in; }
   h1 { font-size: 20pt; line-height: 1.15; }
   h2 { font-size: 13pt; margin: 12pt 0 4pt; page-break-after: avoid; }
   svg { display: block; }
@@ -38,10 +40,17 @@ const BASE_CSS = `
   thead th { background: var(--fill); font-size: 9pt; }
 `;
 
-export function renderPageHeader(title: string, subtitle: string): Html {
+export function renderPageHeader(
+  title: string,
+  subtitle: string,
+  qrCode?: Html,
+): Html {
   return html`<header>
-    <h1>${title}</h1>
-    <p class="subtle">${subtitle}</p>
+    <div>
+      <h1>${title}</h1>
+      <p class="subtle">${subtitle}</p>
+    </div>
+    ${qrCode}
   </header>`;
 }
 

@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+
 import type {EventView} from '../../services/generated/api';
 import {formatDateRange} from '../dateFormat';
 import {joinDetails} from '../joinDetails';
@@ -6,7 +7,11 @@ import type {Html} from './html';
 import {renderPageHeader} from './renderDocument';
 
 /** A page header that names the event and where its live pages are. */
-export function renderEventHeader(event: EventView, title: string): Html {
+export function renderEventHeader(
+  event: EventView,
+  qrCode: Html,
+  title: string,
+): Html {
   return renderPageHeader(
     title,
     joinDetails(
@@ -14,5 +19,6 @@ export function renderEventHeader(event: EventView, title: string): Html {
       formatDateRange(event.startDate, event.endDate),
       t('print:latest', {url: event.shareUrl}),
     ),
+    qrCode,
   );
 }

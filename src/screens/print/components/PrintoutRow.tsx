@@ -1,12 +1,12 @@
-import {useState, type ReactElement} from 'react';
+import Printer from 'iconsax-react-native/dist/esm/Printer';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import OptionSheet from '../../../components/sheets/OptionSheet';
+
+import ActionSheet from '../../../components/sheets/ActionSheet';
 import type {IconComponent} from '../../../components/ui/Icon';
 import ListRow from '../../../components/ui/ListRow';
 import {usePrintDocument} from '../../../hooks/print/usePrintDocument';
 import type {PrintDocument} from '../../../utils/print/renderDocument';
-
-const ALL_SUBJECTS = 'all';
 
 interface Props<Subject> {
   icon: IconComponent;
@@ -16,9 +16,7 @@ interface Props<Subject> {
   unavailableDescription?: string;
   /** What can be printed. With more than one, the director chooses one or all. */
   subjects: Subject[];
-  createDocument: (
-    subjects: Subject[],
-  ) => PrintDocument | Promise<PrintDocument>;
+  createDocument: (subjects: Subject[]) => Promise<PrintDocument>;
 }
 
 export default function PrintoutRow<
@@ -35,10 +33,7 @@ export default function PrintoutRow<
   const printDocument = usePrintDocument();
   const [isChoosing, setIsChoosing] = useState(false);
 
-  function printSubjects(selectedId: string): void {
-    const selected = subjects.filter(
-      ({id}) => selectedId === ALL_SUBJECTS || id === selectedId,
-    );
+  function printSubjects(selected: Subject[]): void {
     printDocument.mutate(() => createDocument(selected));
   }
 
@@ -60,19 +55,24 @@ export default function PrintoutRow<
         title={title}
         subtitle={printDocument.isPending ? t('preparing') : description}
         onPress={() =>
-          subjects.length > 1
-            ? setIsChoosing(true)
-            : printSubjects(ALL_SUBJECTS)
+          subjects.length > 1 ? setIsChoosing(true) : printSubjects(subjects)
         }
       />
-      <OptionSheet
+      <ActionSheet
         isOpen={isChoosing}
         title={title}
-        options={[
-          {value: ALL_SUBJECTS, label: t('all')},
-          ...subjects.map(({id, name}) => ({value: id, label: name})),
+        actions={[
+          {
+            label: t('all'),
+            icon: Printer,
+            onPress: () => printSubjects(subjects),
+          },
+          ...subjects.map(subject => ({
+            label: subject.name,
+            icon,
+            onPress: () => printSubjects([subject]),
+          })),
         ]}
-        onSelect={printSubjects}
         onClose={() => setIsChoosing(false)}
       />
     </>
