@@ -1,22 +1,21 @@
 import {useQueryClient} from '@tanstack/react-query';
 
 import {createEventViewQuery} from '../../queries/eventQueries';
-import type {ErrorHandler} from '../../refusals/showErrorToast';
 import type {FieldSlipsView, FieldSlipView} from '../../services/generated/api';
 import {rotateSlip} from '../../services/slipService';
 import {
-  useOnlineMutation,
   type OnlineMutationResult,
+  useOnlineMutation,
 } from '../writes/useOnlineMutation';
 
+/** Shows no error toast, so the caller must render `error`. */
 export function useRotateSlip(
   eventId: string,
-  onError: ErrorHandler,
 ): OnlineMutationResult<FieldSlipView, string> {
   const queryClient = useQueryClient();
   return useOnlineMutation({
     mutationFn: rotateSlip,
-    onError,
+    onError: () => {},
     onSuccess: newSlip =>
       queryClient.setQueryData<FieldSlipsView>(
         createEventViewQuery(eventId, 'slips').queryKey,

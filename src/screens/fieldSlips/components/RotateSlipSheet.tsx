@@ -1,8 +1,10 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import {showToast} from '../../../components/ui/showToast';
 import {useRotateSlip} from '../../../hooks/slips/useRotateSlip';
+import {describeError} from '../../../refusals/describeError';
 
 interface Props {
   eventId: string;
@@ -18,10 +20,7 @@ export default function RotateSlipSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation('results');
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const rotateSlip = useRotateSlip(eventId, (_error, message) =>
-    setErrorMessage(message),
-  );
+  const rotateSlip = useRotateSlip(eventId);
 
   function handleSuccess(): void {
     showToast(t('slips.rotation.success', {field: fieldName}));
@@ -36,7 +35,7 @@ export default function RotateSlipSheet({
       confirmLabel={t('slips.rotation.confirm')}
       isDestructive
       isLoading={rotateSlip.isPending}
-      error={rotateSlip.isError ? errorMessage : undefined}
+      error={rotateSlip.error ? describeError(rotateSlip.error) : undefined}
       onConfirm={() => rotateSlip.mutate(fieldId, {onSuccess: handleSuccess})}
       onClose={onClose}
     />
