@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createEventView, createServer, EVENT_ID} from '../support/fixtures';
 import {renderApp} from '../support/renderApp';
@@ -77,4 +77,31 @@ test('shows a refused field name beside the input', async () => {
 
   expect(await screen.findByText(/already in use/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Field name')).toHaveDisplayValue('Field 2');
+});
+
+describe('unloading the page', () => {
+  test('is allowed while the form is unchanged', async () => {
+    const {services} = await renderSetup();
+
+    expect(services.blockUnload).not.toHaveBeenCalled();
+  });
+
+  test('is blocked by unsaved text in a sheet', async () => {
+    const {services} = await renderSetup();
+    fireEvent.press(screen.getByRole('button', {name: 'Edit Field 1'}));
+
+    fireEvent.changeText(await screen.findByLabelText('Field name'), 'North');
+
+    await waitFor(() => expect(services.blockUnload).toHaveBeenCalledTimes(1));
+  });
+
+  test('is allowed again after a save', async () => {
+    const {services} = await renderSetup();
+    const unblockUnload = jest.fn();
+    jest.mocked(services.blockUnload).mockReturnValue(unblockUnload);
+
+    await saveCity('Round Rock');
+
+    await waitFor(() => expect(unblockUnload).toHaveBeenCalledTimes(1));
+  });
 });

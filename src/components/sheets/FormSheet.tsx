@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useFormState, type Control, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useBlockUnload} from '../../hooks/ui/useBlockUnload';
 import {useSheetDismissal} from '../../hooks/ui/useSheetDismissal';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
@@ -34,11 +35,13 @@ export default function FormSheet<Values extends FieldValues, Output>({
   const {t} = useTranslation();
   const {dirtyFields, errors} = useFormState({control});
   const errorMessage = error ?? errors.root?.message;
+  const hasUnsavedChanges = Object.keys(dirtyFields).length > 0;
   const dismissal = useSheetDismissal();
+  useBlockUnload(hasUnsavedChanges);
   return (
     <Sheet
       isOpen
-      hasUnsavedChanges={Object.keys(dirtyFields).length > 0}
+      hasUnsavedChanges={hasUnsavedChanges}
       dismissal={dismissal}
       {...sheetProps}>
       {children}

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
 import DiscardChangesSheet from '../../components/sheets/DiscardChangesSheet';
+import {useBlockUnload} from './useBlockUnload';
 
 interface UnsavedChangesGuard {
   /** The confirmation sheet, which the screen must render. */
@@ -13,7 +14,7 @@ interface UnsavedChangesGuard {
   leaveScreen: (navigate?: () => void) => void;
 }
 
-/** Asks for confirmation before the screen is removed while `hasUnsavedChanges` is true. */
+/** Asks for confirmation before the screen is removed or the page is unloaded while `hasUnsavedChanges` is true. */
 export function useUnsavedChangesGuard(
   hasUnsavedChanges: boolean,
 ): UnsavedChangesGuard {
@@ -21,6 +22,7 @@ export function useUnsavedChangesGuard(
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isBypassedRef = useRef(false);
 
+  useBlockUnload(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, ({data}) => {
     if (isBypassedRef.current) {
       navigation.dispatch(data.action);
