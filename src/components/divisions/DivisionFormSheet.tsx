@@ -11,7 +11,7 @@ import {createSheetErrorHandler} from '../../refusals/createSheetErrorHandler';
 import type {DivisionView, EventView} from '../../services/generated/api';
 import {createId} from '../../utils/createId';
 import {findChanges} from '../../utils/findChanges';
-import {SPORTS} from '../../utils/sports';
+import {listSportOptions} from '../../utils/sports';
 import {divisionSchema} from '../../utils/validation/setupSchemas';
 import type {DivisionDetails} from '../../writes/definitions/divisionWrites';
 import FormNumberField from '../form/FormNumberField';
@@ -124,10 +124,7 @@ export default function DivisionFormSheet({
         control={control}
         name="sport"
         label={t('division.sport')}
-        options={SPORTS.map(value => ({
-          value,
-          label: t(`common:sports.${value}`),
-        }))}
+        options={listSportOptions()}
       />
       <FormSelectField
         control={control}

@@ -1,5 +1,6 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
+import {useFontScale} from '../../theme/useFontScale';
 
 /** Fits one long word at 100% text size. */
 const MIN_CONTENT_WIDTH = 104;
@@ -10,7 +11,7 @@ interface Props extends PropsWithChildren {
 
 /** A row whose control moves to its own line when the content would become too narrow. */
 export default function ControlRow({control, children}: Props): ReactElement {
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2">
       <View

@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {z} from 'zod';
+import {createTextSchema} from './textSchema';
 
 const MAX_TEXT_LENGTH = 200;
 
@@ -38,11 +39,7 @@ export const runRuleSchema = z.object({
 });
 
 export const extraInningsSchema = z.object({
-  text: z
-    .string()
-    .trim()
-    .min(1, {error: () => t('rules:valueForm.textRequired')})
-    .max(MAX_TEXT_LENGTH, {
-      error: () => t('rules:valueForm.textTooLong', {maximum: MAX_TEXT_LENGTH}),
-    }),
+  text: createTextSchema(MAX_TEXT_LENGTH).min(1, {
+    error: () => t('rules:valueForm.textRequired'),
+  }),
 });

@@ -4,6 +4,7 @@ import TeamMonogram from '../../../components/teams/TeamMonogram';
 import Divider from '../../../components/ui/Divider';
 import ListRow from '../../../components/ui/ListRow';
 import type {Team} from '../../../services/generated/api';
+import {useIsLargeText} from '../../../theme/useIsLargeText';
 import {joinClasses} from '../../../utils/joinClasses';
 import {joinDetails} from '../../../utils/joinDetails';
 import type {DragControls} from '../hooks/useTeamDrag';
@@ -22,6 +23,7 @@ function PoolTeamRow({
   isDragged,
   onPress,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View className="pr-2.5">
       <Divider />
@@ -33,7 +35,7 @@ function PoolTeamRow({
         <ListRow
           title={team.name}
           subtitle={joinDetails(team.club, team.city)}
-          leading={<TeamMonogram teamName={team.name} />}
+          leading={!isLargeText && <TeamMonogram teamName={team.name} />}
           trailing={
             dragControls && <DragHandle team={team} controls={dragControls} />
           }

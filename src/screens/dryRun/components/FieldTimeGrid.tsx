@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View, useWindowDimensions} from 'react-native';
-
+import {ScrollView, View} from 'react-native';
 import Text from '../../../components/ui/Text';
 import Touchable from '../../../components/ui/Touchable';
 import type {EventView, Field} from '../../../services/generated/api';
 import {getPaletteClass} from '../../../theme/monogram';
+import {useFontScale} from '../../../theme/useFontScale';
 import type {EventNames} from '../../../utils/eventLookup';
 import {groupBy} from '../../../utils/groupBy';
 import {joinClasses} from '../../../utils/joinClasses';
@@ -35,7 +35,7 @@ export default function FieldTimeGrid({
   onFieldPress,
 }: Props): ReactElement {
   const {t} = useTranslation('scheduling');
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   const rowHeight = ROW_HEIGHT * Math.max(1, fontScale);
   const cellsByField = groupBy(grid.cells, cell => cell.game.fieldId);
 

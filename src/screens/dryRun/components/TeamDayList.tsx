@@ -1,6 +1,5 @@
 import {Fragment, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-
 import Sheet from '../../../components/sheets/Sheet';
 import TeamMonogram from '../../../components/teams/TeamMonogram';
 import ListRow from '../../../components/ui/ListRow';
@@ -8,6 +7,7 @@ import SectionHeader from '../../../components/ui/SectionHeader';
 import Tag from '../../../components/ui/Tag';
 import Text from '../../../components/ui/Text';
 import type {EventView, Team, TeamDay} from '../../../services/generated/api';
+import {useIsLargeText} from '../../../theme/useIsLargeText';
 import {formatDate} from '../../../utils/dateFormat';
 import type {EventLookup} from '../../../utils/eventLookup';
 import {groupBy} from '../../../utils/groupBy';
@@ -29,6 +29,7 @@ export default function TeamDayList({
   lookup,
 }: Props): ReactElement | null {
   const {t} = useTranslation('scheduling');
+  const isLargeText = useIsLargeText();
   const [selectedDivisionId, setSelectedDivisionId] = useState<string>();
   const [openTeam, setOpenTeam] = useState<Team>();
   const daysByTeam = groupBy(teamDays, day => day.teamId);
@@ -63,7 +64,7 @@ export default function TeamDayList({
             }),
           ),
         )}
-        leading={<TeamMonogram teamName={team.name} />}
+        leading={!isLargeText && <TeamMonogram teamName={team.name} />}
         onPress={() => setOpenTeam(team)}
       />
     );

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-
+import FieldGrid from '../../../components/fields/FieldGrid';
 import FormNumberField from '../../../components/form/FormNumberField';
 import SectionHeader from '../../../components/ui/SectionHeader';
 import Text from '../../../components/ui/Text';
@@ -16,7 +15,7 @@ export default function FeesSection({form}: Props): ReactElement {
   return (
     <>
       <SectionHeader title={t('fees.title')} variant="title" />
-      <View className="flex-row gap-3">
+      <FieldGrid>
         {(['entry', 'gate'] as const).map(kind => (
           <FormNumberField
             key={kind}
@@ -26,10 +25,9 @@ export default function FeesSection({form}: Props): ReactElement {
             hint={t(`fees.${kind}Hint`)}
             prefix="$"
             allowsDecimals
-            className="flex-1"
           />
         ))}
-      </View>
+      </FieldGrid>
       <Text variant="caption" color="foreground-subtle">
         {t('fees.note')}
       </Text>

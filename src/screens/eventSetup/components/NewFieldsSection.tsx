@@ -1,13 +1,11 @@
 import type {ReactElement} from 'react';
 import {useFieldArray} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-
-import Stepper from '../../../components/fields/Stepper';
+import FieldGrid from '../../../components/fields/FieldGrid';
+import StepperRow from '../../../components/fields/StepperRow';
 import FormTextField from '../../../components/form/FormTextField';
 import DefaultValueLabel from '../../../components/rules/DefaultValueLabel';
-import ListCard from '../../../components/ui/ListCard';
-import ListRow from '../../../components/ui/ListRow';
+import Card from '../../../components/ui/Card';
 import SectionHeader from '../../../components/ui/SectionHeader';
 import {MAX_FIELD_COUNT} from '../../../utils/validation/eventSchemas';
 import {
@@ -48,21 +46,16 @@ export default function NewFieldsSection({form}: Props): ReactElement {
           />
         }
       />
-      <ListCard>
-        <ListRow
-          title={t('fields.count')}
-          trailing={
-            <Stepper
-              label={t('fields.count')}
-              value={fields.length}
-              minimum={1}
-              maximum={MAX_FIELD_COUNT}
-              onChange={changeFieldCount}
-            />
-          }
+      <Card hasPadding={false} className="px-4 py-2">
+        <StepperRow
+          label={t('fields.count')}
+          value={fields.length}
+          minimum={1}
+          maximum={MAX_FIELD_COUNT}
+          onChange={changeFieldCount}
         />
-      </ListCard>
-      <View className="flex-row flex-wrap justify-between gap-y-3">
+      </Card>
+      <FieldGrid>
         {fields.map((field, index) => (
           <FormTextField
             key={field.id}
@@ -71,10 +64,9 @@ export default function NewFieldsSection({form}: Props): ReactElement {
             label={t('fields.numberedLabel', {number: index + 1})}
             autoCapitalize="words"
             selectTextOnFocus
-            className="w-[48%]"
           />
         ))}
-      </View>
+      </FieldGrid>
     </>
   );
 }

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-
 import DateTimeField from '../../../components/fields/DateTimeField';
+import FieldGrid from '../../../components/fields/FieldGrid';
 import FormDateTimeField from '../../../components/form/FormDateTimeField';
 import FormNumberField from '../../../components/form/FormNumberField';
 import DefaultValueLabel from '../../../components/rules/DefaultValueLabel';
@@ -41,14 +40,13 @@ export default function ScheduleSection({form}: Props): ReactElement {
   return (
     <>
       <SectionHeader title={t('schedule.title')} variant="title" />
-      <View className="flex-row flex-wrap gap-3">
+      <FieldGrid minColumnWidth={192}>
         <DateTimeField
           mode="date"
           label={t('schedule.startDate')}
           value={startDate.field.value}
           error={startDate.fieldState.error?.message}
           onChange={changeStartDate}
-          className="grow basis-48"
         />
         <FormDateTimeField
           control={control}
@@ -56,10 +54,9 @@ export default function ScheduleSection({form}: Props): ReactElement {
           mode="date"
           label={t('schedule.endDate')}
           minimumDate={values.startDate || undefined}
-          className="grow basis-48"
         />
-      </View>
-      <View className="flex-row flex-wrap gap-3">
+      </FieldGrid>
+      <FieldGrid minColumnWidth={160}>
         {(['dayStart', 'dayEnd'] as const).map(name => (
           <FormDateTimeField
             key={name}
@@ -68,10 +65,9 @@ export default function ScheduleSection({form}: Props): ReactElement {
             mode="time"
             label={t(`schedule.${name}`)}
             labelAccessory={renderSourceLabel(name)}
-            className="grow basis-40"
           />
         ))}
-      </View>
+      </FieldGrid>
       <FormNumberField
         control={control}
         name="maxHoursPerDay"

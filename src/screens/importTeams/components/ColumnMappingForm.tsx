@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import FieldGrid from '../../../components/fields/FieldGrid';
 import type {Option} from '../../../components/fields/OptionRow';
 import SelectField from '../../../components/fields/SelectField';
 import Button from '../../../components/ui/Button';
@@ -57,7 +57,7 @@ export default function ColumnMappingForm({
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
+      <FieldGrid>
         {COLUMN_ROLES.map(role => (
           <SelectField
             key={role}
@@ -74,10 +74,9 @@ export default function ColumnMappingForm({
                 : undefined
             }
             onChange={index => mapColumn(role, index)}
-            className="grow basis-[45%]"
           />
         ))}
-      </View>
+      </FieldGrid>
       <Button
         label={t('columns.confirm')}
         isLoading={isSaving}

@@ -9,6 +9,7 @@ import IconButton from '../../../components/ui/IconButton';
 import Tag from '../../../components/ui/Tag';
 import Text from '../../../components/ui/Text';
 import type {ImportRow, RowChoice} from '../../../services/generated/api';
+import {useIsLargeText} from '../../../theme/useIsLargeText';
 import {joinClasses} from '../../../utils/joinClasses';
 import {joinDetails} from '../../../utils/joinDetails';
 
@@ -27,6 +28,7 @@ export default function PreviewRow({
   onChoose,
 }: Props): ReactElement {
   const {t} = useTranslation('import');
+  const isLargeText = useIsLargeText();
   const {lineNumber, name, errors} = row;
   const isIncluded = errors.length === 0;
   const toggleRow = (): void => onChoose({lineNumber, isIncluded: !isIncluded});
@@ -40,7 +42,7 @@ export default function PreviewRow({
       )}>
       {!isFirst && <Divider />}
       <View className="min-h-14 flex-row items-center gap-3 py-2.5">
-        <TeamMonogram teamName={name || undefined} />
+        {!isLargeText && <TeamMonogram teamName={name || undefined} />}
         <View accessible className="flex-1">
           <Text
             variant="headline"

@@ -1,6 +1,5 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-
 import OptionRow from '../../../components/fields/OptionRow';
 import SearchField from '../../../components/fields/SearchField';
 import SegmentedControl from '../../../components/fields/SegmentedControl';
@@ -18,7 +17,7 @@ import type {
 } from '../../../services/generated/api';
 import {normalizeSearchText} from '../../../utils/normalizeSearchText';
 import {formatPresetName} from '../../../utils/rules/formatCitation';
-import {SPORTS} from '../../../utils/sports';
+import {listSportOptions} from '../../../utils/sports';
 import LiveStandingsWarning from './LiveStandingsWarning';
 import PresetList from './PresetList';
 
@@ -89,10 +88,7 @@ export default function PresetPicker({
         {!division && (
           <SegmentedControl
             label={t('select.sport')}
-            options={SPORTS.map(value => ({
-              value,
-              label: t(`common:sports.${value}`),
-            }))}
+            options={listSportOptions()}
             value={sport}
             onChange={setSport}
           />

@@ -2,8 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-
+import FieldGrid from '../../../components/fields/FieldGrid';
 import FormNumberField from '../../../components/form/FormNumberField';
 import FormSheet from '../../../components/sheets/FormSheet';
 import Text from '../../../components/ui/Text';
@@ -46,17 +45,16 @@ export default function RunRuleSheet({
   return (
     <FormSheet control={control} onSave={submitForm} {...sheetProps}>
       <Text>{t('valueForm.runRuleHint')}</Text>
-      <View className="flex-row flex-wrap gap-3">
+      <FieldGrid>
         {initialLeads.map((_, index) => (
           <FormNumberField
             key={index}
             control={control}
             name={`runLeads.${index}`}
             label={t('valueForm.runLead', {inning: index + 1})}
-            className="grow basis-2/5"
           />
         ))}
-      </View>
+      </FieldGrid>
     </FormSheet>
   );
 }
