@@ -15,6 +15,7 @@ import {
   EVENT_ID,
 } from '../support/fixtures';
 import {pressText} from '../support/pressText';
+import {createDatabaseWithWrites, createWrite} from '../support/queuedWrites';
 import {renderApp} from '../support/renderApp';
 
 const POOLS = [
@@ -182,6 +183,29 @@ test('a number of pool games can apply to every division', async () => {
       expected,
     ]),
   );
+});
+
+test('Edit on a refused number of pool games prefills its sheet', async () => {
+  const input = {
+    divisionId: 'division-1',
+    changes: {poolGameCount: 3},
+    previous: {poolGameCount: null},
+  };
+  const database = await createDatabaseWithWrites([
+    {
+      ...createWrite('updateDivision', input, 'Change 12U'),
+      refusal: {code: 'stale_write'},
+    },
+  ]);
+  await renderApp('/manage/unsent', {
+    server: createServer(),
+    isSignedIn: true,
+    services: {database},
+  });
+
+  await pressText('Edit');
+
+  expect(await screen.findByLabelText('Games per team')).toHaveTextContent('3');
 });
 
 test('a refused deletion names the game that depends on the pool', async () => {

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {containerRef} from '../../src/navigation/containerRef';
 import type {DryRunView, EventView} from '../../src/services/generated/api';
@@ -8,6 +8,7 @@ import {
   createServer,
   EVENT_ID,
 } from '../support/fixtures';
+import {pressButton} from '../support/pressButton';
 import {renderApp} from '../support/renderApp';
 
 const SECOND_GAME = createGameView({
@@ -58,10 +59,6 @@ function createDryRunServer(dryRun = DRY_RUN, event: Partial<EventView> = {}) {
 
 function renderDryRun(server = createDryRunServer()) {
   return renderApp(`/manage/${EVENT_ID}/dry-run`, {server, isSignedIn: true});
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function openConstraints() {

@@ -3,11 +3,20 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import type {InMemoryServer} from '../../dev/InMemoryServer';
 import type {SchedulingConstraints} from '../../src/services/generated/api';
 import {createServer, EVENT_ID} from '../support/fixtures';
+import {pressButton} from '../support/pressButton';
+import {createDatabaseWithWrites, createWrite} from '../support/queuedWrites';
 import {renderApp} from '../support/renderApp';
 
 const UPDATE_ROUTE = 'PATCH /events/:id/constraints';
+const PERIOD = {date: '2027-06-12', start: '08:00', end: '09:00'};
+const VENUE_CLOSURES = [
+  {fieldId: 'field-1', period: PERIOD},
+  {fieldId: 'field-2', period: PERIOD},
+];
 
-function renderConstraints(overrides: Partial<SchedulingConstraints> = {}) {
+function createConstraintsServer(
+  overrides: Partial<SchedulingConstraints> = {},
+) {
   const view = {
     revision: 1,
     constraints: {
@@ -22,10 +31,35 @@ function renderConstraints(overrides: Partial<SchedulingConstraints> = {}) {
   };
   const server = createServer({}, {constraints: view});
   server.setResponse(UPDATE_ROUTE, view);
+  return server;
+}
+
+function renderConstraints(overrides?: Partial<SchedulingConstraints>) {
   return renderApp(`/manage/${EVENT_ID}/constraints`, {
-    server,
+    server: createConstraintsServer(overrides),
     isSignedIn: true,
   });
+}
+
+/** Presses Edit on a write that the server refused as stale. */
+async function editRefusedWrite(
+  type: string,
+  input: object,
+  server = createConstraintsServer(),
+) {
+  const database = await createDatabaseWithWrites([
+    {
+      ...createWrite(type, input, 'Change a limit'),
+      refusal: {code: 'stale_write'},
+    },
+  ]);
+  await renderApp('/manage/unsent', {
+    server,
+    isSignedIn: true,
+    services: {database},
+  });
+  await pressButton('Edit');
+  return server;
 }
 
 async function pressControl(role: string, name: string | RegExp) {
@@ -33,7 +67,7 @@ async function pressControl(role: string, name: string | RegExp) {
 }
 
 async function selectOption(label: string, option: string) {
-  await pressControl('button', `${label}, Choose`);
+  await pressButton(`${label}, Choose`);
   await pressControl('radio', option);
 }
 
@@ -50,7 +84,7 @@ async function expectRequestBody(
 test('saves the number of games in a row with the value that it replaces', async () => {
   const {server} = await renderConstraints();
 
-  await pressControl('button', 'Decrease Pool games in a row');
+  await pressButton('Decrease Pool games in a row');
 
   await expectRequestBody(server, {
     maxConsecutiveGames: 1,
@@ -61,9 +95,9 @@ test('saves the number of games in a row with the value that it replaces', async
 test('saves the pool days', async () => {
   const {server} = await renderConstraints();
 
-  await pressControl('button', /Pool days/);
+  await pressButton(/Pool days/);
   await pressControl('checkbox', 'Sat, Jun 12');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   await expectRequestBody(server, {poolDates: ['2027-06-12']});
 });
@@ -71,9 +105,9 @@ test('saves the pool days', async () => {
 test('saves the fields of a division', async () => {
   const {server} = await renderConstraints();
 
-  await pressControl('button', /12U/);
+  await pressButton(/12U/);
   await pressControl('checkbox', 'Field 2');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   await expectRequestBody(
     server,
@@ -84,28 +118,36 @@ test('saves the fields of a division', async () => {
 
 test('a closure of all fields is saved once per field', async () => {
   const {server} = await renderConstraints();
-  const period = {date: '2027-06-12', start: '08:00', end: '09:00'};
 
-  await pressControl('button', /Close a field/);
+  await pressButton(/Close a field/);
   await selectOption('Field', 'All fields');
   fireEvent.changeText(screen.getByLabelText('Until'), '09:00');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
-  await expectRequestBody(server, {
-    fieldClosures: [
-      {fieldId: 'field-1', period},
-      {fieldId: 'field-2', period},
-    ],
+  await expectRequestBody(server, {fieldClosures: VENUE_CLOSURES});
+});
+
+test('a closure of all fields is removed with one press', async () => {
+  const otherClosure = {
+    fieldId: 'field-1',
+    period: {...PERIOD, date: '2027-06-13'},
+  };
+  const {server} = await renderConstraints({
+    fieldClosures: [...VENUE_CLOSURES, otherClosure],
   });
+
+  await pressButton(/^Remove All fields/);
+
+  await expectRequestBody(server, {fieldClosures: [otherClosure]});
 });
 
 test('a period that ends before it starts shows an error', async () => {
   await renderConstraints();
 
-  await pressControl('button', /Block a time for a team/);
+  await pressButton(/Block a time for a team/);
   await selectOption('Team', 'Hawks (12U)');
   fireEvent.changeText(screen.getByLabelText('Until'), '07:00');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(
     await screen.findByText('The end must come after the start.'),
@@ -115,10 +157,10 @@ test('a period that ends before it starts shows an error', async () => {
 test('a link needs two different teams', async () => {
   await renderConstraints();
 
-  await pressControl('button', /Link teams/);
+  await pressButton(/Link teams/);
   await selectOption('Team 1', 'Hawks (12U)');
   await selectOption('Team 2', 'Hawks (12U)');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(
     await screen.findByText('Choose at least two different teams.'),
@@ -132,11 +174,67 @@ test('a link removed offline leaves the list', async () => {
   await screen.findByText('Hawks (12U) + Owls (12U)');
   await setOnline(false);
 
-  await pressControl('button', /Remove Hawks/);
+  await pressButton(/Remove Hawks/);
 
   await waitFor(() =>
     expect(
       screen.queryByText('Hawks (12U) + Owls (12U)'),
     ).not.toBeOnTheScreen(),
   );
+});
+
+test('Done returns to the dashboard', async () => {
+  await renderConstraints();
+
+  await pressButton('Done');
+
+  expect(await screen.findByText('Public page')).toBeOnTheScreen();
+});
+
+describe('Edit on a refused write', () => {
+  test.each([
+    ['poolDates', ['2027-06-12']],
+    ['fieldClosures', VENUE_CLOSURES],
+    ['teamLinks', [{teamIds: ['hawks', 'owls']}]],
+    ['teamUnavailabilities', [{teamId: 'hawks', period: PERIOD}]],
+  ])('prefills the sheet of %s', async (key, value) => {
+    const server = await editRefusedWrite('updateConstraints', {
+      changes: {[key]: value},
+      previous: {[key]: []},
+    });
+
+    await pressButton('Save');
+
+    await expectRequestBody(server, {[key]: value});
+  });
+
+  test('prefills the fields of a division', async () => {
+    const server = await editRefusedWrite('updateDivision', {
+      divisionId: 'division-1',
+      changes: {fieldIds: ['field-2']},
+      previous: {fieldIds: []},
+    });
+
+    await pressButton('Save');
+
+    await expectRequestBody(
+      server,
+      {fieldIds: ['field-2']},
+      'PATCH /divisions/:id',
+    );
+  });
+
+  test('keeps an item that another device added', async () => {
+    const storedLink = {teamIds: ['foxes', 'bears']};
+    const refusedLink = {teamIds: ['hawks', 'owls']};
+    const server = await editRefusedWrite(
+      'updateConstraints',
+      {changes: {teamLinks: [refusedLink]}, previous: {teamLinks: []}},
+      createConstraintsServer({teamLinks: [storedLink]}),
+    );
+
+    await pressButton('Save');
+
+    await expectRequestBody(server, {teamLinks: [storedLink, refusedLink]});
+  });
 });

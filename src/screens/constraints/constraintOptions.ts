@@ -20,10 +20,12 @@ export function listFieldOptions(event: EventView): Option<string>[] {
 
 export function listTeamOptions(event: EventView): Option<string>[] {
   const names = createEventNames(event);
-  return event.teams.map(({id}) => ({
-    value: id,
-    label: formatTeamWithDivision(id, names),
-  }));
+  return event.teams
+    .filter(team => !team.isWithdrawn)
+    .map(({id}) => ({
+      value: id,
+      label: formatTeamWithDivision(id, names),
+    }));
 }
 
 /** A club often enters teams of one name in several divisions. */

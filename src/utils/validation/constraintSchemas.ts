@@ -16,3 +16,15 @@ export const periodSchema = z
     path: ['end'],
     error: () => t('errors:endBeforeStart'),
   });
+
+export type PeriodFormValues = z.infer<typeof periodSchema>;
+
+/** `teamIds` has one item per select field, empty while no team is chosen. */
+export const teamLinkSchema = z.object({
+  teamIds: z
+    .array(z.string())
+    .transform(teamIds => [...new Set(teamIds)].filter(Boolean))
+    .refine(teamIds => teamIds.length >= 2, {
+      error: () => t('scheduling:constraints.links.error'),
+    }),
+});

@@ -69,7 +69,10 @@ export const divisionWrites = {
         divisions: updateItem(event.divisions, divisionId, changes),
       }),
     },
-    getEditRoute: getDivisionsRoute,
+    getEditRoute: (input, eventId) =>
+      input.changes.fieldIds
+        ? {name: 'SchedulingConstraints', params: {eventId}}
+        : getDivisionsRoute(input, eventId),
   }),
 
   deleteDivision: defineWrite<{divisionId: string}>({

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-
+import ControlRow from '../../../components/fields/ControlRow';
 import Stepper from '../../../components/fields/Stepper';
 import DefaultValueLabel from '../../../components/rules/DefaultValueLabel';
 import Card from '../../../components/ui/Card';
@@ -20,24 +20,28 @@ export default function ConsecutiveGamesSection({
   return (
     <Card className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="headline">{t('constraints.consecutive.title')}</Text>
+        <Text variant="headline" className="max-w-full">
+          {t('constraints.consecutive.title')}
+        </Text>
         <DefaultValueLabel
           value={gameCount}
           defaultValue={DEFAULT_GAME_COUNT}
         />
       </View>
-      <View className="flex-row items-center gap-3">
-        <Text variant="caption" color="foreground-subtle" className="flex-1">
+      <ControlRow
+        control={
+          <Stepper
+            label={t('constraints.consecutive.title')}
+            value={gameCount}
+            minimum={1}
+            maximum={MAX_GAME_COUNT}
+            onChange={maxConsecutiveGames => onChange({maxConsecutiveGames})}
+          />
+        }>
+        <Text variant="caption" color="foreground-subtle">
           {t('constraints.consecutive.hint')}
         </Text>
-        <Stepper
-          label={t('constraints.consecutive.title')}
-          value={gameCount}
-          minimum={1}
-          maximum={MAX_GAME_COUNT}
-          onChange={maxConsecutiveGames => onChange({maxConsecutiveGames})}
-        />
-      </View>
+      </ControlRow>
     </Card>
   );
 }

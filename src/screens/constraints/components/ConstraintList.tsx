@@ -15,6 +15,8 @@ interface Props<Item> {
   describeItem: (item: Item) => {title: string; subtitle?: string};
   /** Receives the remaining items. */
   onRemove: (items: Item[]) => void;
+  /** Opens the add sheet on mount. */
+  isInitiallyAdding: boolean;
   renderAddSheet: (closeSheet: () => void) => ReactElement;
 }
 
@@ -24,10 +26,11 @@ export default function ConstraintList<Item>({
   items,
   describeItem,
   onRemove,
+  isInitiallyAdding,
   renderAddSheet,
 }: Props<Item>): ReactElement {
   const {t} = useTranslation('scheduling');
-  const [isAdding, setIsAdding] = useState(false);
+  const [isAdding, setIsAdding] = useState(isInitiallyAdding);
   return (
     <>
       <SectionHeader title={t(`constraints.${kind}.title`)} />

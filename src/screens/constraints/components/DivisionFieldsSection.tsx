@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-
 import ListCard from '../../../components/ui/ListCard';
 import ListRow from '../../../components/ui/ListRow';
 import SectionHeader from '../../../components/ui/SectionHeader';
 import {useEventNames} from '../../../hooks/events/useEventNames';
 import {useQueuedWrite} from '../../../hooks/writes/useQueuedWrite';
+import {useRefusedInput} from '../../../hooks/writes/useRefusedInput';
 import type {DivisionView, EventView} from '../../../services/generated/api';
 import {findChanges} from '../../../utils/findChanges';
 import {listFieldOptions} from '../constraintOptions';
@@ -18,7 +18,12 @@ interface Props {
 export default function DivisionFieldsSection({event}: Props): ReactElement {
   const {t} = useTranslation('scheduling');
   const names = useEventNames(event.id);
-  const [openDivision, setOpenDivision] = useState<DivisionView>();
+  const refusedInput = useRefusedInput('updateDivision');
+  const getRefusedFieldIds = ({id}: DivisionView): string[] | undefined =>
+    id === refusedInput?.divisionId ? refusedInput.changes.fieldIds : undefined;
+  const [openDivision, setOpenDivision] = useState(
+    event.divisions.find(getRefusedFieldIds),
+  );
   const updateDivision = useQueuedWrite('updateDivision', event.id, {
     onError: () => {},
   });
@@ -46,7 +51,9 @@ export default function DivisionFieldsSection({event}: Props): ReactElement {
           })}
           subtitle={t('constraints.fields.hint')}
           options={listFieldOptions(event)}
-          initialValues={openDivision.fieldIds}
+          initialValues={
+            getRefusedFieldIds(openDivision) ?? openDivision.fieldIds
+          }
           onSave={fieldIds =>
             updateDivision.mutateAsync({
               divisionId: openDivision.id,

@@ -1,15 +1,18 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-
 import {useEventNames} from '../../../hooks/events/useEventNames';
-import type {Period} from '../../../services/generated/api';
+import type {PeriodFormValues} from '../../../utils/validation/constraintSchemas';
 import {listFieldOptions} from '../constraintOptions';
 import type {ConstraintSectionProps} from '../ConstraintSectionProps';
+import {
+  ALL_FIELDS_ID,
+  collapseClosures,
+  expandClosures,
+} from '../fieldClosures';
 import {formatPeriod} from '../formatPeriod';
+import {useRefusedAdditions} from '../useRefusedAdditions';
 import ConstraintList from './ConstraintList';
 import PeriodSheet from './PeriodSheet';
-
-const ALL_FIELDS = 'all';
 
 export default function FieldClosuresSection({
   event,
@@ -19,32 +22,55 @@ export default function FieldClosuresSection({
 }: ConstraintSectionProps): ReactElement {
   const {t} = useTranslation('scheduling');
   const names = useEventNames(event.id);
+  const {fields} = event.venue;
+  const closures = collapseClosures(constraints.fieldClosures, fields);
+  const [refusedClosure] = collapseClosures(
+    useRefusedAdditions('fieldClosures'),
+    fields,
+  );
 
-  function addClosures(subjectId: string, period: Period): Promise<unknown> {
-    const closures = event.venue.fields
-      .filter(({id}) => subjectId === ALL_FIELDS || subjectId === id)
-      .map(({id}) => ({fieldId: id, period}));
-    return onSave({fieldClosures: [...constraints.fieldClosures, ...closures]});
+  function addClosure({
+    subjectId: fieldId,
+    ...period
+  }: PeriodFormValues): Promise<unknown> {
+    return onSave({
+      fieldClosures: [
+        ...constraints.fieldClosures,
+        ...expandClosures([{fieldId, period}], fields),
+      ],
+    });
   }
 
   return (
     <ConstraintList
       kind="closures"
-      items={constraints.fieldClosures}
+      items={closures}
       describeItem={({fieldId, period}) => ({
-        title: names.getFieldName(fieldId),
+        title:
+          fieldId === ALL_FIELDS_ID
+            ? t('constraints.fields.all')
+            : names.getFieldName(fieldId),
         subtitle: formatPeriod(period),
       })}
-      onRemove={fieldClosures => onChange({fieldClosures})}
+      onRemove={remaining =>
+        onChange({fieldClosures: expandClosures(remaining, fields)})
+      }
+      isInitiallyAdding={refusedClosure !== undefined}
       renderAddSheet={closeSheet => (
         <PeriodSheet
           kind="closures"
           event={event}
           subjectOptions={[
-            {value: ALL_FIELDS, label: t('constraints.fields.all')},
+            {value: ALL_FIELDS_ID, label: t('constraints.fields.all')},
             ...listFieldOptions(event),
           ]}
-          onSave={({subjectId, ...period}) => addClosures(subjectId, period)}
+          initialValues={
+            refusedClosure && {
+              subjectId: refusedClosure.fieldId,
+              ...refusedClosure.period,
+            }
+          }
+          onSave={addClosure}
           onClose={closeSheet}
         />
       )}

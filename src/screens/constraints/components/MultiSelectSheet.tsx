@@ -1,11 +1,9 @@
-import {useMutation} from '@tanstack/react-query';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
+import {useController, useForm} from 'react-hook-form';
 import {View} from 'react-native';
-
 import type {Option} from '../../../components/fields/OptionRow';
-import Sheet from '../../../components/sheets/Sheet';
 import Chip from '../../../components/ui/Chip';
-import SaveButton from './SaveButton';
+import ConstraintFormSheet from './ConstraintFormSheet';
 
 interface Props {
   title: string;
@@ -23,25 +21,24 @@ export default function MultiSelectSheet({
   onSave,
   ...sheetProps
 }: Props): ReactElement {
-  const mutation = useMutation({
-    mutationFn: onSave,
-    onSuccess: sheetProps.onClose,
-  });
-  const [editedValues, setEditedValues] = useState<string[]>();
-  const values = editedValues ?? initialValues;
+  const form = useForm({defaultValues: {values: initialValues}});
+  const {field} = useController({control: form.control, name: 'values'});
+  const isSelected = (value: string): boolean => field.value.includes(value);
 
   function toggleValue(toggledValue: string): void {
-    setEditedValues(
+    field.onChange(
       options
         .map(option => option.value)
-        .filter(value => values.includes(value) !== (value === toggledValue)),
+        .filter(value =>
+          value === toggledValue ? !isSelected(value) : isSelected(value),
+        ),
     );
   }
 
   return (
-    <Sheet
-      isOpen
-      hasUnsavedChanges={editedValues !== undefined}
+    <ConstraintFormSheet
+      form={form}
+      onSave={({values}) => onSave(values)}
       {...sheetProps}>
       <View className="flex-row flex-wrap gap-2">
         {options.map(({value, label}) => (
@@ -49,12 +46,11 @@ export default function MultiSelectSheet({
             key={value}
             kind="toggle"
             label={label}
-            isSelected={values.includes(value)}
+            isSelected={isSelected(value)}
             onPress={() => toggleValue(value)}
           />
         ))}
       </View>
-      <SaveButton mutation={mutation} onPress={() => mutation.mutate(values)} />
-    </Sheet>
+    </ConstraintFormSheet>
   );
 }

@@ -1,25 +1,27 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-
+import FieldGrid from '../../../components/fields/FieldGrid';
 import type {Option} from '../../../components/fields/OptionRow';
 import FormDateTimeField from '../../../components/form/FormDateTimeField';
 import FormSelectField from '../../../components/form/FormSelectField';
-import Sheet from '../../../components/sheets/Sheet';
-import type {EventView, Period} from '../../../services/generated/api';
-import {periodSchema} from '../../../utils/validation/constraintSchemas';
+import type {EventView} from '../../../services/generated/api';
+import {
+  periodSchema,
+  type PeriodFormValues,
+} from '../../../utils/validation/constraintSchemas';
 import {listDateOptions} from '../constraintOptions';
-import SaveButton from './SaveButton';
+import ConstraintFormSheet from './ConstraintFormSheet';
 
 interface Props {
   kind: 'closures' | 'unavailabilities';
   event: EventView;
   /** The fields or teams to which the period can apply. */
   subjectOptions: Option<string>[];
-  onSave: (values: Period & {subjectId: string}) => Promise<unknown>;
+  /** Undefined starts with the whole first day and no subject. */
+  initialValues: PeriodFormValues | undefined;
+  onSave: (values: PeriodFormValues) => Promise<unknown>;
   onClose: () => void;
 }
 
@@ -27,26 +29,25 @@ export default function PeriodSheet({
   kind,
   event,
   subjectOptions,
-  onSave,
-  onClose,
+  initialValues,
+  ...sheetProps
 }: Props): ReactElement {
   const {t} = useTranslation('scheduling');
-  const mutation = useMutation({mutationFn: onSave, onSuccess: onClose});
-  const {control, formState, handleSubmit} = useForm({
+  const form = useForm({
     resolver: zodResolver(periodSchema),
-    defaultValues: {
+    defaultValues: initialValues ?? {
       subjectId: '',
       date: event.startDate,
       start: event.dayStart,
       end: event.dayEnd,
     },
   });
+  const {control} = form;
   return (
-    <Sheet
-      isOpen
+    <ConstraintFormSheet
       title={t(`constraints.${kind}.add`)}
-      hasUnsavedChanges={formState.isDirty}
-      onClose={onClose}>
+      form={form}
+      {...sheetProps}>
       <FormSelectField
         control={control}
         name="subjectId"
@@ -59,7 +60,7 @@ export default function PeriodSheet({
         label={t('constraints.period.date')}
         options={listDateOptions(event)}
       />
-      <View className="flex-row flex-wrap gap-3">
+      <FieldGrid>
         {(['start', 'end'] as const).map(name => (
           <FormDateTimeField
             key={name}
@@ -67,14 +68,9 @@ export default function PeriodSheet({
             name={name}
             mode="time"
             label={t(`constraints.period.${name}`)}
-            className="grow basis-32"
           />
         ))}
-      </View>
-      <SaveButton
-        mutation={mutation}
-        onPress={handleSubmit(values => mutation.mutate(values))}
-      />
-    </Sheet>
+      </FieldGrid>
+    </ConstraintFormSheet>
   );
 }

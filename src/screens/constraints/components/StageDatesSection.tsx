@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-
 import ListCard from '../../../components/ui/ListCard';
 import ListRow from '../../../components/ui/ListRow';
 import SectionHeader from '../../../components/ui/SectionHeader';
+import {useRefusedInput} from '../../../hooks/writes/useRefusedInput';
 import {formatDate} from '../../../utils/dateFormat';
 import {joinDetails} from '../../../utils/joinDetails';
 import {listDateOptions} from '../constraintOptions';
@@ -18,7 +18,10 @@ export default function StageDatesSection({
   onSave,
 }: ConstraintSectionProps): ReactElement {
   const {t} = useTranslation('scheduling');
-  const [openKey, setOpenKey] = useState<(typeof STAGE_KEYS)[number]>();
+  const refusedChanges = useRefusedInput('updateConstraints')?.changes;
+  const [openKey, setOpenKey] = useState(
+    STAGE_KEYS.find(key => refusedChanges?.[key]),
+  );
   return (
     <>
       <SectionHeader title={t('constraints.days.title')} />
@@ -41,7 +44,7 @@ export default function StageDatesSection({
           title={t(`constraints.days.${openKey}`)}
           subtitle={t('constraints.days.hint')}
           options={listDateOptions(event)}
-          initialValues={constraints[openKey]}
+          initialValues={refusedChanges?.[openKey] ?? constraints[openKey]}
           onSave={dates => onSave({[openKey]: dates})}
           onClose={() => setOpenKey(undefined)}
         />

@@ -1,81 +1,70 @@
-import {useMutation} from '@tanstack/react-query';
-import {useState, type ReactElement} from 'react';
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactElement} from 'react';
+import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-
+import FieldError from '../../../components/fields/FieldError';
 import type {Option} from '../../../components/fields/OptionRow';
 import SelectField from '../../../components/fields/SelectField';
-import Sheet from '../../../components/sheets/Sheet';
 import Button from '../../../components/ui/Button';
-import SaveButton from './SaveButton';
+import type {TeamLink} from '../../../services/generated/api';
+import {teamLinkSchema} from '../../../utils/validation/constraintSchemas';
+import ConstraintFormSheet from './ConstraintFormSheet';
 
 const MAX_TEAM_COUNT = 8;
 
 interface Props {
   teamOptions: Option<string>[];
-  onSave: (teamIds: string[]) => Promise<unknown>;
+  initialLink: TeamLink | undefined;
+  onSave: (link: TeamLink) => Promise<unknown>;
   onClose: () => void;
 }
 
 export default function TeamLinkSheet({
   teamOptions,
-  onSave,
-  onClose,
+  initialLink,
+  ...sheetProps
 }: Props): ReactElement {
   const {t} = useTranslation('scheduling');
-  const mutation = useMutation({mutationFn: onSave, onSuccess: onClose});
-  const [selections, setSelections] = useState<(string | undefined)[]>([
-    undefined,
-    undefined,
-  ]);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const teamIds = [...new Set(selections)].filter(
-    teamId => teamId !== undefined,
-  );
-  const isValid = teamIds.length >= 2;
+  const form = useForm({
+    resolver: zodResolver(teamLinkSchema),
+    defaultValues: initialLink ?? {teamIds: ['', '']},
+  });
+  const {field, fieldState} = useController({
+    control: form.control,
+    name: 'teamIds',
+  });
+  const teamIds = field.value;
 
-  function saveLink(): void {
-    setIsSubmitted(true);
-    if (isValid) {
-      mutation.mutate(teamIds);
-    }
+  function selectTeam(selectedIndex: number, selectedId: string): void {
+    field.onChange(
+      teamIds.map((id, index) => (index === selectedIndex ? selectedId : id)),
+    );
   }
 
   return (
-    <Sheet
-      isOpen
+    <ConstraintFormSheet
       title={t('constraints.links.add')}
       subtitle={t('constraints.links.note')}
-      hasUnsavedChanges={teamIds.length > 0}
-      onClose={onClose}>
-      {selections.map((selection, index) => (
+      form={form}
+      {...sheetProps}>
+      {teamIds.map((teamId, index) => (
         <SelectField
           key={index}
           label={t('constraints.links.team', {number: index + 1})}
           options={teamOptions}
-          value={selection}
-          error={
-            isSubmitted && !isValid && index === selections.length - 1
-              ? t('constraints.links.error')
-              : undefined
-          }
-          onChange={teamId =>
-            setSelections(
-              selections.map((other, otherIndex) =>
-                otherIndex === index ? teamId : other,
-              ),
-            )
-          }
+          value={teamId}
+          onChange={selectedId => selectTeam(index, selectedId)}
         />
       ))}
-      {selections.length < MAX_TEAM_COUNT && (
+      <FieldError message={fieldState.error?.message} />
+      {teamIds.length < MAX_TEAM_COUNT && (
         <Button
           label={t('constraints.links.addTeam')}
           variant="tonal"
           size="small"
-          onPress={() => setSelections([...selections, undefined])}
+          onPress={() => field.onChange([...teamIds, ''])}
         />
       )}
-      <SaveButton mutation={mutation} onPress={saveLink} />
-    </Sheet>
+    </ConstraintFormSheet>
   );
 }

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-
 import {useEventNames} from '../../../hooks/events/useEventNames';
 import {formatTeamWithDivision, listTeamOptions} from '../constraintOptions';
 import type {ConstraintSectionProps} from '../ConstraintSectionProps';
+import {useRefusedAdditions} from '../useRefusedAdditions';
 import ConstraintList from './ConstraintList';
 import TeamLinkSheet from './TeamLinkSheet';
 
@@ -13,6 +13,7 @@ export default function TeamLinksSection({
   onSave,
 }: ConstraintSectionProps): ReactElement {
   const names = useEventNames(event.id);
+  const [refusedLink] = useRefusedAdditions('teamLinks');
   return (
     <ConstraintList
       kind="links"
@@ -23,12 +24,12 @@ export default function TeamLinksSection({
           .join(' + '),
       })}
       onRemove={teamLinks => onChange({teamLinks})}
+      isInitiallyAdding={refusedLink !== undefined}
       renderAddSheet={closeSheet => (
         <TeamLinkSheet
           teamOptions={listTeamOptions(event)}
-          onSave={teamIds =>
-            onSave({teamLinks: [...constraints.teamLinks, {teamIds}]})
-          }
+          initialLink={refusedLink}
+          onSave={link => onSave({teamLinks: [...constraints.teamLinks, link]})}
           onClose={closeSheet}
         />
       )}

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-
 import {useEventNames} from '../../../hooks/events/useEventNames';
 import {formatTeamWithDivision, listTeamOptions} from '../constraintOptions';
 import type {ConstraintSectionProps} from '../ConstraintSectionProps';
 import {formatPeriod} from '../formatPeriod';
+import {useRefusedAdditions} from '../useRefusedAdditions';
 import ConstraintList from './ConstraintList';
 import PeriodSheet from './PeriodSheet';
 
@@ -15,6 +15,7 @@ export default function TeamUnavailabilitiesSection({
 }: ConstraintSectionProps): ReactElement {
   const names = useEventNames(event.id);
   const items = constraints.teamUnavailabilities;
+  const [refusedItem] = useRefusedAdditions('teamUnavailabilities');
   return (
     <ConstraintList
       kind="unavailabilities"
@@ -24,11 +25,18 @@ export default function TeamUnavailabilitiesSection({
         subtitle: formatPeriod(period),
       })}
       onRemove={teamUnavailabilities => onChange({teamUnavailabilities})}
+      isInitiallyAdding={refusedItem !== undefined}
       renderAddSheet={closeSheet => (
         <PeriodSheet
           kind="unavailabilities"
           event={event}
           subjectOptions={listTeamOptions(event)}
+          initialValues={
+            refusedItem && {
+              subjectId: refusedItem.teamId,
+              ...refusedItem.period,
+            }
+          }
           onSave={({subjectId, ...period}) =>
             onSave({
               teamUnavailabilities: [...items, {teamId: subjectId, period}],

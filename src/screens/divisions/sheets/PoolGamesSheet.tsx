@@ -2,12 +2,12 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import OptionRow from '../../../components/fields/OptionRow';
-import Stepper from '../../../components/fields/Stepper';
+import StepperRow from '../../../components/fields/StepperRow';
 import SwitchField from '../../../components/fields/SwitchField';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import Banner from '../../../components/ui/Banner';
-import ListRow from '../../../components/ui/ListRow';
 import {useQueuedWrite} from '../../../hooks/writes/useQueuedWrite';
+import {useRefusedInput} from '../../../hooks/writes/useRefusedInput';
 import type {DivisionView, EventView} from '../../../services/generated/api';
 
 const GAME_COUNT = {minimum: 1, maximum: 15};
@@ -25,11 +25,14 @@ export default function PoolGamesSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation(['teams', 'common']);
-  const [isRoundRobin, setIsRoundRobin] = useState(
-    division.poolGameCount === null,
-  );
+  const refusedInput = useRefusedInput('updateDivision');
+  const {poolGameCount: initialCount} =
+    refusedInput?.divisionId === division.id
+      ? {...division, ...refusedInput.changes}
+      : division;
+  const [isRoundRobin, setIsRoundRobin] = useState(initialCount === null);
   const [gameCount, setGameCount] = useState(
-    division.poolGameCount ?? DEFAULT_GAME_COUNT,
+    initialCount ?? DEFAULT_GAME_COUNT,
   );
   const [appliesToAll, setAppliesToAll] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -79,16 +82,11 @@ export default function PoolGamesSheet({
           onPress={() => setIsRoundRobin(false)}
         />
         {!isRoundRobin && (
-          <ListRow
-            title={t('poolGames.count')}
-            trailing={
-              <Stepper
-                label={t('poolGames.count')}
-                value={gameCount}
-                {...GAME_COUNT}
-                onChange={setGameCount}
-              />
-            }
+          <StepperRow
+            label={t('poolGames.count')}
+            value={gameCount}
+            {...GAME_COUNT}
+            onChange={setGameCount}
           />
         )}
         {event.divisions.length > 1 && (
