@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {GOLD_TIER} from '../brackets/bracketFixtures';
+import {createRulesView} from '../rules/rulesFixtures';
 import {
   createDivision,
   createGameView,
@@ -8,13 +9,14 @@ import {
   createTeam,
   EVENT_ID,
 } from '../support/fixtures';
+import {pressButton} from '../support/pressButton';
 import {renderApp} from '../support/renderApp';
 
 function renderDashboard(eventOverrides, games?) {
-  const server = createServer(
-    eventOverrides,
-    games && {schedule: {revision: 1, games}},
-  );
+  const server = createServer(eventOverrides, {
+    rules: createRulesView(),
+    ...(games && {schedule: {revision: 1, games}}),
+  });
   return renderApp(`/manage/${EVENT_ID}`, {server, isSignedIn: true});
 }
 
@@ -46,6 +48,29 @@ test('leaves Brackets incomplete and counts the divisions without a tier', async
   ).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Brackets, done/)).toBeNull();
 });
+
+test('the completed Teams step opens the teams, not the import', async () => {
+  await renderDashboard({state: 'draft'}, []);
+
+  await pressButton(/^Teams, done/);
+
+  expect(await screen.findByText('Hawks')).toBeOnTheScreen();
+});
+
+test.each(['draft', 'published'])(
+  'the Rules row of a %s event names its preset',
+  async state => {
+    await renderDashboard({
+      state,
+      presetId: 'example_softball',
+      customRuleCount: 2,
+    });
+
+    expect(
+      await screen.findByText('Example Softball · 2 values are yours'),
+    ).toBeOnTheScreen();
+  },
+);
 
 test('publishes a scheduled draft after confirmation', async () => {
   await renderDashboard({state: 'draft'});
@@ -100,6 +125,21 @@ test('reports teams that have no games', async () => {
   await renderDashboard({}, [createGameView()]);
 
   expect(await screen.findByText('2 teams have no games')).toBeOnTheScreen();
+});
+
+test('says that nothing is waiting when every game is scheduled', async () => {
+  await renderDashboard({state: 'in_progress'});
+
+  expect(
+    await screen.findByText('Nothing is waiting on you'),
+  ).toBeOnTheScreen();
+});
+
+test('does not say that nothing is waiting beside a schedule gap', async () => {
+  await renderDashboard({state: 'in_progress'}, [createGameView()]);
+
+  await screen.findByText('2 teams have no games');
+  expect(screen.queryByText(/^Nothing/)).toBeNull();
 });
 
 describe('after a withdrawal', () => {

@@ -8,6 +8,7 @@ import IconButton from '../../components/ui/IconButton';
 import {useEventWithGames} from '../../hooks/events/useEventWithGames';
 import {useGetEvent} from '../../hooks/events/useGetEvent';
 import {usePrefetchEventViews} from '../../hooks/events/usePrefetchEventViews';
+import {useGetEventRules} from '../../hooks/rules/useGetEventRules';
 import type {ScreenProps} from '../../navigation/types';
 import {DIRECTOR_VIEW_NAMES} from '../../queries/prefetchEventViews';
 import {joinDetails} from '../../utils/joinDetails';
@@ -23,6 +24,7 @@ export default function EventDashboardScreen({
   const eventQuery = useGetEvent(eventId);
   const query = useEventWithGames(eventQuery);
   const event = eventQuery.data;
+  const presetName = useGetEventRules(event?.id).data?.event.preset?.body;
   usePrefetchEventViews(event, DIRECTOR_VIEW_NAMES);
   const Dashboard =
     event?.state === 'draft' ? DraftDashboard : PublishedDashboard;
@@ -45,7 +47,13 @@ export default function EventDashboardScreen({
         )
       }>
       <QueryState query={query} skeleton={<HeroSkeleton />}>
-        {data => <Dashboard {...data} onRefresh={query.refetch} />}
+        {data => (
+          <Dashboard
+            {...data}
+            presetName={presetName}
+            onRefresh={query.refetch}
+          />
+        )}
       </QueryState>
     </Screen>
   );

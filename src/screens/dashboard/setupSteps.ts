@@ -1,8 +1,12 @@
-import {t} from 'i18next';
 import type {EventView, GameView} from '../../services/generated/api';
 import {formatEventDates} from '../../utils/dateFormat';
 import {joinDetails} from '../../utils/joinDetails';
 import {describeScheduleGap} from './scheduleProgress';
+import {
+  countUnassignedTeams,
+  describeRules,
+  formatCount,
+} from './setupSummaries';
 
 export interface SetupStep {
   key: 'details' | 'rules' | 'teams' | 'pools' | 'brackets' | 'schedule';
@@ -22,48 +26,14 @@ export interface SetupStep {
   summary: string | undefined;
 }
 
-/** Counts the teams without a pool, except in a division that plays only a bracket. */
-export function countUnassignedTeams({teams, pools, tiers}: EventView): number {
-  const pooledDivisionIds = new Set(pools.map(pool => pool.divisionId));
-  const tieredDivisionIds = new Set(tiers.map(tier => tier.divisionId));
-  return teams.filter(
-    ({poolId, isWithdrawn, divisionId}) =>
-      !poolId &&
-      !isWithdrawn &&
-      (pooledDivisionIds.has(divisionId) || !tieredDivisionIds.has(divisionId)),
-  ).length;
-}
-
-export function formatCount(
-  key:
-    | 'fields'
-    | 'teams'
-    | 'divisions'
-    | 'pools'
-    | 'tiers'
-    | 'games'
-    | 'customRules'
-    | 'unassignedTeams'
-    | 'divisionsWithoutTier',
-  count: number,
-): string | undefined {
-  return count > 0 ? t(`dashboard:counts.${key}`, {count}) : undefined;
-}
-
-export function describeRules(event: EventView): string | undefined {
-  return (
-    formatCount('customRules', event.customRuleCount) ??
-    (event.presetId ? t('dashboard:setup.presetSelected') : undefined)
-  );
-}
-
 export function buildSetupSteps(
   event: EventView,
   games: GameView[],
+  presetName: string | undefined,
 ): SetupStep[] {
   const {teams, divisions, pools, tiers, venue} = event;
   const unassignedCount = countUnassignedTeams(event);
-  const rulesSummary = describeRules(event);
+  const rulesSummary = describeRules(event, presetName);
   const scheduleGap = describeScheduleGap(event, games);
   const divisionsWithoutTier = divisions.filter(
     ({id}) => !tiers.some(tier => tier.divisionId === id),
@@ -90,7 +60,7 @@ export function buildSetupSteps(
     },
     {
       key: 'teams',
-      routeName: 'ImportTeams',
+      routeName: hasTeams ? 'Divisions' : 'ImportTeams',
       isComplete: hasTeams,
       summary: hasTeams
         ? joinDetails(

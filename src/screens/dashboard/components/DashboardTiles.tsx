@@ -6,13 +6,12 @@ import ScanBarcode from 'iconsax-react-native/dist/esm/ScanBarcode';
 import VolumeHigh from 'iconsax-react-native/dist/esm/VolumeHigh';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import Card from '../../../components/ui/Card';
 import Icon from '../../../components/ui/Icon';
 import Text from '../../../components/ui/Text';
 import type {EventView} from '../../../services/generated/api';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+import {useIsLargeText} from '../../../theme/useIsLargeText';
 
 const PRINT_TILE = {key: 'print', icon: Printer, routeName: 'Print'} as const;
 
@@ -35,8 +34,7 @@ export default function DashboardTiles({
 }): ReactElement {
   const {t} = useTranslation('dashboard');
   const navigation = useNavigation();
-  const hasLargeText =
-    useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const tiles =
     event.state === 'complete' ? COMPLETE_EVENT_TILES : OPEN_EVENT_TILES;
   return (
@@ -44,7 +42,7 @@ export default function DashboardTiles({
       {tiles.map(({key, icon, routeName}) => (
         <Card
           key={key}
-          className={hasLargeText ? 'w-full' : 'w-2/5 min-w-[8rem] grow'}
+          className={isLargeText ? 'w-full' : 'w-2/5 grow'}
           onPress={() => navigation.navigate(routeName, {eventId: event.id})}>
           <Icon icon={icon} size={24} isFilled />
           <Text variant="headline" className="mt-2">

@@ -7,7 +7,7 @@ import Button from '../../../components/ui/Button';
 import ListCard from '../../../components/ui/ListCard';
 import ListRow from '../../../components/ui/ListRow';
 import SectionHeader from '../../../components/ui/SectionHeader';
-import type {EventWithGames} from '../../../hooks/events/useEventWithGames';
+import type {DashboardProps} from '../DashboardProps';
 import {
   buildSetupSteps,
   listRemainingSteps,
@@ -17,20 +17,17 @@ import ProgressHero from './ProgressHero';
 import PublishSheet from './PublishSheet';
 import SetupStepRow from './SetupStepRow';
 
-interface Props extends EventWithGames {
-  onRefresh: () => Promise<void>;
-}
-
 export default function DraftDashboard({
   event,
   games,
+  presetName,
   onRefresh,
-}: Props): ReactElement {
+}: DashboardProps): ReactElement {
   const {t} = useTranslation('dashboard');
   const navigation = useNavigation();
   const [isConfirmingPublish, setIsConfirmingPublish] = useState(false);
   const params = {eventId: event.id};
-  const steps = buildSetupSteps(event, games);
+  const steps = buildSetupSteps(event, games, presetName);
   const remainingSteps = listRemainingSteps(steps);
   const [nextStep, followingStep] = remainingSteps;
 
@@ -78,6 +75,7 @@ export default function DraftDashboard({
           )}
           <ListRow
             title={t('setup.constraints')}
+            subtitle={t('setup.constraintsDescription')}
             onPress={() => navigation.navigate('SchedulingConstraints', params)}
           />
           <ListRow

@@ -2,25 +2,25 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
-import Banner from '../../../components/ui/Banner';
 import ListCard from '../../../components/ui/ListCard';
 import ListRow from '../../../components/ui/ListRow';
 import SectionHeader from '../../../components/ui/SectionHeader';
-import type {EventWithGames} from '../../../hooks/events/useEventWithGames';
+import type {DashboardProps} from '../DashboardProps';
 import {countGames, describeScheduleGap} from '../scheduleProgress';
-import {countUnassignedTeams, describeRules, formatCount} from '../setupSteps';
+import {
+  countUnassignedTeams,
+  describeRules,
+  formatCount,
+} from '../setupSummaries';
 import DashboardTiles from './DashboardTiles';
-import EventStatusHero from './EventStatusHero';
-
-interface Props extends EventWithGames {
-  onRefresh: () => Promise<void>;
-}
+import EventStatus from './EventStatus';
 
 export default function PublishedDashboard({
   event,
   games,
+  presetName,
   onRefresh,
-}: Props): ReactElement {
+}: DashboardProps): ReactElement {
   const {t} = useTranslation('dashboard', {keyPrefix: 'setup'});
   const {navigate} = useNavigation();
   const params = {eventId: event.id};
@@ -28,22 +28,14 @@ export default function PublishedDashboard({
   const activeTeams = event.teams.filter(team => !team.isWithdrawn);
   const gameCounts = countGames(games);
   const remainingCount = gameCounts.totalCount - gameCounts.finalCount;
-  const scheduleGap = describeScheduleGap(event, games);
 
   return (
     <ScreenScrollView onRefresh={onRefresh}>
-      <EventStatusHero event={event} gameCounts={gameCounts} />
-      {isOpen && scheduleGap && (
-        <Banner
-          tone="caution"
-          title={scheduleGap}
-          message={t('scheduleGap')}
-          action={{
-            label: t('scheduleGapAction'),
-            onPress: () => navigate('DryRun', params),
-          }}
-        />
-      )}
+      <EventStatus
+        event={event}
+        gameCounts={gameCounts}
+        scheduleGap={isOpen ? describeScheduleGap(event, games) : undefined}
+      />
       <DashboardTiles event={event} />
       {isOpen && (
         <>
@@ -51,7 +43,7 @@ export default function PublishedDashboard({
           <ListCard>
             <ListRow
               title={t('rules')}
-              value={describeRules(event)}
+              value={describeRules(event, presetName) ?? t('commonDefaults')}
               onPress={() => navigate('PresetDetail', params)}
             />
             <ListRow

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import Banner from '../../../components/ui/Banner';
 import {useGetPendingReviews} from '../../../hooks/results/useGetPendingReviews';
 import {useShareLink} from '../../../hooks/ui/useShareLink';
 import type {EventView} from '../../../services/generated/api';
@@ -11,12 +12,15 @@ import ProgressHero, {type HeroContent} from './ProgressHero';
 interface Props {
   event: EventView;
   gameCounts: GameCounts;
+  /** The result of `describeScheduleGap`. */
+  scheduleGap: string | undefined;
 }
 
-/** Shows the director's most urgent task above the progress of play. */
-export default function EventStatusHero({
+/** Shows the director's most urgent task above the progress of play, then a schedule gap that it displaced. */
+export default function EventStatus({
   event,
   gameCounts,
+  scheduleGap,
 }: Props): ReactElement {
   const {t} = useTranslation('dashboard', {keyPrefix: 'status'});
   const navigation = useNavigation();
@@ -25,6 +29,12 @@ export default function EventStatusHero({
   const rulingCount = reviews.filter(({kind}) => kind === 'ruling').length;
   const {totalCount, finalCount, unconfirmedCount, liveCount} = gameCounts;
   const params = {eventId: event.id};
+  const hasReviews = unconfirmedCount + rulingCount > 0;
+  const isGapInHero = event.state === 'in_progress' && !hasReviews;
+  const dryRunAction = {
+    label: t('scheduleGapAction'),
+    onPress: () => navigation.navigate('DryRun', params),
+  };
 
   function getContent(): HeroContent {
     if (event.state === 'complete') {
@@ -38,7 +48,7 @@ export default function EventStatusHero({
         },
       };
     }
-    if (unconfirmedCount + rulingCount > 0) {
+    if (hasReviews) {
       return {
         caption: t('pendingCaption'),
         title: joinDetails(
@@ -49,6 +59,13 @@ export default function EventStatusHero({
           label: t('review'),
           onPress: () => navigation.navigate('PendingReviews', params),
         },
+      };
+    }
+    if (scheduleGap && isGapInHero) {
+      return {
+        caption: t('pendingCaption'),
+        title: scheduleGap,
+        action: dryRunAction,
       };
     }
     if (totalCount > 0 && finalCount === totalCount) {
@@ -71,17 +88,28 @@ export default function EventStatusHero({
         },
       };
     }
-    return {caption: t('pendingCaption'), title: t('nothingPending')};
+    return {caption: t('idleCaption'), title: t('idleTitle')};
   }
 
   return (
-    <ProgressHero
-      {...getContent()}
-      fraction={finalCount / Math.max(totalCount, 1)}
-      progressLabel={joinDetails(
-        t('progress', {finalCount, count: totalCount}),
-        liveCount > 0 && t('live', {count: liveCount}),
+    <>
+      {' '}
+      <ProgressHero
+        {...getContent()}
+        fraction={finalCount / Math.max(totalCount, 1)}
+        progressLabel={joinDetails(
+          t('progress', {finalCount, count: totalCount}),
+          liveCount > 0 && t('live', {count: liveCount}),
+        )}
+      />
+      {scheduleGap && !isGapInHero && (
+        <Banner
+          tone="caution"
+          title={scheduleGap}
+          message={t('scheduleGap')}
+          action={dryRunAction}
+        />
       )}
-    />
+    </>
   );
 }
