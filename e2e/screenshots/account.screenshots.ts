@@ -6,33 +6,6 @@ import {failRequests} from '../support/network';
 
 const LONG_NAME = 'Northwest Williamson County Thunderbolts';
 
-test('sign-in', async ({page}) => {
-  const emailField = page.getByRole('textbox', {name: 'Email'});
-  await page.goto('/sign-in');
-  await emailField.waitFor();
-  await captureScreen(page, 'signIn/email');
-
-  await emailField.fill('director@');
-  await emailField.press('Enter');
-  await captureScreen(page, 'signIn/invalidEmail');
-
-  await emailField.fill('tournament.director.northwest@example.com');
-  await emailField.press('Enter');
-  await page.getByText('Check your email').waitFor();
-  await captureScreen(page, 'signIn/code');
-
-  await page.getByRole('textbox', {name: 'Sign-in code'}).fill('000000');
-  await page.getByText('wrong or has expired').waitFor();
-  await captureScreen(page, 'signIn/wrongCode');
-});
-
-test('expired session', async ({director, directorPage: page}) => {
-  await director.http.delete('/auth/sessions/current');
-  await page.goto('/manage');
-  await page.getByText('You’ve been signed out').waitFor();
-  await captureScreen(page, 'signIn/expired');
-});
-
 test('settings', async ({page, directorPage}) => {
   await page.goto('/settings');
   await page.getByText('Privacy').waitFor();

@@ -1,9 +1,12 @@
-import type {Page} from '@playwright/test';
-
 import {createEvent} from '../../dev/demo/createEvent';
+import {createCompleteEvent} from '../../dev/demo/demoEvents';
+import {
+  captureLoadingAndError,
+  captureSheet,
+  captureWithText,
+} from '../support/captureScene';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {failRequests, stallRequests} from '../support/network';
 import {createRegistrationExport} from '../support/teamImport';
 
 const DIVISIONS = [
@@ -17,54 +20,36 @@ const DIVISIONS = [
   {name: '14U', pools: []},
 ];
 
-/** Presses each of `buttonNames`, captures the sheet that opens, and closes it. */
-async function captureSheet(
-  page: Page,
-  name: string,
-  ...buttonNames: string[]
-) {
-  for (const buttonName of buttonNames) {
-    await page.getByRole('button', {name: buttonName}).last().click();
-  }
-  await page.getByRole('dialog').waitFor();
-  await captureScreen(page, `divisions/${name}`);
-  await page.keyboard.press('Escape');
-}
-
 test('divisions before pools', async ({director, directorPage: page}) => {
   const event = await createEvent(director, {divisions: [], lastStep: 'teams'});
-  const eventUrl = `**/api/v1/events/${event.id}`;
-  await stallRequests(page, eventUrl);
-  await page.goto(`/manage/${event.id}/divisions`);
-  await page.getByRole('heading', {name: 'Divisions and pools'}).waitFor();
-  await captureScreen(page, 'divisions/loading');
+  await captureLoadingAndError(
+    page,
+    `/manage/${event.id}/divisions`,
+    `**/events/${event.id}`,
+    'divisions',
+  );
 
-  await failRequests(page, eventUrl);
   await page.reload();
-  await page.getByRole('button', {name: 'Try again'}).waitFor();
-  await captureScreen(page, 'divisions/error');
-
-  await page.unroute(eventUrl);
-  await page.reload();
-  await page.getByText('Start with your team list').waitFor();
-  await captureScreen(page, 'divisions/empty');
-  await captureSheet(page, 'add-division', 'Add division');
+  await captureWithText(page, 'Start with your team list', 'divisions/empty');
+  await captureSheet(page, ['Add division'], 'divisions/add-division');
 
   await director.http.post(`/events/${event.id}/divisions`, {
     name: '12U',
     sport: 'softball',
   });
   await page.reload();
-  await page.getByText('No teams in 12U yet').waitFor();
-  await captureScreen(page, 'divisions/empty-division');
+  await captureWithText(
+    page,
+    'No teams in 12U yet',
+    'divisions/empty-division',
+  );
 
   await director.http.post(`/events/${event.id}/import`, {
     text: createRegistrationExport(),
   });
   await page.reload();
-  await page.getByText('Not in a pool').waitFor();
-  await captureScreen(page, 'divisions/unassigned');
-  await captureSheet(page, 'automatic-pools', 'Make pools');
+  await captureWithText(page, 'Not in a pool', 'divisions/unassigned');
+  await captureSheet(page, ['Make pools'], 'divisions/automatic-pools');
 });
 
 test('divisions with pools', async ({director, directorPage: page}) => {
@@ -73,14 +58,13 @@ test('divisions with pools', async ({director, directorPage: page}) => {
     lastStep: 'teams',
   });
   await page.goto(`/manage/${event.id}/divisions`);
-  await page.getByText('Pool A').waitFor();
-  await captureScreen(page, 'divisions/full');
-  await captureSheet(page, 'add-menu', 'Add to this event');
-  await captureSheet(page, 'edit-division', 'Edit 12U');
-  await captureSheet(page, 'pool-games', 'Pool games');
-  await captureSheet(page, 'edit-pool', 'Edit Pool A');
-  await captureSheet(page, 'add-team', 'Add team');
-  await captureSheet(page, 'move-team', 'River Hawks', 'Move to');
+  await captureWithText(page, 'Pool A', 'divisions/full');
+  await captureSheet(page, ['Add to this event'], 'divisions/add-menu');
+  await captureSheet(page, ['Edit 12U'], 'divisions/edit-division');
+  await captureSheet(page, ['Pool games'], 'divisions/pool-games');
+  await captureSheet(page, ['Edit Pool A'], 'divisions/edit-pool');
+  await captureSheet(page, ['Add team'], 'divisions/add-team');
+  await captureSheet(page, ['River Hawks', 'Move to'], 'divisions/move-team');
 
   await page.context().setOffline(true);
   await page.getByTestId(`drag-handle-${event.teams[0]!.id}`).hover();
@@ -104,16 +88,30 @@ test('divisions after Publish', async ({director, directorPage: page}) => {
     name: 'Sand Cranes',
   });
   await page.goto(`/manage/${event.id}/divisions`);
-  await page.getByText('No games yet').waitFor();
-  await captureScreen(page, 'divisions/late-team');
-  await captureSheet(page, 'team-actions', 'River Hawks');
-  await captureSheet(page, 'replace-team', 'River Hawks', 'Replace team');
-  await captureSheet(page, 'withdraw-team', 'River Hawks', 'Withdraw team');
+  await captureWithText(page, 'No games yet', 'divisions/late-team');
+  await captureSheet(page, ['River Hawks'], 'divisions/team-actions');
   await captureSheet(
     page,
-    'refused',
-    'Edit Pool A',
-    'Delete pool',
-    'Delete pool',
+    ['River Hawks', 'Replace team'],
+    'divisions/replace-team',
   );
+  await captureSheet(
+    page,
+    ['River Hawks', 'Withdraw team'],
+    'divisions/withdraw-team',
+  );
+  await captureSheet(
+    page,
+    ['Edit Pool A', 'Delete pool', 'Delete pool'],
+    'divisions/refused',
+  );
+});
+
+test('divisions of a complete event', async ({
+  director,
+  directorPage: page,
+}) => {
+  const event = await createCompleteEvent(director);
+  await page.goto(`/manage/${event.id}/divisions`);
+  await captureWithText(page, 'can’t be changed', 'divisions/complete');
 });

@@ -1,4 +1,9 @@
 import {createEvent} from '../../dev/demo/createEvent';
+import {
+  captureFromText,
+  captureSheet,
+  captureWithText,
+} from '../support/captureScene';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {createRegistrationExport, previewTeamList} from '../support/teamImport';
@@ -21,16 +26,13 @@ test('import into an empty draft', async ({director, directorPage: page}) => {
   await captureScreen(page, 'import/empty');
 
   await previewTeamList(page, 'River Hawks,12U\n"Blue Sox,12U\nIron Owls,12U');
-  await page.getByText('quotation mark').waitFor();
-  await captureScreen(page, 'import/refused');
+  await captureWithText(page, 'quotation mark', 'import/refused');
 
   await previewTeamList(page, createRegistrationExport());
-  await page.getByText('48 teams found').waitFor();
-  await captureScreen(page, 'import/new-divisions');
+  await captureWithText(page, '48 teams found', 'import/new-divisions');
 
   await page.getByRole('button', {name: 'All softball'}).click();
-  await page.getByText('48 teams ready').waitFor();
-  await captureScreen(page, 'import/ready');
+  await captureWithText(page, '48 teams ready', 'import/ready');
 
   await page.getByRole('button', {name: 'Import 48 teams'}).click();
   await page.getByRole('group', {name: 'Pool A'}).waitFor();
@@ -50,26 +52,18 @@ test('import with flagged rows and ambiguous columns', async ({
   });
   await page.goto(`/manage/${event.id}/import`);
   await previewTeamList(page, FLAGGED_ROWS);
-  await page.getByText('3 teams found').waitFor();
-  await captureScreen(page, 'import/flagged');
-  await page
-    .getByText('Won’t be imported')
-    .evaluate(element => element.scrollIntoView());
-  await captureScreen(page, 'import/flagged-rows');
-
-  await page.getByRole('button', {name: 'Change columns'}).click();
-  await page.getByText('Use these columns').waitFor();
-  await captureScreen(page, 'import/columns');
-  await page.keyboard.press('Escape');
+  await captureWithText(page, '3 teams found', 'import/flagged');
+  await captureFromText(page, /^Columns$/, 'import/flagged-columns');
+  await captureFromText(page, 'Won’t be imported', 'import/flagged-rows');
+  await captureFromText(page, 'Prairie Fire', 'import/included-rows');
+  await captureSheet(page, ['Change columns'], 'import/columns');
 
   await page.getByRole('button', {name: 'Edit list'}).click();
   await previewTeamList(page, '881\tRiver Hawks\t12U\tWhite\tNavy\tNorth Club');
-  await page.getByText('Which column is which?').waitFor();
-  await captureScreen(page, 'import/ambiguous');
+  await captureWithText(page, 'Which column is which?', 'import/ambiguous');
 
   await page.getByRole('button', {name: 'Edit list'}).click();
   await page.context().setOffline(true);
   await previewTeamList(page, FLAGGED_ROWS);
-  await page.getByText('This needs a connection').waitFor();
-  await captureScreen(page, 'import/offline');
+  await captureWithText(page, 'This needs a connection', 'import/offline');
 });

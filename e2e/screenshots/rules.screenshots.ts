@@ -1,7 +1,14 @@
 import {createEvent} from '../../dev/demo/createEvent';
 import type {DirectorClient} from '../../dev/demo/DirectorClient';
+import {
+  captureFromText,
+  captureLoadingAndError,
+  captureSheet,
+  captureWithText,
+} from '../support/captureScene';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
+import {failRequests} from '../support/network';
 
 async function createEventWithPreset(director: DirectorClient) {
   const event = await createEvent(director, {
@@ -19,25 +26,35 @@ async function createEventWithPreset(director: DirectorClient) {
 test('preset select', async ({directorPage: page, director}) => {
   const event = await createEventWithPreset(director);
   await page.goto(`/manage/${event.id}/presets`);
-  await page.getByText('Common defaults').waitFor();
-  await captureScreen(page, 'rules/select');
+  await captureWithText(page, 'Common defaults', 'rules/select');
   await page.getByLabel('Search sanctioning bodies').fill('cricket');
   await captureScreen(page, 'rules/select-empty');
+
+  await failRequests(page, '**/api/**/preset');
+  await page.getByRole('radio', {name: 'Common defaults'}).click();
+  await page.getByRole('button', {name: 'Use Common defaults'}).click();
+  await captureWithText(page, 'will fill in here', 'rules/queued');
 });
 
 test('preset detail', async ({directorPage: page, director}) => {
   const event = await createEventWithPreset(director);
-  await page.goto(`/manage/${event.id}/rules`);
-  await page.getByRole('radio', {name: '11U'}).waitFor();
-  await captureScreen(page, 'rules/detail-event');
+  await captureLoadingAndError(
+    page,
+    `/manage/${event.id}/rules`,
+    '**/api/**/rules',
+    'rules',
+  );
+  await page.reload();
+  await captureWithText(page, 'Time limit', 'rules/detail-event');
   await page.getByRole('radio', {name: '11U'}).click();
   await captureScreen(page, 'rules/detail-division');
-  await page.getByText('Sanctioning points').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'rules/detail-tiebreakers');
-  await page.getByRole('button', {name: 'Use another set'}).click();
-  await page.getByText('Baseball Ontario').waitFor();
-  await captureScreen(page, 'rules/sets');
-  await page.reload();
+  await captureFromText(page, /^Tiebreakers$/, 'rules/detail-tiebreakers');
+  await captureFromText(page, 'Teams that are still', 'rules/detail-actions');
+  await captureSheet(page, ['Use another set'], 'rules/sets');
+  await captureSheet(page, ['Edit Time limit'], 'rules/edit-number');
+  await captureSheet(page, ['Edit Extra innings'], 'rules/edit-text');
+  await captureSheet(page, ['Edit Home team in brackets'], 'rules/edit-choice');
+
   await page.getByRole('button', {name: 'Edit Run rule'}).click();
   await page.getByRole('textbox', {name: 'After inning 2'}).fill('0');
   await page.getByRole('button', {name: 'Save'}).click();
@@ -47,8 +64,8 @@ test('preset detail', async ({directorPage: page, director}) => {
 test('tiebreaker editor', async ({directorPage: page, director}) => {
   const event = await createEventWithPreset(director);
   await page.goto(`/manage/${event.id}/rules/tiebreakers`);
-  await page.getByText('Steps, in order').waitFor();
-  await captureScreen(page, 'rules/editor');
+  await captureWithText(page, 'Steps, in order', 'rules/editor');
+  await captureSheet(page, ['Add a step'], 'rules/editor-add-step');
   await page.getByRole('button', {name: /^Step 5/}).click();
   await page.getByRole('button', {name: /^Games that count/}).click();
   await page.getByRole('radio', {name: 'Games among the tied teams'}).click();
@@ -58,6 +75,5 @@ test('tiebreaker editor', async ({directorPage: page, director}) => {
 test('public rules sheet', async ({page, director}) => {
   const event = await createEventWithPreset(director);
   await page.goto(`/e/${event.code}/rules`);
-  await page.getByText('75 minutes').waitFor();
-  await captureScreen(page, 'rules/public');
+  await captureWithText(page, '75 minutes', 'rules/public');
 });
