@@ -3,7 +3,7 @@ const CompressionPlugin = require('compression-webpack-plugin');
 const CopyPlugin = require('copy-webpack-plugin');
 const HtmlPlugin = require('html-webpack-plugin');
 const CssExtractPlugin = require('mini-css-extract-plugin');
-const {DefinePlugin} = require('webpack');
+const {DefinePlugin, IgnorePlugin} = require('webpack');
 const {GenerateSW} = require('workbox-webpack-plugin');
 
 const HTML_TEMPLATE = path.join(__dirname, 'public/index.html');
@@ -152,6 +152,12 @@ module.exports = (_env, {mode = 'production'}) => {
     },
     plugins: [
       new DefinePlugin({__DEV__: !isProduction}),
+      // Gesture Handler's optional `require` of Reanimated moves callbacks to a phone's UI thread.
+      // A browser has one thread, and the `require` would keep every unused Reanimated export.
+      new IgnorePlugin({
+        resourceRegExp: /^react-native-reanimated$/,
+        contextRegExp: /react-native-gesture-handler/,
+      }),
       new CssExtractPlugin({filename: `${assetName}.css`}),
       new HtmlPlugin({template: HTML_TEMPLATE, chunks: ['app']}),
       new HtmlPlugin({
