@@ -5,6 +5,7 @@ import {pressButton} from '../support/pressButton';
 import {
   createDatabaseWithWrites,
   createTeamWrite,
+  createWrite,
 } from '../support/queuedWrites';
 import {renderApp} from '../support/renderApp';
 
@@ -94,4 +95,22 @@ describe('a refused write', () => {
 
     await expectSentNames(server, ['Owls Blue', 'Lynx']);
   });
+});
+
+test('a score entered after Edit replaces a refused confirmation', async () => {
+  const runs = {homeRuns: 5, awayRuns: 3};
+  const {services} = await renderWithWrites('/manage/unsent', [
+    {
+      ...createWrite('confirmScore', {gameId: 'game-1', ...runs}, 'Confirm'),
+      refusal: {code: 'stale_score', gameId: 'game-1', expected: runs},
+    },
+  ]);
+
+  await pressButton('Edit');
+  fireEvent.changeText(await screen.findByLabelText('Hawks runs'), '6');
+  await pressButton('Save final score');
+
+  await waitFor(async () =>
+    expect(await services.database.queuedWrites.list()).toEqual([]),
+  );
 });

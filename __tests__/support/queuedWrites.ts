@@ -9,7 +9,8 @@ export function createWrite(type, input, description) {
 }
 
 export function createTeamWrite(name) {
-  return createWrite('createTeam', createTeam(name), `Add ${name}`);
+  const team = createTeam(name, {id: `new-${name}`});
+  return createWrite('createTeam', team, `Add ${name}`);
 }
 
 /** Returns a database in which an earlier launch of the app left `writes` unsent. */

@@ -11,13 +11,14 @@ import {createId} from '../utils/createId';
 import {getRetryDelay} from '../utils/getRetryDelay';
 import type {Unsubscribe} from '../utils/ListenerSet';
 import {cacheSentWrite} from './cacheSentWrite';
+import {hasSameTarget} from './hasSameTarget';
 import {selectEditedWrite, type WriteQueueState} from './writeQueueState';
 
 /** How long a form waits for the server before it reports its write as queued. */
 const RESPONSE_TIMEOUT_MS = 4000;
 const SEND_LOCK_NAME = 'queuedWrites/send';
 
-export type NewWrite = Pick<
+type NewWrite = Pick<
   QueuedWriteRow,
   'eventId' | 'type' | 'input' | 'request' | 'description'
 >;
@@ -110,7 +111,7 @@ export class WriteQueue {
     this.flush();
   }
 
-  /** While `writeId` is set, a write of the same type and URL replaces it in its position. */
+  /** While `writeId` is set, a write with the same target replaces it in its position. */
   setEditedWrite(writeId: string | null): void {
     this.store.setState({editedWriteId: writeId});
   }
@@ -136,8 +137,7 @@ export class WriteQueue {
 
     const editedWrite = selectEditedWrite(this.store.getState());
     const isCorrection =
-      editedWrite?.type === newWrite.type &&
-      editedWrite.request.url === newWrite.request.url;
+      editedWrite !== undefined && hasSameTarget(editedWrite, newWrite);
     this.lastSequence = Math.max(this.lastSequence + 1, Date.now());
 
     const write: QueuedWriteRow = {
@@ -165,8 +165,7 @@ export class WriteQueue {
         break;
       }
       if (!(await this.sendWrite(write, session))) {
-        const delayMs = getRetryDelay(this.failureCount++);
-        this.retryTimer = setTimeout(() => this.flush(), delayMs);
+        this.scheduleRetry();
         break;
       }
       this.failureCount = 0;
@@ -175,6 +174,13 @@ export class WriteQueue {
 
     for (const eventId of answeredEventIds) {
       invalidateEventQueries(this.queryClient, eventId);
+    }
+  }
+
+  private scheduleRetry(): void {
+    if (this.isRunning) {
+      const delayMs = getRetryDelay(this.failureCount++);
+      this.retryTimer = setTimeout(() => this.flush(), delayMs);
     }
   }
 

@@ -27,6 +27,11 @@ export interface WriteDefinition<Input> {
   };
   /** Returns the screen on which the director can correct the write after a refusal. */
   getEditRoute: (input: Input, eventId: string) => EditRoute;
+  /**
+   * Returns a key for each value that the write sets. A correction replaces a refused write with
+   * which it shares a key. The default is one key, made of the write's type and URL.
+   */
+  listTargetKeys?: (input: Input) => string[];
 }
 
 export function defineWrite<Input>(

@@ -3,22 +3,24 @@ import type {EventViewName, EventViews} from '../services/eventViewService';
 import type {WriteDefinition} from './defineWrite';
 import {announcementWrites} from './definitions/announcementWrites';
 import {bracketWrites} from './definitions/bracketWrites';
+import {divisionWrites} from './definitions/divisionWrites';
 import {eventWrites} from './definitions/eventWrites';
 import {moveWrites} from './definitions/moveWrites';
 import {resultWrites} from './definitions/resultWrites';
 import {rulesWrites} from './definitions/rulesWrites';
 import {schedulingWrites} from './definitions/schedulingWrites';
-import {setupWrites} from './definitions/setupWrites';
+import {teamWrites} from './definitions/teamWrites';
 
 const writeDefinitions = {
   ...announcementWrites,
   ...bracketWrites,
+  ...divisionWrites,
   ...eventWrites,
   ...moveWrites,
   ...resultWrites,
   ...rulesWrites,
   ...schedulingWrites,
-  ...setupWrites,
+  ...teamWrites,
 };
 
 export type WriteType = keyof typeof writeDefinitions;
@@ -37,7 +39,7 @@ export function getWriteDefinition(type: string): WriteDefinition<unknown> {
 export function applyOverlays<Name extends EventViewName>(
   name: Name,
   view: EventViews[Name],
-  writes: QueuedWriteRow[],
+  writes: Pick<QueuedWriteRow, 'type' | 'input'>[],
 ): EventViews[Name] {
   return writes.reduce((currentView, write) => {
     const overlay = getWriteDefinition(write.type).overlays?.[name];

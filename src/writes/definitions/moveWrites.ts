@@ -67,6 +67,7 @@ export const moveWrites = {
         secondGameId: second?.gameId,
       },
     }),
+    listTargetKeys: ({moves}) => moves.flatMap(listTimeSlotKeys),
   }),
 
   postponeGame: defineWrite<GameChangeInput>({
@@ -89,6 +90,7 @@ export const moveWrites = {
         ),
     },
     getEditRoute: getGameEditRoute,
+    listTargetKeys: listTimeSlotKeys,
   }),
 
   cancelGame: defineWrite<GameChangeInput>({
@@ -111,6 +113,7 @@ export const moveWrites = {
         ),
     },
     getEditRoute: getGameEditRoute,
+    listTargetKeys: listTimeSlotKeys,
   }),
 
   setStandingsInclusion: defineWrite<{
@@ -173,6 +176,10 @@ function getGameEditRoute(
   eventId: string,
 ): EditRoute {
   return {name: 'GameEdit', params: {eventId, gameId}};
+}
+
+function listTimeSlotKeys({gameId}: {gameId: string}): string[] {
+  return [`timeSlot/${gameId}`];
 }
 
 /** Keeps the schedule sorted by start, with unscheduled games last. */

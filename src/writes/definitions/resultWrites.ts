@@ -64,6 +64,7 @@ export const resultWrites = {
       'pending-reviews': removeScoreReview,
     },
     getEditRoute,
+    listTargetKeys,
   }),
 
   changeResult: defineWrite<ChangeResultInput>({
@@ -77,6 +78,7 @@ export const resultWrites = {
       'pending-reviews': removeScoreReview,
     },
     getEditRoute,
+    listTargetKeys,
   }),
 };
 
@@ -121,6 +123,10 @@ function describeChange(
 
 function getEditRoute({gameId}: GameInput, eventId: string): EditRoute {
   return {name: 'ScoreEntry', params: {eventId, gameId}};
+}
+
+function listTargetKeys({gameId}: GameInput): string[] {
+  return [`result/${gameId}`];
 }
 
 function updateGame(

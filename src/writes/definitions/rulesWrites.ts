@@ -91,6 +91,9 @@ export const rulesWrites = {
         ),
     },
     getEditRoute: getRulesRoute,
+    listTargetKeys: ({divisionId, value}) => [
+      `rule/${divisionId}/${value.key}`,
+    ],
   }),
 
   resetRuleValue: defineWrite<RulesScope & {key: RuleKey}>({
@@ -112,6 +115,7 @@ export const rulesWrites = {
         })),
     },
     getEditRoute: getRulesRoute,
+    listTargetKeys: ({divisionId, key}) => [`rule/${divisionId}/${key}`],
   }),
 
   selectTiebreakerSet: defineWrite<

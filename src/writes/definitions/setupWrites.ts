@@ -1,4 +1,0 @@
-import {divisionWrites} from './divisionWrites';
-import {teamWrites} from './teamWrites';
-
-export const setupWrites = {...divisionWrites, ...teamWrites};
