@@ -11,6 +11,7 @@ export class FakePushGateway implements PushGateway {
   private listener?: PushListener;
 
   async register(deviceId: string, teamId: string): Promise<void> {
+    await this.unregister(deviceId, teamId);
     this.registrations.push({deviceId, teamId});
   }
 

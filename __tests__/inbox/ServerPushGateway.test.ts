@@ -77,6 +77,17 @@ test('a failed read keeps the cursor', async () => {
   );
 });
 
+test('a repeated registration keeps the cursor', async () => {
+  const {server, services, runBackgroundFetch} = await startFollowingDevice();
+  const gateway = createServerPushGateway(services, runtime.eventSockets);
+  server.setResponse(FOLLOW_ROUTE, {eventId: EVENT_ID, revision: 6});
+
+  await gateway.register('device-1', 'hawks');
+  await runBackgroundFetch();
+
+  expect(server.findRequests(FEED_ROUTE)[0].query.after).toBe(4);
+});
+
 test('a complete event is not read again', async () => {
   const {server, runBackgroundFetch} = await startFollowingDevice({
     eventState: 'complete',

@@ -11,7 +11,7 @@ export interface PushMessage {
 /** Resolves once the message is stored. After a rejection the gateway may deliver it again. */
 export type PushListener = (message: PushMessage) => Promise<void>;
 
-/** Delivers changes to the games of followed teams. */
+/** Delivers changes to the games of followed teams. `register` and `unregister` are idempotent. */
 export interface PushGateway {
   register: (deviceId: string, teamId: string) => Promise<void>;
   unregister: (deviceId: string, teamId: string) => Promise<void>;

@@ -1,18 +1,14 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import {createStore} from 'zustand';
 
-import {getDeviceId} from '../database/deviceId';
 import type {LocalDatabase} from '../database/LocalDatabase';
 import type {FollowRow} from '../database/rows';
-import {readStoredValue, writeStoredValue} from '../database/storedValues';
 import type {PushGateway} from '../platform/PushGateway';
 import {subscribeToResume} from '../runtime/subscribeToResume';
-import {ApiError} from '../services/ApiError';
 import {getRetryDelay} from '../utils/getRetryDelay';
 import type {Unsubscribe} from '../utils/ListenerSet';
 import {ignoreApiError} from './ignoreApiError';
-
-const REGISTERED_TEAMS_KEY = 'registeredTeamIds';
+import {registerFollowChanges} from './registerFollowChanges';
 
 /**
  * The teams that this device follows. A change is stored at once, also offline, and is then
@@ -62,7 +58,7 @@ export class FollowList {
   private async syncGateway(failureCount = 0): Promise<void> {
     try {
       await this.database.runExclusively('follows', () =>
-        this.registerChanges(),
+        registerFollowChanges(this.database, this.gateway),
       );
     } catch (error) {
       ignoreApiError(error);
@@ -72,40 +68,6 @@ export class FollowList {
           () => this.syncGateway(failureCount + 1),
           getRetryDelay(failureCount),
         );
-      }
-    }
-  }
-
-  private async registerChanges(): Promise<void> {
-    const {database, gateway} = this;
-    const followedIds = new Set(
-      (await database.follows.list()).map(({id}) => id),
-    );
-    const registeredIds = new Set(
-      await readStoredValue<string[]>(database, REGISTERED_TEAMS_KEY),
-    );
-    const changedIds = [...followedIds, ...registeredIds].filter(
-      id => followedIds.has(id) !== registeredIds.has(id),
-    );
-
-    for (const teamId of changedIds) {
-      const deviceId = await getDeviceId(database);
-      try {
-        if (followedIds.has(teamId)) {
-          await gateway.register(deviceId, teamId);
-          registeredIds.add(teamId);
-        } else {
-          await gateway.unregister(deviceId, teamId);
-          registeredIds.delete(teamId);
-        }
-        await writeStoredValue(database, REGISTERED_TEAMS_KEY, [
-          ...registeredIds,
-        ]);
-      } catch (error) {
-        // A team that was deleted or is still in a draft must not block the other teams.
-        if (!(error instanceof ApiError) || error.isTransient) {
-          throw error;
-        }
       }
     }
   }

@@ -26,7 +26,7 @@ interface Registration {
  * The production gateway. It uses no push vendor: it reads the server's notification feed when an
  * event's socket reports a new notification, on start, on resume and in background fetch.
  */
-export class ServerPushGateway implements PushGateway {
+class ServerPushGateway implements PushGateway {
   private readonly socketsByEventId = new Map<string, Unsubscribe>();
   private listener?: PushListener;
 
@@ -40,10 +40,12 @@ export class ServerPushGateway implements PushGateway {
 
   async register(deviceId: string, teamId: string): Promise<void> {
     const {eventId, revision} = await createFollow(deviceId, teamId);
-    await this.updateRegistrations(registrations => [
-      ...registrations.filter(other => other.teamId !== teamId),
-      {deviceId, teamId, eventId, cursor: revision},
-    ]);
+    // A repeated call keeps the cursor, which would otherwise skip undelivered notifications.
+    await this.updateRegistrations(registrations =>
+      registrations.some(other => other.teamId === teamId)
+        ? registrations
+        : [...registrations, {deviceId, teamId, eventId, cursor: revision}],
+    );
   }
 
   async unregister(deviceId: string, teamId: string): Promise<void> {

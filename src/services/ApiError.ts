@@ -48,3 +48,8 @@ export function findProblem<Code extends ProblemCode>(
 export function isNotFoundError(error: unknown): boolean {
   return findProblem(error, 'not_found') !== undefined;
 }
+
+/** True when the server refused the request and would refuse it again. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && !error.isTransient;
+}
