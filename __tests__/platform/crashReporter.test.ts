@@ -9,10 +9,16 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   recordError: jest.fn(),
 }));
 
-beforeEach(() => jest.clearAllMocks());
+const crashlyticsHandler = jest.fn();
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  getApps.mockReturnValue([{name: '[DEFAULT]'}]);
+  getCrashlytics.mockReturnValue({isCrashlyticsCollectionEnabled: true});
+  ErrorUtils.setGlobalHandler(crashlyticsHandler);
+});
 
 function reportError(error) {
-  getApps.mockReturnValue([{name: '[DEFAULT]'}]);
   createCrashReporter().recordError(error);
   return recordError.mock.lastCall[1];
 }
@@ -39,4 +45,23 @@ test.each([
   const report = reportError(thrownValue);
 
   expect(report.message + report.stack).not.toMatch(/Hawks|example\.com/);
+});
+
+test('an uncaught error reaches Crashlytics without its message', () => {
+  createCrashReporter();
+
+  ErrorUtils.reportFatalError(new RangeError('Mia Lopez, age 9'));
+
+  const [report] = crashlyticsHandler.mock.lastCall;
+  expect(report.message + report.stack).not.toContain('Mia Lopez');
+});
+
+test('a build that collects no reports keeps the message of an uncaught error', () => {
+  getCrashlytics.mockReturnValue({isCrashlyticsCollectionEnabled: false});
+  createCrashReporter();
+  const error = new RangeError('index 3 is out of range');
+
+  ErrorUtils.reportFatalError(error);
+
+  expect(crashlyticsHandler).toHaveBeenCalledWith(error, true);
 });

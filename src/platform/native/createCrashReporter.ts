@@ -9,8 +9,15 @@ export function createCrashReporter(): CrashReporter {
     return {recordError: error => console.error(error)};
   }
 
-  // Creating the instance installs the handlers of uncaught errors and unhandled rejections.
+  // Creating the instance installs a global handler, which reports an uncaught error unchanged.
   const crashlytics = getCrashlytics();
+  // A debug build reports nothing, and its error screen needs the message.
+  if (crashlytics.isCrashlyticsCollectionEnabled) {
+    const reportUncaughtError = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) =>
+      reportUncaughtError(redactError(error), isFatal),
+    );
+  }
   return {recordError: error => recordError(crashlytics, redactError(error))};
 }
 
