@@ -4,12 +4,14 @@ import {ApiError, type ApiProblem} from '../services/ApiError';
 import {createEventLookup, type EventLookup} from '../utils/eventLookup';
 import {bracketRefusals} from './bracketRefusals';
 import {eventRefusals} from './eventRefusals';
+import {importRefusals} from './importRefusals';
 import {inputRefusals} from './inputRefusals';
+import {moveRefusals} from './moveRefusals';
 import {requestRefusals} from './requestRefusals';
 import {resultRefusals} from './resultRefusals';
 import {rulesRefusals} from './rulesRefusals';
 import {schedulingRefusals} from './schedulingRefusals';
-import {setupRefusals} from './setupRefusals';
+import {teamRefusals} from './teamRefusals';
 import type {RefusalMessages} from './RefusalMessages';
 
 /** Only the slip page receives these codes, and it words them itself. */
@@ -19,12 +21,14 @@ type SlipCode =
 const refusalMessages: RefusalMessages = {
   ...bracketRefusals,
   ...eventRefusals,
+  ...importRefusals,
   ...inputRefusals,
+  ...moveRefusals,
   ...requestRefusals,
   ...resultRefusals,
   ...rulesRefusals,
   ...schedulingRefusals,
-  ...setupRefusals,
+  ...teamRefusals,
 } satisfies Required<Omit<RefusalMessages, SlipCode>>;
 
 /** Returns the sentence that tells the user why `error` happened. */
