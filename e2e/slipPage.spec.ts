@@ -159,6 +159,38 @@ test('the new slip sends a score that the rotated slip could not', async ({
   expect(await fetchHawksResult(director, event)).toMatchObject({runs: 5});
 });
 
+test('the slip of the next field sends a score left unsent on the previous one', async ({
+  page,
+  director,
+}) => {
+  const event = await createEvent(director, {
+    fieldCount: 2,
+    divisions: [{name: '12U', pools: [['Hawks', 'Owls']]}],
+  });
+  await page.goto((await fetchSlip(director, event, 0)).url);
+  await failRequests(page, SCORES_URL);
+  await sendFinalScore(page, {Hawks: 5, Owls: 3});
+
+  await page.goto((await fetchSlip(director, event, 1)).url);
+  await expect(page.getByRole('alert')).toContainText('Hawks 5');
+  await page.unroute(SCORES_URL);
+
+  await expect(page.getByRole('alert')).toBeHidden();
+  expect(await fetchHawksResult(director, event)).toMatchObject({runs: 5});
+});
+
+test('a game can still be started after the final dialog is closed', async ({
+  page,
+  director,
+}) => {
+  await openSlip(page, director);
+
+  await page.getByRole('button', {name: 'Submit final score'}).click();
+  await page.getByRole('button', {name: 'Go back'}).click();
+
+  await expect(page.getByRole('button', {name: 'Start game'})).toBeVisible();
+});
+
 test('a score that arrives after confirmation is shown as not accepted', async ({
   page,
   director,

@@ -3,8 +3,7 @@ import {fetchGames} from '../../dev/demo/playGames';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {failRequests, stallRequests} from '../support/network';
-import {fetchSlip, fillRuns} from '../support/slips';
-import {doubleTextSize} from '../support/textSize';
+import {fetchSlip, fillRuns, sendFinalScore} from '../support/slips';
 
 const LONG_NAMES = [
   'Northwest Williamson County Thunderbolts',
@@ -74,10 +73,32 @@ test('slip page with long names and innings', async ({page, director}) => {
   await fillRuns(page, {[LONG_NAMES[1]]: 10});
   await page.getByRole('button', {name: 'Submit final score'}).click();
   await captureScreen(page, 'slip/innings');
+});
 
-  await page.getByRole('button', {name: 'Go back'}).click();
-  await doubleTextSize(page);
-  await captureScreen(page, 'slip/large-text');
+test('slip page with a score that cannot be sent', async ({page, director}) => {
+  const event = await createEvent(director, {
+    divisions: [{name: '12U', pools: [['Lake Storm', 'Red Foxes']]}],
+  });
+  const slip = await fetchSlip(director, event);
+  await page.goto(slip.url);
+  await sendFinalScore(page, {'Lake Storm': 5, 'Red Foxes': 3});
+  await expect(page.getByText('Sent', {exact: true})).toBeVisible();
+  await captureScreen(page, 'slip/sent');
+
+  await page.context().setOffline(true);
+  await page.getByRole('button', {name: 'Correct this score'}).click();
+  await fillRuns(page, {'Lake Storm': 6});
+  await captureScreen(page, 'slip/offline-correction');
+
+  await sendFinalScore(page, {'Lake Storm': 6});
+  await director.http.post(`/fields/${slip.fieldId}/slip-rotations`);
+  await page.context().setOffline(false);
+  await expect(page.getByText('This slip is no longer valid.')).toBeVisible();
+  await captureScreen(page, 'slip/rotated');
+
+  await page.goto((await fetchSlip(director, event, 1)).url);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'slip/other-field');
 });
 
 test('slip page without games', async ({page, director}) => {

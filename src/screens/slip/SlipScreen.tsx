@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useIsOnline} from '../../hooks/runtime/useIsOnline';
 import type {EventSockets} from '../../services/EventSockets';
 import {isInvalidSlipError} from '../../services/slipService';
-import {listUnsentSubmissions, useSlipStore} from '../../store/slipStore';
+import {useSlipStore} from '../../store/slipStore';
 import {formatDate, formatTime} from '../../utils/dateFormat';
 import {joinDetails} from '../../utils/joinDetails';
 import InvalidSlipMessage from './components/InvalidSlipMessage';
@@ -12,10 +13,12 @@ import SlipGameList from './components/SlipGameList';
 import SlipLayout from './components/SlipLayout';
 import SlipMessage from './components/SlipMessage';
 import SlipSkeleton from './components/SlipSkeleton';
+import UnsentScoresNotice from './components/UnsentScoresNotice';
 import {useGetSlip} from './hooks/useGetSlip';
 import {useSendSubmissions} from './hooks/useSendSubmissions';
 import {useSubscribeToSlip} from './hooks/useSubscribeToSlip';
 import {listSlipGames} from './slipGames';
+import {isUnsent} from './slipOutbox';
 
 interface Props {
   token: string;
@@ -25,15 +28,19 @@ interface Props {
 export default function SlipScreen({token, eventSockets}: Props): ReactElement {
   const {t} = useTranslation('slip');
   const {data: slip, dataUpdatedAt, error, refetch} = useGetSlip(token);
-  const {error: sendError} = useSendSubmissions(token, slip?.fieldId);
-  const isInvalid = isInvalidSlipError(error) || isInvalidSlipError(sendError);
+  const isInvalid = isInvalidSlipError(error);
+  const isOnline = useIsOnline();
+  useSendSubmissions();
   useSubscribeToSlip(
     eventSockets,
     token,
     isInvalid ? undefined : slip?.eventId,
   );
-  const submissions = useSlipStore(state => state.submissions);
-  const unsentSubmissions = listUnsentSubmissions(submissions, slip?.fieldId);
+  // A slip that is invalid from the start names no event, so it lists every event's submissions.
+  const submissions = useSlipStore(state => state.submissions).filter(
+    ({game}) => !slip || game.eventId === slip.eventId,
+  );
+  const unsentSubmissions = submissions.filter(isUnsent);
 
   if (isInvalid) {
     return (
@@ -47,6 +54,7 @@ export default function SlipScreen({token, eventSockets}: Props): ReactElement {
       <SlipLayout>
         {error ? (
           <SlipMessage
+            icon="noSignal"
             title={t('loadError.title')}
             message={t('loadError.message')}>
             <SlipButton label={t('loadError.action')} onClick={refetch} />
@@ -69,7 +77,7 @@ export default function SlipScreen({token, eventSockets}: Props): ReactElement {
           {slip.fieldName}
         </h1>
       </header>
-      {error && (
+      {(error || !isOnline) && (
         <p
           role="status"
           className="text-center text-caption text-foreground-subtle">
@@ -77,19 +85,27 @@ export default function SlipScreen({token, eventSockets}: Props): ReactElement {
         </p>
       )}
       {submissions
-        .filter(
-          ({game, refusalCode}) => game.eventId === slip.eventId && refusalCode,
-        )
+        .filter(({refusalCode}) => refusalCode)
         .map(submission => (
           <RefusalNotice key={submission.sequence} submission={submission} />
         ))}
+      <UnsentScoresNotice
+        message={t('otherFieldScores')}
+        submissions={unsentSubmissions.filter(
+          ({game}) => game.fieldId !== slip.fieldId,
+        )}
+      />
       {slip.games.length > 0 ? (
         <SlipGameList
           key={slip.today}
           games={listSlipGames(slip, unsentSubmissions)}
         />
       ) : (
-        <SlipMessage title={t('empty.title')} message={t('empty.message')} />
+        <SlipMessage
+          icon="clock"
+          title={t('empty.title')}
+          message={t('empty.message')}
+        />
       )}
       <a
         href={`/e/${slip.eventCode}`}

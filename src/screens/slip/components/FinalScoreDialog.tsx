@@ -5,24 +5,22 @@ import {
   type ReactElement,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import type {RunTotals} from '../../../services/generated/api';
-import {
-  formatOutcome,
-  formatScoreLine,
-  type TeamNames,
-} from '../../../utils/gameResult';
+import type {ScoreInput} from '../../../services/generated/api';
+import {formatOutcome, overlayScore} from '../../../utils/gameResult';
+import {getTeamNames, type SlipGame} from '../slipGames';
 import SlipButton from './SlipButton';
+import SlipScoreRows from './SlipScoreRows';
 
 interface Props {
-  teamNames: TeamNames;
-  score: RunTotals;
+  game: SlipGame;
+  score: ScoreInput;
   onConfirm: () => void;
   onClose: () => void;
 }
 
 /** A bottom sheet that states the winner before a final score is sent. */
 export default function FinalScoreDialog({
-  teamNames,
+  game,
   score,
   onConfirm,
   onClose,
@@ -30,7 +28,7 @@ export default function FinalScoreDialog({
 }: PropsWithChildren<Props>): ReactElement {
   const {t} = useTranslation('slip');
   const dialogRef = useRef<HTMLDialogElement>(null);
-  const outcome = formatOutcome(teamNames, score);
+  const outcome = formatOutcome(getTeamNames(game), score);
 
   useEffect(() => dialogRef.current?.showModal(), []);
 
@@ -38,15 +36,16 @@ export default function FinalScoreDialog({
     <dialog
       ref={dialogRef}
       aria-label={outcome}
+      closedby="any"
       onClose={onClose}
       className="mx-auto mb-0 mt-auto w-full max-w-[600px] rounded-t-sheet bg-surface text-foreground backdrop:bg-scrim/60">
       <div className="flex flex-col gap-3 px-5 pb-[calc(20px+env(safe-area-inset-bottom))] pt-7">
-        <h2 tabIndex={-1} className="font-bold text-display tracking-[-0.5px]">
+        <h2 tabIndex={-1} className="font-bold text-title">
           {outcome}
         </h2>
-        <p className="mb-2 text-headline text-foreground-subtle">
-          {formatScoreLine(teamNames, score)}
-        </p>
+        <div className="rounded-field bg-background p-4">
+          <SlipScoreRows game={overlayScore(game, score, 'slip')} isLarge />
+        </div>
         {children}
         <SlipButton label={t('finalDialog.send')} onClick={onConfirm} />
         <SlipButton

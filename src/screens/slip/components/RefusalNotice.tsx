@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {removeSubmission, type SlipSubmission} from '../../../store/slipStore';
+import type {SlipSubmission} from '../../../store/slipStore';
 import {formatSubmission} from '../slipGames';
+import {removeSubmission} from '../slipOutbox';
 import SlipButton from './SlipButton';
 
 interface Props {
@@ -14,10 +15,11 @@ export default function RefusalNotice({submission}: Props): ReactElement {
     <div
       role="alert"
       className="flex flex-col gap-2 rounded-card bg-danger-tint p-4">
-      <p className="font-semibold text-headline">
-        {t('refusal.title', {summary: formatSubmission(submission)})}
-      </p>
-      <p className="mb-1 text-danger-text">
+      <div className="font-semibold text-headline">
+        <p className="text-danger-text">{t('refusal.title')}</p>
+        <p>{formatSubmission(submission)}</p>
+      </div>
+      <p className="mb-1">
         {t(`refusal.reasons.${submission.refusalCode}`, {
           defaultValue: t('refusal.reasons.other'),
         })}

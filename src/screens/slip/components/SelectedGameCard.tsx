@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getDraftKey, setDraft, useSlipStore} from '../../../store/slipStore';
+import {useSlipStore} from '../../../store/slipStore';
 import {hasFinalScore} from '../../../utils/gameResult';
 import {getScoreFormValues} from '../../../utils/validation/scoreSchema';
+import {getDraftKey, hasDraftChanges, setDraft} from '../slipDrafts';
 import {canSlipScore, type SlipGame} from '../slipGames';
 import DeliveryStatus from './DeliveryStatus';
 import {CARD_CLASS} from './OtherGameCard';
@@ -37,11 +38,11 @@ export default function SelectedGameCard({
       {isEditing ? (
         <>
           <SlipScoreForm key={getDraftKey(game)} game={game} draft={draft} />
-          <DeliveryStatus game={game} hasDraft={draft !== undefined} />
+          <DeliveryStatus game={game} hasDraft={hasDraftChanges(game, draft)} />
         </>
       ) : (
         <>
-          <SlipScoreRows game={game} />
+          <SlipScoreRows game={game} isLarge />
           <DeliveryStatus game={game} />
           {onOpenNextGame && (
             <SlipButton label={t('nextGame')} onClick={onOpenNextGame} />

@@ -17,7 +17,7 @@ interface Props {
 
 export function getButtonClass(variant: Variant): string {
   return joinClasses(
-    'flex min-h-14 w-full touch-manipulation items-center justify-center rounded-full px-6 py-2 text-center font-semibold text-headline active:opacity-60',
+    'flex min-h-14 w-full touch-manipulation items-center justify-center rounded-[28px] px-4 py-2 text-center font-semibold text-headline active:opacity-60',
     VARIANT_CLASSES[variant],
   );
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {joinClasses} from '../../../utils/joinClasses';
 import type {SlipGame} from '../slipGames';
+import SlipIcon from './SlipIcon';
 
 const NEUTRAL_CLASS = 'bg-surface-variant text-foreground-subtle';
 const CAUTION_CLASS = 'bg-caution-tint text-caution-text';
@@ -62,6 +63,7 @@ export default function SlipGameHeader({game, isNext}: Props): ReactElement {
         {status === 'live' && (
           <span className="h-1.5 w-1.5 rounded-full bg-on-danger" />
         )}
+        {status === 'final' && <SlipIcon name="lock" size={14} />}
         {t(`status.${status}`)}
       </div>
     </div>

@@ -1,11 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScoreInput} from '../../../services/generated/api';
-import {enqueueSubmission, setDraft} from '../../../store/slipStore';
 import {hasFinalScore, SIDES} from '../../../utils/gameResult';
 import type {ScoreFormValues} from '../../../utils/validation/scoreSchema';
 import {useSlipScoreForm} from '../hooks/useSlipScoreForm';
+import {hasDraftChanges, setDraft} from '../slipDrafts';
 import {getTeamNames, type SlipGame} from '../slipGames';
+import {enqueueSubmission} from '../slipOutbox';
 import FinalScoreDialog from './FinalScoreDialog';
 import SlipButton from './SlipButton';
 import SlipInningsFields from './SlipInningsFields';
@@ -21,7 +22,7 @@ export default function SlipScoreForm({game, draft}: Props): ReactElement {
   const {getField, parseScore} = useSlipScoreForm(game, draft);
   const [scoreToConfirm, setScoreToConfirm] = useState<ScoreInput>();
   const teamNames = getTeamNames(game);
-  const canStart = game.status === 'scheduled' && !draft;
+  const canStart = game.status === 'scheduled' && !hasDraftChanges(game, draft);
 
   function submitScore(isFinal: boolean): void {
     const score = parseScore({
@@ -76,7 +77,7 @@ export default function SlipScoreForm({game, draft}: Props): ReactElement {
       )}
       {scoreToConfirm && (
         <FinalScoreDialog
-          teamNames={teamNames}
+          game={game}
           score={scoreToConfirm}
           onConfirm={() => submitScore(true)}
           onClose={() => setScoreToConfirm(undefined)}>

@@ -6,10 +6,14 @@ import SlipMonogram from './SlipMonogram';
 
 interface Props {
   game: SlipGame;
+  isLarge?: boolean;
 }
 
 /** The read-only teams and runs of a game. */
-export default function SlipScoreRows({game}: Props): ReactElement {
+export default function SlipScoreRows({
+  game,
+  isLarge = false,
+}: Props): ReactElement {
   const winningRuns = Math.max(game.homeRuns ?? 0, game.awayRuns ?? 0);
   return (
     <div className="flex flex-col gap-2">
@@ -29,7 +33,13 @@ export default function SlipScoreRows({game}: Props): ReactElement {
             <div className="flex-1 font-semibold text-headline">
               {getTeamNames(game)[side]}
             </div>
-            <div className="shrink-0 font-bold text-title">{runs}</div>
+            <div
+              className={joinClasses(
+                'shrink-0 font-bold',
+                isLarge ? 'text-display' : 'text-title',
+              )}>
+              {runs}
+            </div>
           </div>
         );
       })}

@@ -1,7 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {SlipView} from '../../../services/generated/api';
 import {fetchSlip, isInvalidSlipError} from '../../../services/slipService';
-import {cacheSlipView, useSlipStore} from '../../../store/slipStore';
+import {cacheSlipView, findCachedSlip} from '../slipCache';
 
 /** Polling detects a rotation and a new day, neither of which changes the event's revision. */
 const POLL_INTERVAL_MS = 30_000;
@@ -11,11 +11,11 @@ export function getSlipQueryKey(token: string): string[] {
 }
 
 export function useGetSlip(token: string): UseQueryResult<SlipView> {
-  const {cachedSlip} = useSlipStore.getState();
+  const cachedSlip = findCachedSlip(token);
   return useQuery({
     queryKey: getSlipQueryKey(token),
     queryFn: async () => cacheSlipView(token, await fetchSlip(token)),
-    initialData: cachedSlip?.token === token ? cachedSlip.view : undefined,
+    initialData: cachedSlip?.view,
     initialDataUpdatedAt: cachedSlip?.updatedAt,
     networkMode: 'offlineFirst',
     retry: false,

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import type {ScoreInput, SlipGameView} from '../../../services/generated/api';
-import {setDraft} from '../../../store/slipStore';
 import {
   createScoreSchema,
   getScoreFormValues,
   type ScoreFormValues,
 } from '../../../utils/validation/scoreSchema';
+import {setDraft} from '../slipDrafts';
 
 export interface SlipField {
   value: string;
