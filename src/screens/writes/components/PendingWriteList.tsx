@@ -1,10 +1,11 @@
+import Clock from 'iconsax-react-native/dist/esm/Clock';
+import CloudCross from 'iconsax-react-native/dist/esm/CloudCross';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import ScreenList from '../../../components/layout/ScreenList';
-import SectionHeader from '../../../components/ui/SectionHeader';
-import Text from '../../../components/ui/Text';
+import Banner from '../../../components/ui/Banner';
 import type {QueuedWriteRow} from '../../../database/rows';
 import {useIsOnline} from '../../../hooks/runtime/useIsOnline';
 import RefusedWriteCard from './RefusedWriteCard';
@@ -23,6 +24,7 @@ export default function PendingWriteList({
   const connectionStatus = useIsOnline() ? 'sending' : 'offline';
   const waitingWrites = writes.filter(write => !write.refusal);
   const isPaused = waitingWrites.length < writes.length;
+  const status = isPaused ? 'paused' : connectionStatus;
 
   const header = (
     <View className="gap-3 pb-3">
@@ -38,14 +40,12 @@ export default function PendingWriteList({
           ),
       )}
       {waitingWrites.length > 0 && (
-        <View className="gap-0.5">
-          <SectionHeader
-            title={t('waitingCount', {count: waitingWrites.length})}
-          />
-          <Text variant="caption" color="foreground-subtle">
-            {t(`status.${isPaused ? 'paused' : connectionStatus}`)}
-          </Text>
-        </View>
+        <Banner
+          tone="caution"
+          icon={status === 'offline' ? CloudCross : Clock}
+          title={t('waitingCount', {count: waitingWrites.length})}
+          message={t(`status.${status}`)}
+        />
       )}
     </View>
   );
