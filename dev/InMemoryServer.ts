@@ -9,25 +9,32 @@ import type {OpenSocket} from '../src/platform/PlatformServices';
 import type {EventViewName, EventViews} from '../src/services/eventViewService';
 import type {EventView} from '../src/services/generated/api';
 import {DEMO_DIRECTOR_EMAIL} from './demo/DirectorClient';
+import {createAnnouncementRoutes} from './memory/announcementRoutes';
 import {createAuthRoutes} from './memory/authRoutes';
+import {cloneJson} from './memory/cloneJson';
+import {createEventRoutes} from './memory/eventRoutes';
 import {EventStore} from './memory/EventStore';
+import {createGameRoutes} from './memory/gameRoutes';
 import {createReadRoutes} from './memory/readRoutes';
+import {createRecordedRoutes} from './memory/recordedRoutes';
+import type {Recording} from './memory/recordingFormat';
 import {
   matchRoute,
   Refusal,
+  refuseUnsupportedRequest,
   requireFound,
   type ProblemParams,
   type ReceivedRequest,
   type RouteHandler,
   type RoutePattern,
 } from './memory/routing';
-import {createWriteRoutes} from './memory/writeRoutes';
+import {createSetupRoutes} from './memory/setupRoutes';
 
 type Route = [pattern: string, handler: RouteHandler | undefined];
 
 /**
  * A stand-in for the API. It serves stored views, applies simple writes and keeps drafts private.
- * It implements no tournament rule, so it refuses any request that needs one.
+ * It implements no tournament rule, so a request that needs one is replayed or refused.
  */
 export class InMemoryServer {
   /** While false, requests fail as they do without a network, and sockets are silent. */
@@ -36,11 +43,20 @@ export class InMemoryServer {
   private readonly store = new EventStore();
   private readonly requests: ReceivedRequest[] = [];
   private sessionGeneration = 1;
-  private routes: Route[] = Object.entries({
-    ...createAuthRoutes(this.store, email => this.createToken(email)),
-    ...createReadRoutes(this.store),
-    ...createWriteRoutes(this.store),
-  });
+  /** The first matching route handles a request. */
+  private routes: Route[];
+
+  constructor({blankViews, exchanges = []}: Partial<Recording> = {}) {
+    this.routes = Object.entries({
+      ...createAuthRoutes(this.store, email => this.createToken(email)),
+      ...createReadRoutes(this.store),
+      ...createEventRoutes(this.store, blankViews),
+      ...createGameRoutes(this.store),
+      ...createAnnouncementRoutes(this.store),
+      ...createSetupRoutes(this.store),
+      ...createRecordedRoutes(this.store, exchanges),
+    });
+  }
 
   readonly httpAdapter: AxiosAdapter = async config => {
     if (!this.isReachable) {
@@ -162,7 +178,7 @@ export class InMemoryServer {
         return handler?.(request, params);
       }
     }
-    throw new Refusal(405, {code: 'method_not_allowed'});
+    return refuseUnsupportedRequest();
   }
 }
 
@@ -173,8 +189,4 @@ function createResponse(
 ): AxiosResponse {
   const data = JSON.stringify(body);
   return {config, status, statusText: '', headers: {}, data};
-}
-
-function cloneJson<Value>(value: Value): Value {
-  return JSON.parse(JSON.stringify(value));
 }

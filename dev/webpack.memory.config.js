@@ -5,8 +5,13 @@ module.exports = (env, argv) => {
   return {
     ...config,
     name: 'memory',
-    entry: {app: './dev/index.memory.ts'},
+    entry: {app: './dev/index.web.ts'},
     // A separate origin keeps this session and cache apart from those of `npm run dev`.
-    devServer: {port: 8090, static: false, historyApiFallback: true},
+    devServer: {
+      ...config.devServer,
+      port: 8090,
+      historyApiFallback: true,
+      proxy: [],
+    },
   };
 };

@@ -132,3 +132,8 @@ export const DRAFT_EVENT: EventDefinition = {
   ],
   lastStep: 'teams',
 };
+
+/** Teams for `DRAFT_EVENT`. The last row has no team name. */
+export const DEMO_IMPORT_TEXT = `Otters, North Club, Austin, 13U
+Wolves, Lakeside, Waco, 13U
+, Eastside, Temple, 13U`;

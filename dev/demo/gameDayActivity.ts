@@ -1,5 +1,6 @@
 import type {
   EventView,
+  FieldSlipsView,
   FreeTimeSlotsResponse,
   GameView,
 } from '../../src/services/generated/api';
@@ -36,9 +37,7 @@ async function postSlipScore(
   game: GameView,
   isFinal: boolean,
 ): Promise<void> {
-  const {data} = await http.get<{slips: {fieldId: string; token: string}[]}>(
-    `/events/${event.id}/slips`,
-  );
+  const {data} = await http.get<FieldSlipsView>(`/events/${event.id}/slips`);
   const slip = data.slips.find(({fieldId}) => fieldId === game.fieldId);
   await http.post(`/slips/${slip?.token}/scores`, {
     gameId: game.id,

@@ -3,17 +3,13 @@ import {createHash} from 'node:crypto';
 import type {
   EventView,
   GameView,
+  RunTotals,
   ScheduleView,
 } from '../../src/services/generated/api';
 import type {DirectorClient} from './DirectorClient';
 
 /** The runs of both teams of one game, by team name: `{Hawks: 5, Owls: 2}`. */
 export type GameResult = Record<string, number>;
-
-interface Runs {
-  homeRuns: number;
-  awayRuns: number;
-}
 
 export async function fetchGames(
   {http}: DirectorClient,
@@ -84,7 +80,7 @@ export function isPlayable(game: GameView): boolean {
 }
 
 /** Returns an untied score that depends only on the team names and the game label. */
-export function generateRuns(event: EventView, game: GameView): Runs {
+export function generateRuns(event: EventView, game: GameView): RunTotals {
   const hash = createHash('sha256')
     .update(`${getTeamNames(event, game)} ${game.label}`)
     .digest();

@@ -10,7 +10,7 @@ import {
 export type StoredViews = Partial<EventViews> &
   Pick<EventViews, 'event' | 'schedule'>;
 
-export interface StoredEvent {
+interface StoredEvent {
   ownerEmail: string;
   views: StoredViews;
 }
@@ -65,13 +65,20 @@ export class EventStore {
   }
 }
 
-/** Returns the list of fields, divisions, pools, teams, tiers or games that contains `resourceId`. */
+/** Returns the list in `views` that contains `resourceId`. */
 export function findResourceList(
-  {event, schedule}: StoredViews,
+  views: StoredViews,
   resourceId: string | undefined,
 ): {id: string}[] | undefined {
-  const {venue, divisions, pools, teams, tiers} = event;
-  return [venue.fields, divisions, pools, teams, tiers, schedule.games].find(
-    resources => resources.some(({id}) => id === resourceId),
-  );
+  const {venue, divisions, pools, teams, tiers} = views.event;
+  return [
+    venue.fields,
+    divisions,
+    pools,
+    teams,
+    tiers,
+    views.schedule.games,
+    views.announcements?.announcements,
+    views['scheduled-announcements']?.announcements,
+  ].find(resources => resources?.some(({id}) => id === resourceId));
 }

@@ -68,3 +68,7 @@ export function requireFound<Value>(value: Value | undefined): Value {
   }
   return value;
 }
+
+export function refuseUnsupportedRequest(): never {
+  throw new Refusal(405, {code: 'method_not_allowed'});
+}

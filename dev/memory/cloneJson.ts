@@ -1,0 +1,3 @@
+export function cloneJson<Value>(value: Value): Value {
+  return JSON.parse(JSON.stringify(value));
+}
