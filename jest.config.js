@@ -43,6 +43,7 @@ function createProject(platform) {
       `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
     ],
     setupFiles: [
+      '@testing-library/react-native/dont-cleanup-after-each',
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/flash-list/jestSetup.js',
     ],
@@ -54,4 +55,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first test of a run transforms every module that it renders.
   testTimeout: 300_000,
+  // Outside production, WatermelonDB starts a 1.5-second timer for each queued write and never clears it.
+  openHandlesTimeout: 2000,
 };

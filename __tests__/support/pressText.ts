@@ -1,5 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 
-export async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
+export async function pressText(text: string): Promise<void> {
+  await fireEventAsync.press(await screen.findByText(text));
 }

@@ -1,6 +1,6 @@
 import watermelonLogger from '@nozbe/watermelondb/utils/common/logger';
-import {notifyManager, timeoutManager} from '@tanstack/react-query';
-import {act, configure} from '@testing-library/react-native';
+import {timeoutManager} from '@tanstack/react-query';
+import {cleanupAsync, configure} from '@testing-library/react-native';
 
 import {useFilterStore} from '../../src/store/filterStore';
 import '../../translations/directorNamespaces';
@@ -17,8 +17,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 watermelonLogger.silence();
 
-notifyManager.setNotifyFunction(notify => act(notify));
-
 // React Query's garbage collection timers would keep the process alive for five minutes.
 timeoutManager.setTimeoutProvider({
   setTimeout(callback, delayMs) {
@@ -32,6 +30,9 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(() => useFilterStore.setState(useFilterStore.getInitialState()));
+
+// The automatic cleanup yields to the event loop first, which lets the app's timers fire outside `act`.
+afterEach(cleanupAsync);
 
 // A lazily imported screen is transformed while a query waits for it.
 configure({asyncUtilTimeout: 30_000});
