@@ -1,6 +1,7 @@
 import {createEvent, VENUE_TIME_ZONE} from '../../dev/demo/createEvent';
 import {fetchGames} from '../../dev/demo/playGames';
 import {getLocalTime} from '../../src/utils/dateFormat';
+import {captureWithText} from '../support/captureScene';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 
@@ -30,12 +31,10 @@ test('game edit', async ({director, directorPage: page}) => {
   await captureScreen(page, 'game-edit/full');
 
   await page.getByLabel('Start time').fill('06:30');
-  await page.getByText('You can save this').waitFor();
-  await captureScreen(page, 'game-edit/warning');
+  await captureWithText(page, 'Worth a second look', 'game-edit/warning');
 
-  await page.getByRole('button', {name: 'Postpone game'}).click();
-  await page.getByText('Postpone this game?').waitFor();
-  await captureScreen(page, 'game-edit/postpone');
+  await page.getByRole('button', {name: 'Postpone'}).click();
+  await captureWithText(page, 'Postpone this game?', 'game-edit/postpone');
   await page.keyboard.press('Escape');
 
   const {start} = (await fetchGames(director, event)).at(-1)!;
@@ -58,8 +57,11 @@ test('game edit', async ({director, directorPage: page}) => {
     .first()
     .click();
   await page.getByLabel('Start time').fill('19:00');
-  await page.getByText('We can’t check for clashes').waitFor();
-  await captureScreen(page, 'game-edit/offline');
+  await captureWithText(
+    page,
+    'We can’t check for clashes',
+    'game-edit/offline',
+  );
 });
 
 test('game edit of a missing or final game', async ({
@@ -68,8 +70,7 @@ test('game edit of a missing or final game', async ({
 }) => {
   const event = await createEvent(director, EVENT);
   await page.goto(`/manage/${event.id}/games/${event.id}/edit`);
-  await page.getByText('no longer on the schedule').waitFor();
-  await captureScreen(page, 'game-edit/missing');
+  await captureWithText(page, 'no longer on the schedule', 'game-edit/missing');
 
   const [game] = await fetchGames(director, event);
   await director.http.put(`/games/${game!.id}/score`, {
@@ -77,15 +78,13 @@ test('game edit of a missing or final game', async ({
     awayRuns: 3,
   });
   await page.goto(`/manage/${event.id}/games/${game!.id}/edit`);
-  await page.getByText('has a final score').waitFor();
-  await captureScreen(page, 'game-edit/final');
+  await captureWithText(page, 'has a final score', 'game-edit/final');
 });
 
 test('game create', async ({director, directorPage: page}) => {
   const event = await createEvent(director, EVENT);
   await page.goto(`/manage/${event.id}/games/new`);
-  await page.getByText('Away team').waitFor();
-  await captureScreen(page, 'game-edit/create-empty');
+  await captureWithText(page, 'Away team', 'game-edit/create-empty');
 
   for (const side of ['Away team', 'Home team']) {
     await page.getByRole('button', {name: side}).click();

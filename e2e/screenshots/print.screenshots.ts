@@ -8,8 +8,10 @@ import {
   DOUBLE_ELIMINATION_DIVISION,
   SIXTY_FOUR_TEAM_DIVISION,
 } from '../support/bracketEvents';
+import {captureLoadingAndError, captureWithText} from '../support/captureScene';
 import {captureScreen} from '../support/captureScreen';
-import {expect, test} from '../support/fixtures';
+import {test} from '../support/fixtures';
+import {pressButton} from '../support/pressButton';
 import {loadPrintout} from '../support/printouts';
 
 const PRINTOUTS = {
@@ -37,7 +39,7 @@ test('printouts', async ({page, directorPage, director}) => {
     await directorPage.goto(`/manage/${event.id}/print`);
     await directorPage.getByRole('button', {name}).click();
     if (fileName !== 'poster') {
-      await directorPage.getByRole('radio', {name: 'Print all'}).click();
+      await pressButton(directorPage, 'Print all');
     }
     await loadPrintout(directorPage, page);
     await page.pdf({
@@ -55,7 +57,12 @@ test('print screen of a draft', async ({directorPage, director}) => {
     ...DRAFT_EVENT,
     lastStep: 'teams',
   });
-  await directorPage.goto(`/manage/${event.id}/print`);
-  await expect(directorPage.getByText('Event poster')).toBeVisible();
-  await captureScreen(directorPage, 'print/draft');
+  await captureLoadingAndError(
+    directorPage,
+    `/manage/${event.id}/print`,
+    '**/api/v1/events/*/schedule',
+    'print',
+  );
+  await directorPage.reload();
+  await captureWithText(directorPage, 'Event poster', 'print/draft');
 });

@@ -1,9 +1,14 @@
 import {createEvent} from '../../dev/demo/createEvent';
 import type {DirectorClient} from '../../dev/demo/DirectorClient';
 import {postResults} from '../../dev/demo/playGames';
+import {
+  captureLoadingAndError,
+  captureSheet,
+  captureWithText,
+} from '../support/captureScene';
 import {captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {failRequests, stallRequests} from '../support/network';
+import {pressButton} from '../support/pressButton';
 
 const LONG_NAME = 'Northwest Williamson County Thunderbolts';
 const STANDINGS_URL = '**/api/v1/events/*/standings';
@@ -48,8 +53,7 @@ async function createTiedEvent(
 test('standings', async ({page, director}) => {
   const event = await createTiedEvent(director);
   await page.goto(`/e/${event.code}/standings`);
-  await page.getByText('Pool A').waitFor();
-  await captureScreen(page, 'standings/full');
+  await captureWithText(page, 'Pool A', 'standings/full');
   await page.getByText('Rules and tiebreakers').scrollIntoViewIfNeeded();
   await captureScreen(page, 'standings/coin-flip-needed');
   await page.getByRole('radio', {name: '14U'}).click();
@@ -59,33 +63,31 @@ test('standings', async ({page, director}) => {
   await captureScreen(page, 'standings/offline');
   await page.context().setOffline(false);
   await page.getByRole('button', {name: /tie for Blue Sox/}).click();
-  await page.getByText('Why Blue Sox are 2nd').waitFor();
-  await captureScreen(page, 'standings/tiebreaker-sheet');
+  await captureWithText(
+    page,
+    'Why Blue Sox are 2nd',
+    'standings/tiebreaker-sheet',
+  );
 });
 
 test('standings before they load', async ({page, director}) => {
   const event = await createTiedEvent(director);
-  await stallRequests(page, STANDINGS_URL);
-  await page.goto(`/e/${event.code}/standings`);
-  await page.getByRole('radio', {name: '12U'}).waitFor();
-  await captureScreen(page, 'standings/loading');
-  await failRequests(page, STANDINGS_URL);
-  await page.reload();
-  await page.getByRole('button', {name: 'Try again'}).waitFor();
-  await captureScreen(page, 'standings/error');
+  await captureLoadingAndError(
+    page,
+    `/e/${event.code}/standings`,
+    STANDINGS_URL,
+    'standings',
+  );
 });
 
 test('what if', async ({page, director}) => {
   const event = await createTiedEvent(director);
   await page.goto(`/e/${event.code}/what-if/${event.pools[0]?.id}`);
-  await page.getByText('No games left').waitFor();
-  await captureScreen(page, 'what-if/empty');
+  await captureWithText(page, 'No games left', 'what-if/empty');
   await page.goto(`/e/${event.code}/what-if/${event.pools[1]?.id}`);
-  await page.getByText('Pick a winner').waitFor();
-  await captureScreen(page, 'what-if/start');
+  await captureWithText(page, 'Pick a winner', 'what-if/start');
   await page.getByRole('radio', {name: 'Iron Owls'}).click();
-  await page.getByText('Imagined').waitFor();
-  await captureScreen(page, 'what-if/scores');
+  await captureWithText(page, 'Imagined', 'what-if/scores');
   await page.getByText('Would not make a bracket').scrollIntoViewIfNeeded();
   await captureScreen(page, 'what-if/result');
   await page.context().setOffline(true);
@@ -95,25 +97,27 @@ test('what if', async ({page, director}) => {
 });
 
 test('rulings', async ({directorPage: page, director}) => {
-  const event = await createTiedEvent(director, 'usssa_baseball_virginia');
+  const event = await createTiedEvent(director, 'usssa_baseball_2026');
   await page.goto(`/manage/${event.id}/rulings`);
-  await page.getByText('Needs you').waitFor();
-  await captureScreen(page, 'rulings/external-data');
-  await page.getByRole('button', {name: 'Skip this step'}).click();
-  await page.getByRole('button', {name: 'Flip for me'}).click();
-  await page.getByText('Let Homestand flip?').waitFor();
-  await captureScreen(page, 'rulings/confirm-flip');
-  await page.getByRole('button', {name: 'Flip now'}).click();
-  await page.getByText('Flipped by Homestand').waitFor();
-  await captureScreen(page, 'rulings/settled');
-  await page.getByRole('button', {name: 'Enter the result'}).click();
-  await page.getByText('Save this order').waitFor();
-  await captureScreen(page, 'rulings/order');
+  await captureWithText(page, 'Flip for me', 'rulings/pending');
+  await captureSheet(page, ['Sanctioning points'], 'rulings/order');
+  await pressButton(page, 'Flip for me');
+  await captureWithText(page, 'Let Homestand flip?', 'rulings/confirm-flip');
+  await pressButton(page, 'Flip now');
+  await captureWithText(page, 'Flipped by Homestand', 'rulings/settled');
+
+  await page.goto(`/e/${event.code}/standings`);
+  await captureSheet(page, [/tie for Red Foxes/], 'standings/coin-flip-sheet');
 });
 
 test('no rulings', async ({directorPage: page, director}) => {
   const event = await createEvent(director, {divisions: [], lastStep: 'teams'});
-  await page.goto(`/manage/${event.id}/rulings`);
-  await page.getByText('No ties to settle').waitFor();
-  await captureScreen(page, 'rulings/empty');
+  await captureLoadingAndError(
+    page,
+    `/manage/${event.id}/rulings`,
+    '**/api/v1/events/*/rulings',
+    'rulings',
+  );
+  await page.reload();
+  await captureWithText(page, 'No ties to settle', 'rulings/empty');
 });

@@ -1,4 +1,7 @@
-import type {DivisionDefinition} from '../../dev/demo/createEvent';
+import {createEvent, type DivisionDefinition} from '../../dev/demo/createEvent';
+import type {DirectorClient} from '../../dev/demo/DirectorClient';
+import {playGames} from '../../dev/demo/playGames';
+import type {EventView} from '../../src/services/generated/api';
 
 const TOWNS = [
   'Austin',
@@ -53,3 +56,20 @@ export const DOUBLE_ELIMINATION_DIVISION: DivisionDefinition = {
     },
   ],
 };
+
+/** Every game is final except the championship of a four-team tier. */
+export async function createEventBeforeFinal(
+  director: DirectorClient,
+): Promise<EventView> {
+  const event = await createEvent(director, {
+    dayCount: 2,
+    divisions: [
+      {
+        ...DOUBLE_ELIMINATION_DIVISION,
+        tiers: [{name: 'Gold', poolRanks: [1, 2]}],
+      },
+    ],
+  });
+  await playGames(director, event, game => game.label !== 'W2-1');
+  return event;
+}

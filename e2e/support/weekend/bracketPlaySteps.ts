@@ -1,10 +1,10 @@
 import {playGames} from '../../../dev/demo/playGames';
+import {pressButton} from '../pressButton';
 import {
   captureStep,
   expectText,
   fetchPlayableGames,
   leaveGames,
-  pressButton,
   pressGameAction,
   selectDivision,
   submitScore,

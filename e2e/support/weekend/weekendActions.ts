@@ -5,6 +5,7 @@ import {fetchGames, isPlayable} from '../../../dev/demo/playGames';
 import type {EventView, GameView} from '../../../src/services/generated/api';
 import {captureScreen} from '../captureScreen';
 import {pressBack} from '../directorActions';
+import {pressButton} from '../pressButton';
 import {fillRuns} from '../slips';
 
 /** Each step starts and ends with `directorPage` on the event's dashboard. */
@@ -18,10 +19,6 @@ export interface Weekend {
 }
 
 const SCROLL_STEP_PIXELS = 500;
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', {name}).last().click();
-}
 
 /** Presses a button of the open sheet and waits until the sheet closes. */
 export async function submitSheet(page: Page, name: string | RegExp) {
