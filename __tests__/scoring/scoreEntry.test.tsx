@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createDivision, createGameView, EVENT_ID} from '../support/fixtures';
 import {pressButton} from '../support/pressButton';
+import {pressText} from '../support/pressText';
 import {renderApp} from '../support/renderApp';
 import {createBracketGame, createServerWithGames} from './fixtures';
 
@@ -159,6 +160,15 @@ test('clears a score after confirmation', async () => {
   await pressButton('Clear score');
   expect(await findRequestBody(server, 'POST /games/:id/reset')).toMatchObject({
     previous: {confirmedRuns: {homeRuns: 6, awayRuns: 4}},
+  });
+});
+
+test('a final pool game can be excluded from the standings of one team', async () => {
+  const {server} = await openScoreEntry(CONFIRMED);
+  server.setResponse('PATCH /games/:id', createGameView());
+  await pressText('Counts for Owls');
+  expect(await findRequestBody(server, 'PATCH /games/:id')).toEqual({
+    countsInStandings: {home: true, away: false},
   });
 });
 

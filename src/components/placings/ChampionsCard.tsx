@@ -7,7 +7,6 @@ import {useShareLink} from '../../hooks/ui/useShareLink';
 import type {EventView} from '../../services/generated/api';
 import {formatDate} from '../../utils/dateFormat';
 import {formatList} from '../../utils/formatList';
-import {joinDetails} from '../../utils/joinDetails';
 import Artwork from '../artwork/Artwork';
 import Button from '../ui/Button';
 import HeroCard from '../ui/HeroCard';
@@ -56,11 +55,14 @@ export default function ChampionsCard({
         className="max-w-full text-center">
         {teams}
       </Text>
+      <Text color="on-hero" className="max-w-full text-center">
+        {event.name}
+      </Text>
       <Text
         variant="caption"
         color="on-hero-subtle"
         className="max-w-full text-center">
-        {joinDetails(event.name, formatDate(event.endDate, 'full'))}
+        {formatDate(event.endDate, 'full')}
       </Text>
       <Button
         size="small"

@@ -1,8 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import QueryState from '../../components/states/QueryState';
+import SkeletonCards from '../../components/states/SkeletonCards';
 import Banner from '../../components/ui/Banner';
 import Text from '../../components/ui/Text';
 import {useGetBrackets} from '../../hooks/brackets/useGetBrackets';
@@ -20,14 +22,15 @@ export default function PrintScreen({
   const eventQuery = useEventWithGames(useGetEvent(eventId));
   const bracketsQuery = useGetBrackets(eventId);
   const rulesQuery = useGetEventRules(eventId);
+  const skeleton = <SkeletonCards cardCount={1} rowCount={6} />;
 
   return (
     <Screen title={t('title')} subtitle={eventQuery.data?.event.name}>
-      <QueryState query={eventQuery}>
+      <QueryState query={eventQuery} skeleton={skeleton}>
         {({event, games}) => (
-          <QueryState query={bracketsQuery}>
+          <QueryState query={bracketsQuery} skeleton={skeleton}>
             {brackets => (
-              <QueryState query={rulesQuery}>
+              <QueryState query={rulesQuery} skeleton={skeleton}>
                 {rules => (
                   <ScreenScrollView onRefresh={eventQuery.refetch}>
                     {event.state === 'draft' && (

@@ -42,7 +42,7 @@ const CSS = `
   .stem { border-bottom: 1pt solid; align-self: center; width: 6pt; }
   .game { align-self: center; border: 1pt solid; border-radius: 5pt; font-size: 9pt; line-height: 1.2; margin: 2.5pt 0; overflow: hidden; }
   .details { background: var(--fill); font-size: 8pt; padding: 2pt 4pt; }
-  .side { align-items: center; min-height: 22pt; padding: 1pt 4pt; }
+  .side { align-items: center; min-height: 20pt; padding: 1pt 4pt; }
   .side + .side { border-top: 0.5pt solid var(--outline); }
   .name { flex: 1; min-width: 0; padding-right: 3pt; }
   .team { font-weight: bold; }

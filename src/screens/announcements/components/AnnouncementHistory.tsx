@@ -2,13 +2,14 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import ConfirmWriteSheet from '../../../components/sheets/ConfirmWriteSheet';
-import ErrorState from '../../../components/states/ErrorState';
 import LoadingState from '../../../components/states/LoadingState';
 import SkeletonCards from '../../../components/states/SkeletonCards';
+import Banner from '../../../components/ui/Banner';
 import SectionHeader from '../../../components/ui/SectionHeader';
 import {useGetAnnouncements} from '../../../hooks/announcements/useGetAnnouncements';
 import {useGetScheduledAnnouncements} from '../../../hooks/announcements/useGetScheduledAnnouncements';
 import {usePendingInputs} from '../../../hooks/writes/usePendingInputs';
+import {describeError} from '../../../refusals/describeError';
 import type {EventView} from '../../../services/generated/api';
 import AnnouncementHistoryCard from './AnnouncementHistoryCard';
 
@@ -29,9 +30,14 @@ export default function AnnouncementHistory({
   const error = queries.find(query => query.error)?.error;
   if (error) {
     return (
-      <ErrorState
-        error={error}
-        onRetry={() => Promise.all(queries.map(query => query.refetch()))}
+      <Banner
+        tone="neutral"
+        title={t('history.title')}
+        message={describeError(error)}
+        action={{
+          label: t('common:actions.retry'),
+          onPress: () => queries.forEach(query => query.refetch()),
+        }}
       />
     );
   }

@@ -2,17 +2,12 @@ import {type ReactElement, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import ControlRow from '../../../components/fields/ControlRow';
 import FieldFrame from '../../../components/fields/FieldFrame';
 import OptionList from '../../../components/fields/OptionList';
-import ReorderButtons from '../../../components/rules/ReorderButtons';
 import Sheet from '../../../components/sheets/Sheet';
+import TeamOrderList from '../../../components/standings/TeamOrderList';
 import Button from '../../../components/ui/Button';
-import ListCard from '../../../components/ui/ListCard';
-import ListRow from '../../../components/ui/ListRow';
-import StepNumber from '../../../components/ui/StepNumber';
 import type {Team} from '../../../services/generated/api';
-import {moveItem} from '../../../utils/moveItem';
 import type {TierFormControl} from '../../../utils/validation/tierSchema';
 
 interface Props {
@@ -25,10 +20,8 @@ export default function SeedOrderField({control, teams}: Props): ReactElement {
   const {field, fieldState} = useController({control, name: 'seeding.teamIds'});
   const [isChoosing, setIsChoosing] = useState(false);
   const activeTeams = teams.filter(team => !team.isWithdrawn);
-  const seededTeams = field.value.flatMap(
-    id => activeTeams.find(team => team.id === id) ?? [],
-  );
-  const teamIds = seededTeams.map(team => team.id);
+  const namesById = new Map(activeTeams.map(({id, name}) => [id, name]));
+  const teamIds = field.value.filter(id => namesById.has(id));
 
   function toggleTeam(teamId: string): void {
     field.onChange(
@@ -40,28 +33,12 @@ export default function SeedOrderField({control, teams}: Props): ReactElement {
 
   return (
     <FieldFrame label={t('editor.seedOrder')} error={fieldState.error?.message}>
-      {seededTeams.length > 0 && (
-        <ListCard>
-          {seededTeams.map(({id, name}, index) => (
-            <ControlRow
-              key={id}
-              control={
-                <ReorderButtons
-                  name={name}
-                  index={index}
-                  itemCount={teamIds.length}
-                  onMove={toIndex =>
-                    field.onChange(moveItem(teamIds, index, toIndex))
-                  }
-                />
-              }>
-              <ListRow
-                title={name}
-                leading={<StepNumber value={index + 1} />}
-              />
-            </ControlRow>
-          ))}
-        </ListCard>
+      {teamIds.length > 0 && (
+        <TeamOrderList
+          teamIds={teamIds}
+          getTeamName={id => namesById.get(id) ?? ''}
+          onChange={field.onChange}
+        />
       )}
       <Button
         variant="secondary"

@@ -36,7 +36,8 @@ export default function PlacingRow({
         <>
           <View
             className={joinClasses(
-              'min-h-7 min-w-10 items-center justify-center rounded-full px-1.5',
+              'min-h-7 items-center justify-center rounded-full px-1.5',
+              isLargeText ? 'min-w-16' : 'min-w-10',
               medalClass ?? 'bg-surface-variant',
             )}>
             <Text

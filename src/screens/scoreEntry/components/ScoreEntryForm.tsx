@@ -21,6 +21,7 @@ import type {EventNames} from '../../../utils/eventLookup';
 import {formatStage} from '../../../utils/gameFormat';
 import {hasFinalScore} from '../../../utils/gameResult';
 import {getSideNames} from '../../../utils/getSideNames';
+import StandingsInclusionSection from '../../gameEdit/components/StandingsInclusionSection';
 import {showOutcomeToast} from '../../games/showOutcomeToast';
 import {useScoreForm} from '../useScoreForm';
 import CorrectionSheet from './CorrectionSheet';
@@ -103,6 +104,9 @@ export default function ScoreEntryForm({
           forfeitRuns={division.forfeitRuns}
           onChange={changeResult}
         />
+        {game.kind === 'pool' && hasFinalScore(game) && (
+          <StandingsInclusionSection game={game} />
+        )}
       </ScreenScrollView>
       <ActionBar>
         <Button
