@@ -9,6 +9,7 @@ mod header;
 mod headings;
 mod layout;
 mod positions;
+mod roster;
 mod rows;
 mod table;
 mod teams;

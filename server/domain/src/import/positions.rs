@@ -3,6 +3,7 @@
 use itertools::Itertools;
 
 use super::divisions::DivisionMatcher;
+use super::roster::resembles_roster;
 use super::table::{Record, sample_column};
 use super::types::{ColumnAmbiguity, ColumnMapping};
 
@@ -12,8 +13,8 @@ pub(super) const DEFAULT_CITY_INDEX: usize = 2;
 
 /// Finds the division column by its values, and maps the others as team, club and city.
 ///
-/// Any further column, or one of dates, phone numbers or emails, can mean a roster whose first
-/// column holds children's names. Then only the division is mapped.
+/// Only the division is mapped if the table may hold children's names: it has a further column,
+/// one of dates, phone numbers or emails, or the values of a roster.
 pub(super) fn map_columns_by_position(
     rows: &[&Record],
     divisions: &DivisionMatcher,
@@ -39,7 +40,7 @@ pub(super) fn map_columns_by_position(
         .copied();
     indexes.retain(|index| Some(*index) != division);
 
-    let mut mapping = ColumnMapping {
+    let division_mapping = ColumnMapping {
         division,
         ..ColumnMapping::default()
     };
@@ -49,13 +50,21 @@ pub(super) fn map_columns_by_position(
     let is_city = |index: &usize| is_city_column(&sample_column(rows, *index));
     let has_early_city = indexes.iter().rev().skip(1).any(is_city);
     if indexes.len() >= DEFAULT_COLUMN_COUNT || !has_only_names || has_early_city {
-        return (mapping, Some(ColumnAmbiguity::MissingHeader));
+        return (division_mapping, Some(ColumnAmbiguity::MissingHeader));
     }
-    mapping.name = indexes.first().copied();
-    (mapping.club, mapping.city) = match indexes[..] {
+    let (club, city) = match indexes[..] {
         [_, city] if is_city(&city) => (None, Some(city)),
         _ => (indexes.get(1).copied(), indexes.get(2).copied()),
     };
+    let mapping = ColumnMapping {
+        name: indexes.first().copied(),
+        club,
+        city,
+        ..division_mapping
+    };
+    if resembles_roster(rows, &mapping) {
+        return (division_mapping, Some(ColumnAmbiguity::PossibleRoster));
+    }
     (mapping, None)
 }
 

@@ -91,6 +91,8 @@ pub struct ImportPreview {
 pub enum ColumnAmbiguity {
     /// There is no header, and the columns are not just team, club, city and division.
     MissingHeader,
+    /// There is no header, and the rows appear to list players.
+    PossibleRoster,
     MissingNameColumn,
     MultipleNameColumns,
     MultipleDivisionColumns,

@@ -36,6 +36,20 @@ async fn acceptance_check_9_blank_team_name_is_flagged_and_skipped() {
 }
 
 #[tokio::test]
+async fn headerless_roster_is_refused_and_stores_no_name() {
+    let (app, director, event_id) = start_with_empty_division().await;
+    let body = json!({"text": "Emma\tQuill\tHawks\t12U\nNoor\tVance\tHawks\t12U"});
+
+    let response = director
+        .post(format!("/events/{event_id}/import"), body)
+        .await;
+
+    let problem = response.expect_problem(409, "ambiguous_columns");
+    assert_eq!(problem["ambiguity"], "possible_roster");
+    assert!(list_team_names(&app, event_id).await.is_empty());
+}
+
+#[tokio::test]
 async fn preview_saves_nothing() {
     let (app, director, event_id) = start_with_empty_division().await;
     let expected = app.load_tournament(event_id).await;

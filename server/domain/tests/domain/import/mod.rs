@@ -3,6 +3,7 @@ mod divisions;
 mod exports;
 mod formats;
 mod properties;
+mod rosters;
 mod rows;
 
 use homestand_domain::errors::DomainResult;
