@@ -31,11 +31,11 @@ fn format_rows(tournament: &Tournament, ranking: &Value) -> Vec<String> {
     .collect()
 }
 
-async fn get_public_rows(app: &TestApp, tournament: &Tournament) -> Vec<String> {
+async fn get_public_rows(client: &ApiClient, tournament: &Tournament) -> Vec<String> {
     let path = format!("/events/{}/standings", tournament.event.id);
     format_rows(
         tournament,
-        &app.anonymous.get(path).await.expect_success()["pools"][0],
+        &client.get(path).await.expect_success()["pools"][0],
     )
 }
 
@@ -84,7 +84,7 @@ async fn acceptance_check_8_higher_of_two_tied_teams_cites_head_to_head() {
     let app = TestApp::start().await;
     app.store_tournament(&tournament).await;
 
-    let rows = get_public_rows(&app, &tournament).await;
+    let rows = get_public_rows(&app.anonymous, &tournament).await;
 
     assert_eq!(
         rows,
@@ -118,7 +118,27 @@ async fn recorded_coin_flip_orders_the_public_standings() {
         .expect_success();
 
     assert_eq!(
-        get_public_rows(&app, &tournament).await,
+        get_public_rows(&app.anonymous, &tournament).await,
+        ["1 C coin_flip", "2 A coin_flip", "3 B coin_flip"]
+    );
+}
+
+#[tokio::test]
+async fn recorded_coin_flip_survives_a_server_restart() {
+    let tournament = build_played_pool(&["A", "B", "C"], &UNBREAKABLE_TIE);
+    let app = TestApp::start().await;
+    let director = app.store_tournament(&tournament).await;
+    let mut server = ServerProcess::start(&app.database, "info").await;
+    let client = server.anonymous.with_session_of(&director);
+    post_coin_flip(&client, &tournament, "recorded")
+        .await
+        .expect_success();
+
+    server.child.kill().await.unwrap();
+    let restarted = ServerProcess::start(&app.database, "info").await;
+
+    assert_eq!(
+        get_public_rows(&restarted.anonymous, &tournament).await,
         ["1 C coin_flip", "2 A coin_flip", "3 B coin_flip"]
     );
 }
