@@ -9,6 +9,7 @@ import {
   createBracketsView,
   createSlot,
   FINAL,
+  SEMIFINAL,
 } from './bracketFixtures';
 
 const BRACKETS_PATH = `/e/${EVENT_CODE}/brackets`;
@@ -41,6 +42,27 @@ test('a slot without a team has no Follow button', async () => {
   expect(await screen.findAllByRole('button', {name: /^Follow/})).toHaveLength(
     3,
   );
+});
+
+test('a home team from the lower row stays beside its source game', async () => {
+  const otherSemifinal = {...SEMIFINAL, id: 'other', label: 'W1-4'};
+  const final: BracketGameView = {
+    ...FINAL,
+    awayTeamId: 'foxes',
+    homeSlot: {
+      ...createSlot({kind: 'winner_of', gameId: otherSemifinal.id}),
+      isSwapped: true,
+    },
+  };
+  const games = [SEMIFINAL, otherSemifinal, final];
+  await renderApp(BRACKETS_PATH, {
+    server: createBracketServer(createBracketsView({games})),
+  });
+
+  const labels = await screen.findAllByText(/^W1-/);
+  const teamRows = screen.getAllByText(/^(Hawks|Foxes)$/);
+  expect(labels.at(-1)).toHaveTextContent('W1-4');
+  expect(teamRows.at(-1)).toHaveTextContent('Hawks');
 });
 
 test('a tier without games says that it is not drawn', async () => {

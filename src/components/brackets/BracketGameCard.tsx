@@ -4,6 +4,7 @@ import {Pressable, View} from 'react-native';
 
 import type {BracketGameView} from '../../services/generated/api';
 import {hasLockedSlot} from '../../utils/brackets/bracketSelectors';
+import {listDrawnSides} from '../../utils/brackets/bracketTree';
 import type {EventNames} from '../../utils/eventLookup';
 import {
   describeGame,
@@ -89,8 +90,9 @@ function BracketGameCard({
 
   const sideRows = (
     <>
-      <BracketSideRow side="home" {...rowProps} />
-      <BracketSideRow side="away" {...rowProps} />
+      {listDrawnSides(game).map(side => (
+        <BracketSideRow key={side} side={side} {...rowProps} />
+      ))}
     </>
   );
 

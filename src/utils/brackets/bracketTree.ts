@@ -2,6 +2,7 @@ import {t} from 'i18next';
 import type {
   BracketGameView,
   BracketSection,
+  Side,
 } from '../../services/generated/api';
 
 export interface BracketNode {
@@ -39,6 +40,11 @@ function isInSection(game: BracketGameView, section: BracketSection): boolean {
   return game.bracketPosition?.section === section;
 }
 
+/** Returns the sides of `game` from the upper row to the lower, each beside its source game. */
+export function listDrawnSides({homeSlot}: BracketGameView): Side[] {
+  return homeSlot.isSwapped ? ['away', 'home'] : ['home', 'away'];
+}
+
 /** Arranges a tier's games into the main tree, then the losers' tree or the third-place game. */
 export function buildBracketTrees(games: BracketGameView[]): BracketTree[] {
   const gamesById = new Map(games.map(game => [game.id, game]));
@@ -47,7 +53,8 @@ export function buildBracketTrees(games: BracketGameView[]): BracketTree[] {
   );
 
   function buildNode(game: BracketGameView, depth: number): BracketNode {
-    const feeders = [game.homeSlot.source, game.awaySlot.source]
+    const feeders = listDrawnSides(game)
+      .map(side => game[`${side}Slot`].source)
       .flatMap(
         source =>
           (source.kind === 'winner_of' && gamesById.get(source.gameId)) || [],

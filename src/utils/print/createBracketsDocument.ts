@@ -10,6 +10,7 @@ import {
   type BracketNode,
   buildBracketTrees,
   keepLastRounds,
+  listDrawnSides,
   listRounds,
 } from '../brackets/bracketTree';
 import {formatGroupName} from '../brackets/formatTier';
@@ -82,7 +83,7 @@ function renderBranch(
         </div>
         <div>${formatTimeSlot(game, names, timeZone)}</div>
       </div>
-      ${renderSide(game, 'home', names)} ${renderSide(game, 'away', names)}
+      ${listDrawnSides(game).map(side => renderSide(game, side, names))}
     </div>
   </div>`;
 }

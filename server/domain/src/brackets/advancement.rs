@@ -4,10 +4,11 @@ use itertools::Itertools;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
+use super::home_team::select_home_teams;
 use super::poolmates::{TeamIndex, separate_poolmates};
 use super::queries::{
-    get_bracket_position, get_confirmed_winning_side, has_seeds_across_pools, has_withdrawn,
-    iter_slots,
+    get_bracket_position, get_confirmed_winning_side, has_seeds_across_pools,
+    has_unbeaten_team_won, has_withdrawn, iter_slots,
 };
 use super::seeds::SeedResolver;
 use super::slot_writer::SlotWriter;
@@ -28,8 +29,9 @@ pub enum CorrectionPolicy {
     Replay,
 }
 
-/// Fills, changes and empties bracket slots to match the results, and forfeits the games of
-/// withdrawn teams. A second call changes nothing, and neither does a call on a complete event.
+/// Fills, changes and empties bracket slots to match the results, forfeits the games of withdrawn
+/// teams, and selects the home teams. A second call changes nothing, and neither does a call on a
+/// complete event.
 ///
 /// Without a `policy`, a change to a started game is refused, and `tournament` is left as after
 /// a replay.
@@ -79,6 +81,7 @@ fn advance_division(
         }
         // A game that was reset no longer holds its seeds in place, so they need another pass.
         if !std::mem::take(&mut writer.has_reset_game) {
+            select_home_teams(writer.tournament, division_id, &game_indexes);
             return Ok(writer.replayed_game_ids);
         }
     }
@@ -118,7 +121,7 @@ fn find_advancing_team(game: &Game, next_game: &Game, source: &SlotSource) -> Op
     let is_second_final =
         get_bracket_position(next_game)?.section == BracketSection::IfNecessaryFinal;
     match source {
-        _ if is_second_final && winning_side == Side::Home => None,
+        _ if is_second_final && has_unbeaten_team_won(game) => None,
         SlotSource::WinnerOf { .. } => game.get_participant(winning_side).team_id,
         _ => game.get_participant(winning_side.get_opponent()).team_id,
     }

@@ -5,6 +5,7 @@ mod claims;
 mod dependencies;
 mod entrants;
 mod generation;
+mod home_team;
 mod labels;
 mod matching;
 mod poolmates;
@@ -23,8 +24,8 @@ pub use generation::generate_missing_games;
 pub use labels::format_slot_label;
 pub use poolmates::find_poolmate_games;
 pub use queries::{
-    get_bracket_position, get_confirmed_winning_side, has_team_played, is_game_needed, is_played,
-    iter_slots, list_tier_games,
+    get_bracket_position, get_confirmed_winning_side, get_drawn_team_ids, get_upper_side,
+    has_team_played, is_game_needed, is_played, iter_slots, list_tier_games,
 };
 pub use slot_assignment::{assign_slot, is_assignable, release_slot};
 pub use tiers::{

@@ -34,7 +34,27 @@ pub fn get_confirmed_winning_side(game: &Game) -> Option<Side> {
     confirmed_score?.get_winning_side()
 }
 
-/// False only for a second final after the unbeaten team, which is at home, has won the first.
+/// Returns the side that is drawn in the upper row of the bracket.
+pub fn get_upper_side(game: &Game) -> Side {
+    if iter_slots(game).any(|(_, slot)| slot.is_swapped) {
+        Side::Away
+    } else {
+        Side::Home
+    }
+}
+
+/// Returns the teams of the upper and the lower row, whichever is at home.
+pub fn get_drawn_team_ids(game: &Game) -> [Option<TeamId>; 2] {
+    let upper_side = get_upper_side(game);
+    [upper_side, upper_side.get_opponent()].map(|side| game.get_participant(side).team_id)
+}
+
+/// The unbeaten team of a double-elimination bracket is the upper team of `first_final`.
+pub(super) fn has_unbeaten_team_won(first_final: &Game) -> bool {
+    get_confirmed_winning_side(first_final) == Some(get_upper_side(first_final))
+}
+
+/// False only for a second final after the unbeaten team has won the first.
 pub fn is_game_needed(tournament: &Tournament, game: &Game) -> bool {
     let section = get_bracket_position(game).map(|position| position.section);
     if section != Some(BracketSection::IfNecessaryFinal) || game.has_started() {
@@ -43,7 +63,7 @@ pub fn is_game_needed(tournament: &Tournament, game: &Game) -> bool {
     let first_final = iter_slots(game)
         .find_map(|(_, slot)| slot.source.get_game_id())
         .and_then(|game_id| tournament.get_game(game_id).ok());
-    first_final.and_then(get_confirmed_winning_side) != Some(Side::Home)
+    !first_final.is_some_and(has_unbeaten_team_won)
 }
 
 /// True when `game` has started, unless its result is the forfeit of a withdrawn team.

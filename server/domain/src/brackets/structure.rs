@@ -43,6 +43,7 @@ pub(super) fn build_bracket(tier: &Tier, sources: &[SlotSource]) -> Vec<Game> {
                 source_position: None,
                 seed: Some(seed),
                 is_locked: false,
+                is_swapped: false,
             })
         })
         .collect();
@@ -74,6 +75,7 @@ fn build_result_slot(source: SlotSource, source_position: BracketPosition) -> En
         source_position: Some(source_position),
         seed: None,
         is_locked: false,
+        is_swapped: false,
     })
 }
 

@@ -121,10 +121,7 @@ pub fn replace_seeded_team(tournament: &mut Tournament, old_team_id: TeamId, new
         }
     }
     for game in &mut tournament.games {
-        for slot in [&mut game.home.bracket_slot, &mut game.away.bracket_slot]
-            .into_iter()
-            .flatten()
-        {
+        for slot in game.iter_slots_mut() {
             if let SlotSource::Team { team_id } = &mut slot.source {
                 replace_id(team_id);
             }

@@ -137,6 +137,13 @@ impl Game {
         self.home.team_id.into_iter().chain(self.away.team_id)
     }
 
+    /// Yields both slots of a bracket game, and nothing for a pool game.
+    pub fn iter_slots_mut(&mut self) -> impl Iterator<Item = &mut BracketSlot> {
+        [&mut self.home.bracket_slot, &mut self.away.bracket_slot]
+            .into_iter()
+            .flatten()
+    }
+
     pub fn find_side(&self, team_id: TeamId) -> Option<Side> {
         Side::BOTH
             .into_iter()

@@ -81,6 +81,9 @@ pub struct BracketSlot {
     pub seed: Option<u8>,
     /// True when the director fixed the team, so advancement leaves it unchanged.
     pub is_locked: bool,
+    /// True in both slots of a game whose home team is drawn in the lower row of the bracket.
+    #[serde(default)]
+    pub is_swapped: bool,
 }
 
 #[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]

@@ -1,12 +1,14 @@
 //! The preview of what a corrected result does to later games.
 
+use std::iter::zip;
+
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::{ResultChange, change_result};
-use crate::brackets::{CorrectionPolicy, is_played};
+use crate::brackets::{CorrectionPolicy, get_drawn_team_ids, is_played};
 use crate::errors::DomainResult;
-use crate::model::{Game, GameId, Side, TeamId, Tournament};
+use crate::model::{Game, GameId, TeamId, Tournament};
 
 /// The two teams of a game. `None` is an unfilled bracket slot.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
@@ -72,9 +74,7 @@ pub fn preview_correction(
 }
 
 fn is_affected(before: &Game, after: &Game) -> bool {
-    let loses_team = Side::BOTH.into_iter().any(|side| {
-        let team_id = before.get_participant(side).team_id;
-        team_id.is_some() && team_id != after.get_participant(side).team_id
-    });
+    let loses_team = zip(get_drawn_team_ids(before), get_drawn_team_ids(after))
+        .any(|(old_team_id, new_team_id)| old_team_id.is_some() && old_team_id != new_team_id);
     loses_team || (before.has_started() && !after.has_started())
 }

@@ -11,8 +11,8 @@ use super::defaults::{
     build_default_procedure, build_default_sources, build_default_values,
 };
 use super::{
-    CriterionKind, Preset, PresetValue, RuleKey, RuleSelection, RuleValue, TiebreakerProcedure,
-    TiebreakerSet, TiebreakerSources, ValueSource,
+    CriterionKind, HomeTeamMethod, Preset, PresetValue, RuleKey, RuleSelection, RuleValue,
+    TiebreakerProcedure, TiebreakerSet, TiebreakerSources, ValueSource,
 };
 use crate::model::{DivisionId, Sport, Tournament};
 
@@ -180,6 +180,17 @@ pub fn get_forfeit_runs(tournament: &Tournament, division_id: DivisionId) -> u8 
         Some(RuleValue::ForfeitRuns(runs)) => runs,
         _ => DEFAULT_FORFEIT_RUNS,
     }
+}
+
+/// True when the higher seed is listed as the home team of a bracket game, by rule or by choice.
+pub fn is_higher_seed_home(tournament: &Tournament, division_id: DivisionId) -> bool {
+    let resolver = RuleResolver::for_division(tournament, division_id);
+    matches!(
+        resolver.find_value(RuleKey::BracketHomeTeam),
+        Some(RuleValue::BracketHomeTeam(
+            HomeTeamMethod::HigherSeed | HomeTeamMethod::HigherSeedChooses
+        ))
+    )
 }
 
 /// True when the division's tiebreakers have a per-inning criterion. Outs stay optional in a score.

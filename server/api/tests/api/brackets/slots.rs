@@ -124,3 +124,22 @@ async fn new_tiebreakers_keep_a_started_game_as_played() {
     assert_eq!(game["homeTeamId"], json!(find_team(&tournament, "A2").id));
     assert_eq!(game["homeSlot"]["isLocked"], true);
 }
+
+#[tokio::test]
+async fn higher_seed_from_the_lower_row_is_stored_as_the_home_team() {
+    let app = TestApp::start().await;
+    let mut tournament = build_seeded_bracket(4, SINGLE_ELIMINATION);
+    play_game(&mut tournament, "W1-1", "S4");
+    let director = app.store_tournament(&tournament).await;
+
+    let path = format!("/games/{}/score", find_game(&tournament, "W1-2").id);
+    director
+        .put(path, json!({"homeRuns": 6, "awayRuns": 4}))
+        .await
+        .expect_success();
+
+    let game = get_public_game(&app.start_second_instance().await, &tournament, "W2-1").await;
+    assert_eq!(game["homeTeamId"], json!(find_team(&tournament, "S2").id));
+    assert_eq!(game["homeSource"], "Winner of W1-2");
+    assert_eq!(game["homeSlot"]["isSwapped"], true);
+}

@@ -14,6 +14,7 @@ pub const WITH_THIRD_PLACE: BracketFormat = BracketFormat::SingleElimination {
     has_third_place_game: true,
 };
 pub const DOUBLE_ELIMINATION: BracketFormat = BracketFormat::DoubleElimination;
+pub const FORMATS: [BracketFormat; 3] = [SINGLE_ELIMINATION, WITH_THIRD_PLACE, DOUBLE_ELIMINATION];
 
 /// Returns an event in progress with one division, its pools and their unplayed round robins.
 pub fn build_pooled_division(pool_sizes: &[usize]) -> Tournament {

@@ -2,6 +2,7 @@ mod advancement;
 mod correction;
 pub mod fixtures;
 mod generation;
+mod home_team;
 mod poolmates;
 mod properties;
 mod seeding;

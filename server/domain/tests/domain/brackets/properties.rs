@@ -13,8 +13,6 @@ use rand_pcg::Pcg32;
 use super::fixtures::*;
 use crate::fixtures::*;
 
-const FORMATS: [BracketFormat; 3] = [SINGLE_ELIMINATION, WITH_THIRD_PLACE, DOUBLE_ELIMINATION];
-
 /// Plays a bracket of every size and format with seeded random results.
 fn play_every_bracket() -> impl Iterator<Item = Tournament> {
     let mut rng = Pcg32::seed_from_u64(1);
