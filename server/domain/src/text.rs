@@ -3,7 +3,7 @@
 use itertools::Itertools;
 use unicode_normalization::UnicodeNormalization;
 
-use crate::errors::{DomainResult, InputError};
+use crate::errors::{DomainResult, InputError, build_blank_value_error};
 
 pub const MAX_NAME_LENGTH: usize = 100;
 
@@ -22,6 +22,15 @@ pub fn build_comparison_key(text: &str) -> String {
     deunicode::deunicode(text)
         .to_lowercase()
         .split_whitespace()
+        .join(" ")
+}
+
+/// Returns the comparison key of `text` as words of ASCII letters and digits.
+pub fn build_word_key(text: &str) -> String {
+    build_comparison_key(text)
+        .replace('\'', "")
+        .split(|character: char| !character.is_ascii_alphanumeric())
+        .filter(|word| !word.is_empty())
         .join(" ")
 }
 
@@ -44,10 +53,7 @@ pub fn parse_paragraphs(field: &str, text: &str, max_length: usize) -> DomainRes
 /// Returns `text` unless it is empty.
 pub fn require_text(field: &str, text: String) -> DomainResult<String> {
     if text.is_empty() {
-        return Err(InputError::BlankValue {
-            field: field.to_owned(),
-        }
-        .into());
+        return Err(build_blank_value_error(field));
     }
     Ok(text)
 }

@@ -42,7 +42,10 @@ pub fn advance_teams(
     if tournament.event.state == EventState::Complete {
         return Ok(());
     }
-    let division_ids = (tournament.tiers.iter().map(|tier| tier.division_id))
+    let division_ids = tournament
+        .tiers
+        .iter()
+        .map(|tier| tier.division_id)
         .unique()
         .collect_vec();
     let mut game_ids = Vec::new();
@@ -66,7 +69,8 @@ fn advance_division(
     policy: CorrectionPolicy,
 ) -> DomainResult<Vec<GameId>> {
     let games = &tournament.games;
-    let game_indexes = (games.iter())
+    let game_indexes = games
+        .iter()
         .positions(|game| game.division_id == division_id && !game.is_pool_game())
         .sorted_by_key(|index| get_bracket_position(&games[*index]))
         .collect_vec();
@@ -79,7 +83,7 @@ fn advance_division(
         for &game_index in &game_indexes {
             advance_from_game(&mut writer, game_index)?;
         }
-        // A game that was reset no longer holds its seeds in place, so they need another pass.
+        // A game that was reset no longer fixes its seeds, so they need another pass.
         if !std::mem::take(&mut writer.has_reset_game) {
             select_home_teams(writer.tournament, division_id, &game_indexes);
             return Ok(writer.replayed_game_ids);
@@ -89,14 +93,19 @@ fn advance_division(
 
 /// Separates poolmates in tiers where the pool of a seed is unknown until the seed is filled.
 fn separate_seeded_poolmates(tournament: &mut Tournament, game_indexes: &[usize]) {
-    let tier_ids = (game_indexes.iter().map(|index| &tournament.games[*index]))
+    let tier_ids = game_indexes
+        .iter()
+        .map(|index| &tournament.games[*index])
         .filter(|game| has_seeds_across_pools(game))
         .map(Game::get_tier_id)
         .unique()
         .collect_vec();
     let team_index = TeamIndex::new(tournament);
     for tier_id in tier_ids {
-        let games = (tournament.games.iter_mut()).filter(|game| game.get_tier_id() == tier_id);
+        let games = tournament
+            .games
+            .iter_mut()
+            .filter(|game| game.get_tier_id() == tier_id);
         separate_poolmates(games.collect(), &team_index);
     }
 }

@@ -56,35 +56,39 @@ pub fn list_seeding_issues(tournament: &Tournament, division_id: DivisionId) -> 
         return Vec::new();
     };
     let mut issues = tiers.iter().filter_map(find_size_issue).collect_vec();
-    if !(tiers
+    let mut seeding_kinds = tiers
         .iter()
-        .map(|entrants| discriminant(&entrants.tier.seeding)))
-    .all_equal()
-    {
+        .map(|entrants| discriminant(&entrants.tier.seeding));
+    if !seeding_kinds.all_equal() {
         issues.push(SeedingIssue::MixedSeeding);
         return issues;
     }
 
     let seedable = SeedableTeams::new(tournament, division_id);
-    let mut claimants: BTreeMap<Claim, Vec<TierId>> =
+    let mut tier_ids_by_claim: BTreeMap<Claim, Vec<TierId>> =
         list_all_claims(&first.tier.seeding, &seedable)
             .into_iter()
             .map(|claim| (claim, Vec::new()))
             .collect();
     for entrants in &tiers {
-        for claim in (entrants.sources.iter()).filter_map(|source| find_claim(source, &seedable)) {
-            claimants.entry(claim).or_default().push(entrants.tier.id);
+        for claim in entrants
+            .sources
+            .iter()
+            .filter_map(|source| find_claim(source, &seedable))
+        {
+            tier_ids_by_claim
+                .entry(claim)
+                .or_default()
+                .push(entrants.tier.id);
         }
     }
-    issues.extend(
-        group_claims(claimants)
-            .into_iter()
-            .filter_map(|(entrants, tier_ids)| match tier_ids.len() {
-                0 => Some(SeedingIssue::Unclaimed { entrants }),
-                1 => None,
-                _ => Some(SeedingIssue::Overlap { entrants, tier_ids }),
-            }),
-    );
+    for (entrants, tier_ids) in group_claims(tier_ids_by_claim) {
+        match tier_ids.len() {
+            0 => issues.push(SeedingIssue::Unclaimed { entrants }),
+            1 => {}
+            _ => issues.push(SeedingIssue::Overlap { entrants, tier_ids }),
+        }
+    }
     issues
 }
 
@@ -119,7 +123,9 @@ fn list_all_claims(seeding: &TierSeeding, seedable: &SeedableTeams) -> Vec<Claim
             .take(seedable.count_pooled_teams())
             .map(Claim::OverallRank)
             .collect(),
-        TierSeeding::SeedOrder { .. } => (seedable.teams.iter())
+        TierSeeding::SeedOrder { .. } => seedable
+            .teams
+            .iter()
             .map(|team| Claim::Team(team.id))
             .collect(),
     }
@@ -145,9 +151,11 @@ fn find_claim(source: &SlotSource, seedable: &SeedableTeams) -> Option<Claim> {
 }
 
 /// Merges adjacent claims that have the same tiers.
-fn group_claims(claimants: BTreeMap<Claim, Vec<TierId>>) -> Vec<(EntrantGroup, Vec<TierId>)> {
+fn group_claims(
+    tier_ids_by_claim: BTreeMap<Claim, Vec<TierId>>,
+) -> Vec<(EntrantGroup, Vec<TierId>)> {
     let mut groups: Vec<(EntrantGroup, Vec<TierId>)> = Vec::new();
-    for (claim, tier_ids) in claimants {
+    for (claim, tier_ids) in tier_ids_by_claim {
         let is_merged = groups.last_mut().is_some_and(|(group, group_tier_ids)| {
             *group_tier_ids == tier_ids && group.try_add(claim)
         });

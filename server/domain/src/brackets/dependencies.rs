@@ -67,7 +67,8 @@ pub fn index_source_games(tournament: &Tournament) -> HashMap<GameId, Vec<GameId
                 .push(game.id);
         }
     }
-    let cross_pool_tier_ids = (games.iter())
+    let cross_pool_tier_ids = games
+        .iter()
         .filter(|game| has_seeds_across_pools(game))
         .filter_map(Game::get_tier_id)
         .collect();

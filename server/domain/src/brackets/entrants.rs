@@ -47,7 +47,8 @@ impl<'a> SeedableTeams<'a> {
 
     /// Returns the pools that have a team at `pool_rank`.
     pub fn list_pools_with_rank(&self, pool_rank: u8) -> Vec<PoolId> {
-        (self.pool_sizes.iter())
+        self.pool_sizes
+            .iter()
             .filter(|(_, size)| *size >= pool_rank.into())
             .map(|(pool_id, _)| *pool_id)
             .collect()
@@ -80,7 +81,8 @@ pub fn list_entrants(tournament: &Tournament, division_id: DivisionId) -> Vec<Ti
 }
 
 fn list_stored_sources(tournament: &Tournament, tier: &Tier) -> Vec<SlotSource> {
-    (list_tier_games(tournament, tier.id).into_iter())
+    list_tier_games(tournament, tier.id)
+        .into_iter()
         .flat_map(iter_slots)
         .filter(|(_, slot)| slot.seed.is_some())
         .sorted_by_key(|(_, slot)| slot.seed)
@@ -104,7 +106,8 @@ fn select_sources(
                 let pool_ids = seedable.list_pools_with_rank(pool_rank);
                 let free_seed_count = size - sources.len();
                 // A rank with no team left is claimed again in full, and reported as an overlap.
-                let taken_count = (taken_counts.get(&pool_rank))
+                let taken_count = taken_counts
+                    .get(&pool_rank)
                     .map(|count| usize::from(*count))
                     .filter(|count| *count < pool_ids.len())
                     .unwrap_or(0);
@@ -136,7 +139,9 @@ fn select_sources(
                 .map(|rank| SlotSource::OverallRank { rank })
                 .collect()
         }
-        TierSeeding::SeedOrder { team_ids } => (team_ids.iter().copied())
+        TierSeeding::SeedOrder { team_ids } => team_ids
+            .iter()
+            .copied()
             .filter(|team_id| seedable.teams.iter().any(|team| team.id == *team_id))
             .take(size)
             .map(|team_id| SlotSource::Team { team_id })

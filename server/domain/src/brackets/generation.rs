@@ -25,7 +25,11 @@ pub fn generate_missing_games(tournament: &Tournament) -> DomainResult<Vec<Game>
             continue;
         }
         check_seeding(tournament, division.id)?;
-        games.extend((tiers.iter()).flat_map(|entrants| generate_tier_games(tournament, entrants)));
+        games.extend(
+            tiers
+                .iter()
+                .flat_map(|entrants| generate_tier_games(tournament, entrants)),
+        );
     }
     Ok(games)
 }

@@ -25,7 +25,8 @@ pub fn format_slot_label(tournament: &Tournament, slot: &BracketSlot) -> String 
 }
 
 fn format_source_game_label(slot: &BracketSlot) -> String {
-    (slot.source_position).map_or(String::new(), |position| position.format_label())
+    slot.source_position
+        .map_or(String::new(), |position| position.format_label())
 }
 
 fn format_ordinal(number: u16) -> String {

@@ -14,6 +14,7 @@ mod seeds;
 mod slot_assignment;
 mod slot_writer;
 mod structure;
+mod tier_validation;
 mod tiers;
 
 pub use advancement::{CorrectionPolicy, advance_teams};

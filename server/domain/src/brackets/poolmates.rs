@@ -53,7 +53,9 @@ pub fn find_poolmate_games(tournament: &Tournament) -> Vec<GameId> {
         pool_counts.get(&game.division_id) == Some(&1)
             && iter_slots(game).all(|(_, slot)| slot.source.is_across_pools())
     };
-    (tournament.games.iter())
+    tournament
+        .games
+        .iter()
         .filter(|game| is_opening_game(game, 1))
         .filter(|game| {
             team_index.are_poolmates(&game.home, &game.away) || is_seeded_from_only_pool(game)
@@ -68,17 +70,22 @@ pub fn find_poolmate_games(tournament: &Tournament) -> Vec<GameId> {
 /// then the least change for the top seeds. Started games and locked slots do not move, and
 /// neither does a withdrawn team, which is equivalent to a bye.
 pub(super) fn separate_poolmates(mut tier_games: Vec<&mut Game>, team_index: &TeamIndex) {
-    let seeds =
-        (tier_games.iter().flat_map(|game| iter_slots(game))).filter_map(|(_, slot)| slot.seed);
+    let seeds = tier_games
+        .iter()
+        .flat_map(|game| iter_slots(game))
+        .filter_map(|(_, slot)| slot.seed);
     let bracket_size = i64::from(seeds.max().unwrap_or(0).next_power_of_two());
     for (round, plain_seed_sum) in [(1, bracket_size + 1), (2, bracket_size / 2 + 1)] {
-        let mut games = (tier_games.iter_mut())
+        let mut games = tier_games
+            .iter_mut()
             .filter(|game| is_opening_game(game, round) && is_movable(game, team_index))
             .collect_vec();
         let opponents = games.iter().map(|game| game.away.clone()).collect_vec();
-        let costs = (games.iter())
+        let costs = games
+            .iter()
             .map(|game| {
-                (opponents.iter())
+                opponents
+                    .iter()
                     .map(|opponent| {
                         compute_pairing_cost(game, opponent, plain_seed_sum, team_index)
                     })
@@ -107,7 +114,11 @@ fn compute_pairing_cost(
 }
 
 fn get_seed(participant: &Participant) -> i64 {
-    (participant.bracket_slot.as_ref().and_then(|slot| slot.seed)).map_or(0, i64::from)
+    participant
+        .bracket_slot
+        .as_ref()
+        .and_then(|slot| slot.seed)
+        .map_or(0, i64::from)
 }
 
 fn is_opening_game(game: &Game, round: u8) -> bool {

@@ -23,7 +23,9 @@ pub fn iter_slots(game: &Game) -> impl Iterator<Item = (Side, &BracketSlot)> {
 
 /// Returns the games of a tier, each after its sources.
 pub fn list_tier_games(tournament: &Tournament, tier_id: TierId) -> Vec<&Game> {
-    (tournament.games.iter())
+    tournament
+        .games
+        .iter()
         .filter(|game| game.get_tier_id() == Some(tier_id))
         .sorted_by_key(|game| get_bracket_position(game))
         .collect()
@@ -79,11 +81,8 @@ pub fn has_team_played(tournament: &Tournament, team_id: TeamId) -> bool {
 }
 
 pub(super) fn has_withdrawn(tournament: &Tournament, game: &Game, side: Side) -> bool {
-    (game.get_participant(side).team_id).is_some_and(|team_id| {
-        tournament
-            .get_team(team_id)
-            .is_ok_and(|team| team.is_withdrawn)
-    })
+    let team_id = game.get_participant(side).team_id;
+    team_id.is_some_and(|team_id| tournament.is_team_withdrawn(team_id))
 }
 
 /// True when a seed of `game` is decided by comparing pools.

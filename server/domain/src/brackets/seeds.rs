@@ -16,7 +16,10 @@ impl<'a> SeedResolver<'a> {
     pub fn new(tournament: &'a Tournament, division_id: DivisionId) -> Self {
         let standings = compute_division_standings(tournament, division_id);
         let is_ranked = |team: &Team| {
-            (standings.pools.iter().flat_map(|pool| &pool.ranking.rows))
+            standings
+                .pools
+                .iter()
+                .flat_map(|pool| &pool.ranking.rows)
                 .any(|row| row.team_id == team.id)
         };
         let unranked_teams = tournament
@@ -48,20 +51,27 @@ impl<'a> SeedResolver<'a> {
     }
 
     fn find_unranked_in_pool(&self, pool_id: PoolId, rank: u8) -> Option<TeamId> {
-        let pool = (self.standings.pools.iter())
+        let pool = self
+            .standings
+            .pools
+            .iter()
             .find(|pool| pool.pool_id == pool_id && pool.ranking.is_complete)?;
         let index = usize::from(rank).checked_sub(count_rows(pool) + 1)?;
-        let mut teams = (self.unranked_teams.iter()).filter(|team| team.pool_id == Some(pool_id));
+        let mut teams = self
+            .unranked_teams
+            .iter()
+            .filter(|team| team.pool_id == Some(pool_id));
         teams.nth(index).map(|team| team.id)
     }
 
     fn find_unranked_across_pools(&self, pool_rank: u8, rank: u16) -> Option<TeamId> {
         let pools = self.get_complete_pools()?;
-        let ranked_count = (pools
+        let ranked_count = pools
             .iter()
-            .filter(|pool| count_rows(pool) >= pool_rank.into()))
-        .count();
-        (pools.iter())
+            .filter(|pool| count_rows(pool) >= pool_rank.into())
+            .count();
+        pools
+            .iter()
             .filter_map(|pool| self.find_unranked_in_pool(pool.pool_id, pool_rank))
             .nth(usize::from(rank).checked_sub(ranked_count + 1)?)
     }

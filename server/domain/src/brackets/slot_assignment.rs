@@ -54,7 +54,9 @@ pub fn release_slot(
 
 fn get_slot_mut(game: &mut Game, side: Side) -> DomainResult<&mut BracketSlot> {
     let game_id = game.id;
-    (game.get_participant_mut(side).bracket_slot.as_mut())
+    game.get_participant_mut(side)
+        .bracket_slot
+        .as_mut()
         .ok_or_else(|| BracketError::NotBracketGame { game_id }.into())
 }
 

@@ -35,7 +35,8 @@ impl<'a> SlotWriter<'a> {
         game_indexes: &[usize],
         policy: CorrectionPolicy,
     ) -> Self {
-        let slots_by_source = (game_indexes.iter())
+        let slots_by_source = game_indexes
+            .iter()
             .flat_map(|&game_index| {
                 iter_slots(&tournament.games[game_index]).map(move |(side, slot)| {
                     (slot.source.get_game_id(), SlotAddress { game_index, side })
@@ -57,7 +58,8 @@ impl<'a> SlotWriter<'a> {
         source_game_id: Option<GameId>,
         find_team: impl Fn(&Game, &SlotSource) -> Option<TeamId>,
     ) -> Vec<ResolvedSlot> {
-        (self.list_slots(source_game_id).into_iter())
+        self.list_slots(source_game_id)
+            .into_iter()
             .map(|address| {
                 let slot = self.get_participant(address).bracket_slot.as_ref();
                 (
@@ -77,7 +79,9 @@ impl<'a> SlotWriter<'a> {
         }
         // Each lock changes the substitutes of the other slots, so they are listed again.
         while self.policy == CorrectionPolicy::KeepAsPlayed
-            && let Some((address, _)) = (self.list_changes(slots).into_iter())
+            && let Some((address, _)) = self
+                .list_changes(slots)
+                .into_iter()
                 .find(|(address, _)| is_played(self.tournament, self.get_game(*address)))
         {
             self.set_locked(address, true);
@@ -108,9 +112,12 @@ impl<'a> SlotWriter<'a> {
     /// pool game has made undecided again.
     fn is_fixed(&self, &(address, team_id): &ResolvedSlot) -> bool {
         let has_started = self.get_game(address).has_started();
-        (self.get_participant(address).bracket_slot.as_ref()).is_some_and(|slot| {
-            slot.is_locked || (slot.seed.is_some() && has_started && team_id.is_none())
-        })
+        self.get_participant(address)
+            .bracket_slot
+            .as_ref()
+            .is_some_and(|slot| {
+                slot.is_locked || (slot.seed.is_some() && has_started && team_id.is_none())
+            })
     }
 
     fn replace_team(&mut self, address: SlotAddress, team_id: Option<TeamId>) {

@@ -62,7 +62,8 @@ fn list_seed_order(team_count: usize) -> Vec<u8> {
     let mut bracket_size: u8 = 1;
     while seeds.len() < team_count {
         bracket_size *= 2;
-        seeds = (seeds.into_iter())
+        seeds = seeds
+            .into_iter()
             .flat_map(|seed| [seed, bracket_size + 1 - seed])
             .collect();
     }

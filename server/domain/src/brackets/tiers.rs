@@ -2,18 +2,13 @@
 
 use itertools::Itertools;
 
-use super::claims::MIN_TIER_SIZE;
 use super::entrants::list_entrants;
 use super::generation::generate_tier_games;
 use super::queries::{is_played, list_tier_games};
-use crate::errors::{BracketError, DomainResult, InputError, ResourceKind};
-use crate::limits::{Limit, check_range};
+use super::tier_validation::{normalize_entrants, normalize_tier};
+use crate::errors::{BracketError, DomainResult, ResourceKind};
 use crate::model::{DivisionId, SlotSource, TeamId, Tier, TierId, TierSeeding, Tournament};
-use crate::setup::{check_unreferenced, parse_unique_name};
-
-const MAX_TIER_SIZE: u8 = Limit::TierSize.get_maximum() as u8;
-const MAX_POOL_RANK: u8 = Limit::PoolSize.get_maximum() as u8;
-const MAX_OVERALL_RANK: u16 = Limit::TeamCount.get_maximum() as u16;
+use crate::setup::check_unreferenced;
 
 /// Returns seeding by `pool_ranks`. Without ranks or pools, it seeds every team in list order.
 pub fn build_default_seeding(
@@ -77,7 +72,8 @@ pub fn preview_tier(tournament: &Tournament, mut tier: Tier) -> DomainResult<Tou
         Ok(stored) => *stored = tier,
         Err(_) => preview.tiers.push(tier),
     }
-    let games = (list_entrants(&preview, division_id).iter())
+    let games = list_entrants(&preview, division_id)
+        .iter()
         .filter(|entrants| entrants.tier.id == tier_id)
         .flat_map(|entrants| generate_tier_games(&preview, entrants))
         .collect_vec();
@@ -95,7 +91,8 @@ pub fn delete_tier(tournament: &mut Tournament, tier_id: TierId) -> DomainResult
 /// Removes the games of a tier in which none has been played, so that it can be generated again.
 pub fn discard_tier_games(tournament: &mut Tournament, tier_id: TierId) -> DomainResult<()> {
     tournament.get_tier(tier_id)?;
-    let game_ids = (list_tier_games(tournament, tier_id).into_iter())
+    let game_ids = list_tier_games(tournament, tier_id)
+        .into_iter()
         .filter(|game| is_played(tournament, game))
         .map(|game| game.id)
         .collect_vec();
@@ -133,64 +130,4 @@ fn check_unused(tournament: &Tournament, tier_id: TierId) -> DomainResult<()> {
     check_unreferenced(tournament, ResourceKind::Tier, |game| {
         game.get_tier_id() == Some(tier_id)
     })
-}
-
-fn normalize_tier(tournament: &Tournament, mut tier: Tier) -> DomainResult<Tier> {
-    tournament.get_division(tier.division_id)?;
-    let other_names = tournament
-        .iter_division_tiers(tier.division_id)
-        .filter(|other| other.id != tier.id)
-        .map(|other| &other.name);
-    tier.name = parse_unique_name("name", &tier.name, other_names)?;
-    normalize_entrants(tournament, &mut tier)?;
-    Ok(tier)
-}
-
-/// Validates `tier.size` and `tier.seeding`, and removes repeated ranks and teams.
-fn normalize_entrants(tournament: &Tournament, tier: &mut Tier) -> DomainResult<()> {
-    if let Some(size) = tier.size {
-        Limit::TierSize.check(size.into())?;
-        check_range("size", size, MIN_TIER_SIZE..=MAX_TIER_SIZE)?;
-    }
-    match &mut tier.seeding {
-        TierSeeding::PoolRanks { pool_ranks, .. } => {
-            if pool_ranks.is_empty() {
-                return Err(InputError::BlankValue {
-                    field: "placingsFrom".into(),
-                }
-                .into());
-            }
-            pool_ranks.sort_unstable();
-            pool_ranks.dedup();
-            for pool_rank in pool_ranks {
-                check_range("placingsFrom", *pool_rank, 1..=MAX_POOL_RANK)?;
-            }
-        }
-        TierSeeding::OverallRanks {
-            first_rank,
-            last_rank,
-        } => {
-            check_range("seeding.firstRank", *first_rank, 1..=MAX_OVERALL_RANK - 1)?;
-            check_range(
-                "seeding.lastRank",
-                *last_rank,
-                *first_rank + 1..=MAX_OVERALL_RANK,
-            )?;
-        }
-        TierSeeding::SeedOrder { team_ids } => {
-            Limit::TierSize.check(team_ids.len())?;
-            // A stored seed order can list teams that have since left the division.
-            let is_in_division = |team_id: &TeamId| {
-                (tournament.get_team(*team_id))
-                    .is_ok_and(|team| team.division_id == tier.division_id)
-            };
-            *team_ids = team_ids
-                .iter()
-                .copied()
-                .filter(is_in_division)
-                .unique()
-                .collect();
-        }
-    }
-    Ok(())
 }

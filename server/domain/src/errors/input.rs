@@ -57,3 +57,8 @@ pub(crate) fn build_invalid_value_error(field: &str, reason: impl Into<String>) 
     let (field, reason) = (field.to_owned(), reason.into());
     InputError::InvalidValue { field, reason }.into()
 }
+
+pub(crate) fn build_blank_value_error(field: &str) -> DomainError {
+    let field = field.to_owned();
+    InputError::BlankValue { field }.into()
+}

@@ -5,7 +5,7 @@ use std::collections::BTreeMap;
 use itertools::Itertools;
 
 use crate::model::{EventState, Tournament};
-use crate::text::build_comparison_key;
+use crate::text::build_word_key;
 
 const MAX_TERM_LENGTH: usize = 40;
 
@@ -41,13 +41,10 @@ pub fn normalize_search_query(query: &str) -> String {
     join_words(&split_words(query))
 }
 
+/// Periods separate no words, so "L.A." is one.
 fn split_words(text: &str) -> Vec<String> {
-    build_comparison_key(text)
-        .replace(['\'', '.'], "")
-        .split(|character: char| !character.is_ascii_alphanumeric())
-        .filter(|word| !word.is_empty())
-        .map_into()
-        .collect()
+    let key = build_word_key(&text.replace('.', ""));
+    key.split_whitespace().map_into().collect()
 }
 
 fn join_words(words: &[String]) -> String {

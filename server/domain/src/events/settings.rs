@@ -11,7 +11,7 @@ use super::fields::push_field;
 use super::validation::{
     check_daily_hours, check_dates, parse_coordinates, parse_fee, parse_time_zone,
 };
-use crate::errors::{DomainResult, EventError, InputError};
+use crate::errors::{DomainResult, EventError, build_invalid_value_error};
 use crate::limits::{Limit, check_range};
 use crate::model::{
     DivisionId, Event, EventId, EventState, Field, GameId, GameStatus, Tournament, Venue,
@@ -189,8 +189,5 @@ fn reinterpret_time(
 ) -> DomainResult<Timestamp> {
     new_zone
         .to_timestamp(old_zone.to_datetime(time))
-        .map_err(|error| {
-            let (field, reason) = ("venue.timeZone".to_owned(), error.to_string());
-            InputError::InvalidValue { field, reason }.into()
-        })
+        .map_err(|error| build_invalid_value_error("venue.timeZone", error.to_string()))
 }

@@ -52,7 +52,12 @@ pub fn start_event_if_due(tournament: &mut Tournament, now: Timestamp) {
 /// Starts a published event once one of its games has started. A withdrawal starts no game.
 pub fn start_event_if_played(tournament: &mut Tournament) {
     let is_published = tournament.event.state == EventState::Published;
-    if is_published && (tournament.games.iter()).any(|game| is_played(tournament, game)) {
+    if is_published
+        && tournament
+            .games
+            .iter()
+            .any(|game| is_played(tournament, game))
+    {
         tournament.event.state = EventState::InProgress;
     }
 }

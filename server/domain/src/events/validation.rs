@@ -3,7 +3,7 @@ use jiff::tz::TimeZone;
 use rust_decimal::Decimal;
 use rust_decimal::prelude::ToPrimitive;
 
-use crate::errors::{DomainResult, EventError, InputError, build_invalid_value_error};
+use crate::errors::{DomainResult, EventError, build_blank_value_error, build_invalid_value_error};
 use crate::limits::{Limit, check_range};
 use crate::model::{Coordinates, Tournament};
 
@@ -62,17 +62,13 @@ pub(super) fn parse_coordinates(
     latitude: Option<f64>,
     longitude: Option<f64>,
 ) -> DomainResult<Option<Coordinates>> {
-    let missing_field = match (latitude, longitude) {
-        (None, None) => return Ok(None),
-        (Some(latitude), Some(longitude)) => {
-            return Ok(Some(Coordinates {
-                latitude: check_range("venue.lat", latitude, -90.0..=90.0)?,
-                longitude: check_range("venue.lng", longitude, -180.0..=180.0)?,
-            }));
-        }
-        (None, Some(_)) => "venue.lat",
-        (Some(_), None) => "venue.lng",
-    };
-    let field = missing_field.to_owned();
-    Err(InputError::BlankValue { field }.into())
+    match (latitude, longitude) {
+        (None, None) => Ok(None),
+        (Some(latitude), Some(longitude)) => Ok(Some(Coordinates {
+            latitude: check_range("venue.lat", latitude, -90.0..=90.0)?,
+            longitude: check_range("venue.lng", longitude, -180.0..=180.0)?,
+        })),
+        (None, Some(_)) => Err(build_blank_value_error("venue.lat")),
+        (Some(_), None) => Err(build_blank_value_error("venue.lng")),
+    }
 }

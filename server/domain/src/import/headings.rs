@@ -1,8 +1,6 @@
 //! Recognition of column headings.
 
-use itertools::Itertools;
-
-use crate::text::build_comparison_key;
+use crate::text::build_word_key;
 
 /// The headings of one kind of column.
 pub(super) struct Vocabulary {
@@ -222,13 +220,4 @@ impl Heading {
             .iter()
             .any(|phrase| self.0.contains(&format!(" {phrase} ")))
     }
-}
-
-/// Returns the comparison key of `text` without punctuation.
-pub(super) fn build_word_key(text: &str) -> String {
-    build_comparison_key(text)
-        .replace('\'', "")
-        .split(|character: char| !character.is_ascii_alphanumeric())
-        .filter(|word| !word.is_empty())
-        .join(" ")
 }

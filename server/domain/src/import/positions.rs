@@ -20,7 +20,7 @@ pub(super) fn map_columns_by_position(
     divisions: &DivisionMatcher,
 ) -> (ColumnMapping, Option<ColumnAmbiguity>) {
     let width = count_columns(rows);
-    let is_margin = |index: &usize| {
+    let is_blank_or_numbering = |index: &usize| {
         let values = sample_column(rows, *index);
         if values.is_empty() {
             width - index != DEFAULT_COLUMN_COUNT
@@ -28,7 +28,7 @@ pub(super) fn map_columns_by_position(
             is_row_numbering(&values)
         }
     };
-    let mut indexes = (0..width).skip_while(is_margin).collect_vec();
+    let mut indexes = (0..width).skip_while(is_blank_or_numbering).collect_vec();
     let division = indexes
         .iter()
         .rfind(|index| {

@@ -3,12 +3,11 @@
 use std::collections::{HashMap, HashSet};
 
 use super::destinations::{Destination, DestinationResolver};
-use super::headings::build_word_key;
 use super::layout::Entry;
 use super::types::{ImportRow, ImportRowError, RowChoice};
 use crate::errors::DomainResult;
 use crate::model::Tournament;
-use crate::text::{MAX_NAME_LENGTH, build_comparison_key};
+use crate::text::{MAX_NAME_LENGTH, build_comparison_key, build_word_key};
 
 /// The empty string stands for a name without letters or digits.
 const PLACEHOLDER_NAMES: &[&str] = &[

@@ -95,6 +95,10 @@ impl Tournament {
             .filter(move |game| game.division_id == division_id)
     }
 
+    pub fn is_team_withdrawn(&self, team_id: TeamId) -> bool {
+        self.get_team(team_id).is_ok_and(|team| team.is_withdrawn)
+    }
+
     /// Returns the pool of every team that has one.
     pub fn index_team_pools(&self) -> HashMap<TeamId, PoolId> {
         self.teams

@@ -5,7 +5,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::time_slots::{GameMove, check_playable, move_games};
-use crate::errors::{DomainResult, InputError};
+use crate::errors::{DomainResult, InputError, build_invalid_value_error};
 use crate::limits::Limit;
 use crate::model::{Game, GameId, TeamId, TimeSlot, Tournament};
 use crate::pools::build_pool_game;
@@ -74,11 +74,8 @@ pub fn set_standings_inclusion(
 ) -> DomainResult<()> {
     let game = tournament.get_game_mut(id)?;
     if !game.is_pool_game() {
-        return Err(InputError::InvalidValue {
-            field: "gameId".to_owned(),
-            reason: format!("game {id} is not a pool game"),
-        }
-        .into());
+        let reason = format!("game {id} is not a pool game");
+        return Err(build_invalid_value_error("gameId", reason));
     }
     game.home.counts_in_standings = inclusion.home;
     game.away.counts_in_standings = inclusion.away;
@@ -98,14 +95,11 @@ fn add_unscheduled_game(
     let home = tournament.get_team(home_team_id)?;
     let away = tournament.get_team(away_team_id)?;
     if home.id == away.id || home.division_id != away.division_id {
-        return Err(InputError::InvalidValue {
-            field: "awayTeamId".to_owned(),
-            reason: format!(
-                "team {} is not another team of division {}",
-                away.id, home.division_id
-            ),
-        }
-        .into());
+        let reason = format!(
+            "team {} is not another team of division {}",
+            away.id, home.division_id
+        );
+        return Err(build_invalid_value_error("awayTeamId", reason));
     }
     tournament.games.push(build_pool_game(id, home, away));
     check_playable(tournament, id)

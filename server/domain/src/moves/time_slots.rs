@@ -3,7 +3,7 @@
 use itertools::Itertools;
 use jiff::{SignedDuration, Timestamp};
 
-use crate::errors::{DomainResult, InputError, SetupError};
+use crate::errors::{DomainResult, SetupError, build_blank_value_error, build_invalid_value_error};
 use crate::limits::check_range;
 use crate::model::{EventState, FieldId, Game, GameId, GameStatus, TimeSlot, Tournament};
 use crate::scheduling::{Conflict, validate_games};
@@ -31,11 +31,8 @@ pub fn move_games(tournament: &mut Tournament, moves: &[GameMove]) -> DomainResu
         .map(|game_move| game_move.game_id)
         .collect_vec();
     if let Some(game_id) = game_ids.iter().duplicates().next() {
-        return Err(InputError::InvalidValue {
-            field: "moves".to_owned(),
-            reason: format!("gameId {game_id} occurs twice"),
-        }
-        .into());
+        let reason = format!("gameId {game_id} occurs twice");
+        return Err(build_invalid_value_error("moves", reason));
     }
     let earlier_conflicts = validate_games(tournament, &game_ids).unwrap_or_default();
     for game_move in moves {
@@ -97,13 +94,10 @@ fn apply_move(tournament: &mut Tournament, game_move: &GameMove) -> DomainResult
 
 fn resolve_time_slot(tournament: &Tournament, game_move: &GameMove) -> DomainResult<TimeSlot> {
     let current = tournament.get_game(game_move.game_id)?.time_slot;
-    let build_blank_error = |field: &str| InputError::BlankValue {
-        field: field.to_owned(),
-    };
     let field_id = game_move.field_id.or(current.map(|slot| slot.field_id));
-    let field_id = field_id.ok_or_else(|| build_blank_error("fieldId"))?;
+    let field_id = field_id.ok_or_else(|| build_blank_value_error("fieldId"))?;
     let start = game_move.start.or(current.map(|slot| slot.start));
-    let start = start.ok_or_else(|| build_blank_error("start"))?;
+    let start = start.ok_or_else(|| build_blank_value_error("start"))?;
     tournament.get_field(field_id)?;
 
     let event = &tournament.event;

@@ -79,7 +79,9 @@ pub fn derive_notifications(before: &Tournament, after: &Tournament) -> Vec<Noti
 /// its games to generate them again, so followers are told of a postponement.
 fn list_discarded_games(before: &Tournament, after: &Tournament) -> Vec<Game> {
     let game_ids: HashSet<GameId> = after.games.iter().map(|game| game.id).collect();
-    (before.games.iter())
+    before
+        .games
+        .iter()
         .filter(|game| !game_ids.contains(&game.id) && !game.is_complete())
         .map(|game| Game {
             time_slot: None,

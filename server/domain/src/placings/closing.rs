@@ -6,7 +6,7 @@ use itertools::Itertools;
 
 use super::proposal::{PlacingGroup, propose_placings};
 use crate::brackets::is_game_needed;
-use crate::errors::{BracketError, DomainResult, InputError, MissingPlacing};
+use crate::errors::{BracketError, DomainResult, MissingPlacing, build_invalid_value_error};
 use crate::events::AllowedStates;
 use crate::limits::{Limit, check_range};
 use crate::model::{EventState, GameId, GameStatus, Placing, TeamId, Tournament};
@@ -52,7 +52,9 @@ pub fn close_event(tournament: &mut Tournament, manual_placings: &[Placing]) -> 
 }
 
 pub fn list_unconfirmed_game_ids(tournament: &Tournament) -> Vec<GameId> {
-    (tournament.games.iter())
+    tournament
+        .games
+        .iter()
         .filter(|game| game.status == GameStatus::FinalUnconfirmed)
         .map(|game| game.id)
         .collect()
@@ -60,7 +62,9 @@ pub fn list_unconfirmed_game_ids(tournament: &Tournament) -> Vec<GameId> {
 
 /// Returns the games that closing the event would cancel.
 pub fn list_unfinished_game_ids(tournament: &Tournament) -> Vec<GameId> {
-    (tournament.games.iter())
+    tournament
+        .games
+        .iter()
         .filter(|game| matches!(game.status, GameStatus::Scheduled | GameStatus::Live))
         .filter(|game| is_game_needed(tournament, game))
         .map(|game| game.id)
@@ -82,10 +86,6 @@ fn check_manual_placings(
     groups: &[PlacingGroup],
     manual_placings: &[Placing],
 ) -> DomainResult<()> {
-    let build_error = |reason| InputError::InvalidValue {
-        field: "placings".into(),
-        reason,
-    };
     Limit::TeamCount.check(manual_placings.len())?;
     if let Some(team_id) = manual_placings
         .iter()
@@ -93,7 +93,8 @@ fn check_manual_placings(
         .duplicates()
         .next()
     {
-        return Err(build_error(format!("team {team_id} is listed twice")).into());
+        let reason = format!("team {team_id} is listed twice");
+        return Err(build_invalid_value_error("placings", reason));
     }
     let team_counts = tournament.teams.iter().counts_by(|team| team.division_id);
     for placing in manual_placings {
@@ -102,10 +103,8 @@ fn check_manual_placings(
             return Err(BracketError::IneligibleTeam { team_id }.into());
         }
         if !groups.iter().any(|group| is_in_group(placing, group)) {
-            return Err(build_error(format!(
-                "tierId of team {team_id} does not match its division"
-            ))
-            .into());
+            let reason = format!("tierId of team {team_id} does not match its division");
+            return Err(build_invalid_value_error("placings", reason));
         }
         check_range(
             "placings",
@@ -121,7 +120,9 @@ fn is_in_group(placing: &Placing, group: &PlacingGroup) -> bool {
 }
 
 fn merge_placings(group: &PlacingGroup, manual_placings: &[Placing]) -> Vec<Placing> {
-    (group.placings.iter())
+    group
+        .placings
+        .iter()
         .filter(|placing| placing.is_decided)
         .map(|placing| Placing {
             division_id: group.division_id,

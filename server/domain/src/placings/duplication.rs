@@ -31,8 +31,9 @@ pub fn duplicate_tournament(
     options: DuplicateOptions,
 ) -> DomainResult<Tournament> {
     let source = &original.event;
-    let start_date = (options.start_date)
-        .unwrap_or_else(|| find_next_anniversary(source.start_date, options.today));
+    let start_date = options
+        .start_date
+        .unwrap_or_else(|| find_next_annual_date(source.start_date, options.today));
     let mut event = Event {
         id: options.id,
         code: options.code,
@@ -69,10 +70,10 @@ fn copy_teams(teams: &[Team]) -> Vec<Team> {
         .collect()
 }
 
-fn find_next_anniversary(date: Date, today: Date) -> Date {
-    let mut anniversaries = date.series(WEEKS_PER_YEAR.weeks()).skip(1);
-    anniversaries
-        .find(|anniversary| *anniversary > today)
+fn find_next_annual_date(date: Date, today: Date) -> Date {
+    let mut annual_dates = date.series(WEEKS_PER_YEAR.weeks()).skip(1);
+    annual_dates
+        .find(|annual_date| *annual_date > today)
         .unwrap_or(date)
 }
 

@@ -14,7 +14,9 @@ pub(super) fn propose_pool_placings(
 ) -> Vec<ProposedPlacing> {
     let pools = compute_division_standings(tournament, division_id).pools;
     let is_complete = pools.iter().all(|pool| pool.ranking.is_complete);
-    let rows_by_pool_rank = (pools.iter().flat_map(|pool| &pool.ranking.rows))
+    let rows_by_pool_rank = pools
+        .iter()
+        .flat_map(|pool| &pool.ranking.rows)
         .sorted_by_key(|row| row.rank)
         .chunk_by(|row| row.rank);
 

@@ -69,16 +69,17 @@ fn seed_from_current_standings(tournament: &Tournament) -> DomainResult<Tourname
             game.status = GameStatus::Cancelled;
         }
     }
-    rule_on_pending_ties(&mut seeded);
+    record_pending_rulings(&mut seeded);
     advance_teams(&mut seeded, Some(CorrectionPolicy::KeepAsPlayed))?;
     Ok(seeded)
 }
 
 /// Ranks tied teams that have played in their listed order, so that each of them gets a seed.
-fn rule_on_pending_ties(tournament: &mut Tournament) {
+fn record_pending_rulings(tournament: &mut Tournament) {
     // A ruling in a pool can produce a tie across pools.
     loop {
-        let rulings = (list_pending_rulings(tournament).into_iter())
+        let rulings = list_pending_rulings(tournament)
+            .into_iter()
             .filter(|case| {
                 case.team_ids
                     .iter()

@@ -14,7 +14,9 @@ use crate::model::{EventState, Game, Participant, Side, SlotSource, TeamId, Tier
 /// Returns the recorded champions of a complete event, and otherwise the winner of the last final.
 pub fn list_champions(tournament: &Tournament, tier_id: TierId) -> Vec<TeamId> {
     if tournament.event.state == EventState::Complete {
-        return (tournament.placings.iter())
+        return tournament
+            .placings
+            .iter()
             .filter(|placing| placing.tier_id == Some(tier_id) && placing.rank == 1)
             .map(|placing| placing.team_id)
             .collect();
@@ -40,10 +42,11 @@ pub(super) fn propose_tier_placings(
     for (_, team_id) in &mut finishes {
         *team_id = team_id.filter(|id| decided_team_ids.insert(*id));
     }
-    let mut suggestions = list_teams_by_merit(&list_tier_games(seeded, tier_id))
+    let mut suggestions = list_teams_by_losses_and_seed(&list_tier_games(seeded, tier_id))
         .into_iter()
         .filter(|team_id| !decided_team_ids.contains(team_id));
-    let placings = (finishes.into_iter())
+    let placings = finishes
+        .into_iter()
         .filter_map(|(rank, team_id)| {
             Some(ProposedPlacing {
                 rank,
@@ -61,9 +64,7 @@ fn remove_absent_teams(
     placings: Vec<ProposedPlacing>,
 ) -> Vec<ProposedPlacing> {
     let is_absent = |placing: &ProposedPlacing| {
-        tournament
-            .get_team(placing.team_id)
-            .is_ok_and(|team| team.is_withdrawn)
+        tournament.is_team_withdrawn(placing.team_id)
             && !has_team_played(tournament, placing.team_id)
     };
     let (removed, mut retained): (Vec<_>, Vec<_>) = placings.into_iter().partition(is_absent);
@@ -81,7 +82,7 @@ fn remove_absent_teams(
 fn list_finishes(tournament: &Tournament, tier_id: TierId) -> Vec<(u16, Option<TeamId>)> {
     let mut games = list_tier_games(tournament, tier_id);
     games.retain(|game| is_game_needed(tournament, game));
-    let rounds = (games.iter().rev()).chunk_by(|game| {
+    let rounds = games.iter().rev().chunk_by(|game| {
         get_bracket_position(game).map(|position| (position.section, position.round))
     });
     let mut finishes = Vec::new();
@@ -122,14 +123,16 @@ fn find_slot<'a>(games: &[&'a Game], source: &SlotSource) -> Option<&'a Particip
 }
 
 /// Orders the teams of a tier by fewest losses, then by seed.
-fn list_teams_by_merit(games: &[&Game]) -> Vec<TeamId> {
-    let loss_counts = (games.iter())
+fn list_teams_by_losses_and_seed(games: &[&Game]) -> Vec<TeamId> {
+    let loss_counts = games
+        .iter()
         .filter_map(|game| {
             game.get_participant(get_confirmed_winning_side(game)?.get_opponent())
                 .team_id
         })
         .counts();
-    (games.iter())
+    games
+        .iter()
         .flat_map(|game| {
             iter_slots(game)
                 .filter_map(|(side, slot)| Some((game.get_participant(side).team_id?, slot.seed)))

@@ -61,7 +61,10 @@ pub fn preview_correction(
         Some(CorrectionPolicy::Replay),
     )?;
     // A change of result neither adds, removes nor reorders games.
-    let affected_games = (tournament.games.iter().zip(&replayed.games))
+    let affected_games = tournament
+        .games
+        .iter()
+        .zip(&replayed.games)
         .filter(|(before, after)| before.id != game_id && is_affected(before, after))
         .map(|(before, after)| AffectedGame {
             game_id: before.id,

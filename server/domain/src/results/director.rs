@@ -91,7 +91,9 @@ fn reset_game(tournament: &mut Tournament, game_id: GameId) -> DomainResult<()> 
 }
 
 fn collect_upcoming_game_ids(tournament: &Tournament) -> BTreeSet<GameId> {
-    (tournament.games.iter())
+    tournament
+        .games
+        .iter()
         .filter(|game| game.status == GameStatus::Scheduled && is_game_needed(tournament, game))
         .map(|game| game.id)
         .collect()

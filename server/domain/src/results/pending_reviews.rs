@@ -26,15 +26,19 @@ pub struct PendingReview<'a> {
 pub fn list_pending_reviews(tournament: &Tournament) -> Vec<PendingReview<'_>> {
     let blocked_games = index_blocked_games(tournament);
     let pool_ids = tournament.index_team_pools();
-    let scores = (tournament.games.iter())
+    let scores = tournament
+        .games
+        .iter()
         .filter(|game| game.status == GameStatus::FinalUnconfirmed)
         .sorted_by_key(|game| game.updated_at)
         .map(ReviewSubject::Score);
-    (list_pending_rulings(tournament).into_iter())
+    list_pending_rulings(tournament)
+        .into_iter()
         .map(ReviewSubject::Ruling)
         .chain(scores)
         .map(|subject| PendingReview {
-            blocked_game: (list_dependencies(&subject, &pool_ids).iter())
+            blocked_game: list_dependencies(&subject, &pool_ids)
+                .iter()
                 .filter_map(|dependency| blocked_games.get(dependency).copied())
                 .min_by_key(|game| get_start_or_max(game)),
             subject,
@@ -48,7 +52,9 @@ pub fn list_pending_reviews(tournament: &Tournament) -> Vec<PendingReview<'_>> {
 
 /// Maps each dependency to the earliest game that has an unfilled slot with that dependency.
 fn index_blocked_games(tournament: &Tournament) -> HashMap<Dependency, &Game> {
-    (tournament.games.iter())
+    tournament
+        .games
+        .iter()
         .filter(|game| game.status == GameStatus::Scheduled)
         .cartesian_product(Side::BOTH)
         .filter_map(|(game, side)| Some((find_unmet_dependency(game, side)?, game)))
@@ -71,12 +77,16 @@ fn list_dependencies(
 ) -> Vec<Dependency> {
     match subject {
         ReviewSubject::Score(game) => list_game_dependencies(game, pool_ids),
-        ReviewSubject::Ruling(ruling) => (ruling.pool_id.map(Dependency::Pool).into_iter())
+        ReviewSubject::Ruling(ruling) => ruling
+            .pool_id
+            .map(Dependency::Pool)
+            .into_iter()
             .chain([Dependency::AllPools(ruling.division_id)])
             .collect(),
     }
 }
 
 fn get_start_or_max(game: &Game) -> Timestamp {
-    (game.time_slot).map_or(Timestamp::MAX, |time_slot| time_slot.start)
+    game.time_slot
+        .map_or(Timestamp::MAX, |time_slot| time_slot.start)
 }

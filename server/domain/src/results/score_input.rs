@@ -3,7 +3,7 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use crate::errors::{DomainResult, InputError};
+use crate::errors::{DomainResult, build_blank_value_error};
 use crate::limits::check_range;
 use crate::model::{Score, ScoreAuthor};
 
@@ -68,9 +68,7 @@ impl ScoreInput {
 }
 
 fn parse_outs(field: &str, value: Option<i32>) -> DomainResult<u8> {
-    let value = value.ok_or_else(|| InputError::BlankValue {
-        field: field.to_owned(),
-    })?;
+    let value = value.ok_or_else(|| build_blank_value_error(field))?;
     parse_count(field, value, MAX_DEFENSIVE_OUTS)
 }
 

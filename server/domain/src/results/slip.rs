@@ -10,7 +10,7 @@ use crate::model::{FieldId, Game, GameId, GameStatus, ScoreAuthor, SlipSequence,
 use crate::text::parse_line;
 
 const MAX_CLIENT_ID_LENGTH: usize = 64;
-/// Bounds `Game::slip_sequences`. The client that has been silent longest is dropped first.
+/// Bounds `Game::slip_sequences`. The least recently active client is evicted first.
 const MAX_CLIENTS_PER_GAME: usize = 16;
 
 #[derive(Clone, Debug, PartialEq, Eq)]
@@ -30,7 +30,9 @@ pub fn is_slip_active(tournament: &Tournament, field_id: FieldId) -> bool {
 
 /// Returns, by start time, the field's games of today and those of other days that are open.
 pub fn list_slip_games(tournament: &Tournament, field_id: FieldId, now: Timestamp) -> Vec<&Game> {
-    let mut games: Vec<&Game> = (tournament.games.iter())
+    let mut games: Vec<&Game> = tournament
+        .games
+        .iter()
         .filter(|game| is_game_on_slip(tournament, game, field_id, now))
         .collect();
     games.sort_by_key(|game| game.time_slot.map(|time_slot| time_slot.start));
@@ -45,7 +47,9 @@ pub fn apply_slip_submission(
     now: Timestamp,
 ) -> DomainResult<()> {
     let game_id = submission.game_id;
-    let game = (tournament.get_game(game_id).ok())
+    let game = tournament
+        .get_game(game_id)
+        .ok()
         .filter(|game| is_game_on_slip(tournament, game, field_id, now))
         .ok_or(ResultError::GameNotOnSlip { game_id })?;
     if let Some(sequence) = &submission.sequence {
@@ -85,7 +89,10 @@ fn check_slip_may_change(game: &Game, submission: &SlipSubmission) -> Result<(),
     if game.status == GameStatus::Final {
         return Err(ResultError::ScoreConfirmed { game_id });
     }
-    if (submission.matchup).is_some_and(|matchup| matchup != game.into()) {
+    if submission
+        .matchup
+        .is_some_and(|matchup| matchup != game.into())
+    {
         return Err(ResultError::StaleTeams { game_id });
     }
     if game.has_final_score() && submission.score.is_some_and(|score| !score.is_final()) {

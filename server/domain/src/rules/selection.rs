@@ -22,10 +22,6 @@ impl RuleSelection {
         self.preset.as_ref().map(|preset| preset.id.as_str())
     }
 
-    pub fn get_tiebreaker_set_id(&self) -> Option<&str> {
-        self.tiebreaker_set.as_ref().map(|set| set.id.as_str())
-    }
-
     /// Counts the values labelled `yours`; edited tiebreakers count as one.
     pub fn count_custom_values(&self) -> usize {
         self.custom_values.len() + usize::from(self.custom_procedure.is_some())

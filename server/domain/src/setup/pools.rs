@@ -3,6 +3,7 @@
 use itertools::Itertools;
 
 use super::checks::{check_unreferenced, parse_unique_name};
+use crate::brackets::iter_slots;
 use crate::errors::{DomainResult, InputError, ResourceKind};
 use crate::limits::Limit;
 use crate::model::{DivisionId, Game, Pool, PoolId, SlotSource, Tournament};
@@ -67,7 +68,7 @@ fn parse_pool_name(
 }
 
 fn is_seeded_from_pool(game: &Game, id: PoolId) -> bool {
-    let mut bracket_slots = game.home.bracket_slot.iter().chain(&game.away.bracket_slot);
-    bracket_slots
-        .any(|slot| matches!(slot.source, SlotSource::PoolRank { pool_id, .. } if pool_id == id))
+    iter_slots(game).any(
+        |(_, slot)| matches!(slot.source, SlotSource::PoolRank { pool_id, .. } if pool_id == id),
+    )
 }

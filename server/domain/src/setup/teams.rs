@@ -1,7 +1,7 @@
 //! Creation, editing and deletion of teams.
 
 use super::checks::{check_reassignable, check_unreferenced, parse_unique_name};
-use crate::errors::{DomainResult, InputError, ResourceKind};
+use crate::errors::{DomainResult, InputError, ResourceKind, build_invalid_value_error};
 use crate::limits::Limit;
 use crate::model::{DivisionId, PoolId, Team, TeamId, TierSeeding, Tournament};
 use crate::text::{MAX_NAME_LENGTH, parse_line};
@@ -126,11 +126,8 @@ fn check_assignment(tournament: &Tournament, assignment: TeamAssignment) -> Doma
         return Ok(());
     };
     if tournament.get_pool(pool_id)?.division_id != division_id {
-        return Err(InputError::InvalidValue {
-            field: "poolId".to_owned(),
-            reason: format!("pool {pool_id} is not in division {division_id}"),
-        }
-        .into());
+        let reason = format!("pool {pool_id} is not in division {division_id}");
+        return Err(build_invalid_value_error("poolId", reason));
     }
     let active_teams = tournament
         .iter_pool_teams(pool_id)

@@ -9,6 +9,7 @@ use utoipa::ToSchema;
 use super::Ranking;
 use super::context::RankingContext;
 use super::ranking::build_ranking;
+use crate::brackets::iter_slots;
 use crate::model::{DivisionId, PoolId, SlotSource, Team, TeamId, Tournament};
 
 #[derive(Clone, Debug, PartialEq)]
@@ -117,10 +118,9 @@ fn collect_seeded_ranks(
 ) -> BTreeMap<Option<u8>, BTreeSet<u16>> {
     let bracket_slots = tournament
         .iter_division_games(division_id)
-        .flat_map(|game| [&game.home.bracket_slot, &game.away.bracket_slot])
-        .flatten();
+        .flat_map(iter_slots);
     let mut seeded_ranks: BTreeMap<Option<u8>, BTreeSet<u16>> = BTreeMap::new();
-    for bracket_slot in bracket_slots {
+    for (_, bracket_slot) in bracket_slots {
         let (pool_rank, rank) = match bracket_slot.source {
             SlotSource::RankAcrossPools { pool_rank, rank } => (Some(pool_rank), rank),
             SlotSource::OverallRank { rank } => (None, rank),

@@ -27,7 +27,11 @@ pub(super) fn resolve_tie(context: &RankingContext, team_ids: Vec<TeamId>, ranki
 
         match comparison.outcome {
             ComparisonOutcome::Separated => {
-                for subgroup in comparison.teams.chunk_by(|a, b| a.rank == b.rank).rev() {
+                for subgroup in comparison
+                    .teams
+                    .chunk_by(|left, right| left.rank == right.rank)
+                    .rev()
+                {
                     let team_ids = subgroup.iter().map(|team| team.team_id).collect();
                     let step_index = select_next_step_index(context, &comparison, subgroup);
                     stack.push((team_ids, step_index, comparison_indexes.clone()));

@@ -107,7 +107,9 @@ fn build_brackets_view(snapshot: &Snapshot) -> BracketsView {
     let tournament = &snapshot.tournament;
     BracketsView {
         revision: snapshot.head.revision,
-        divisions: (tournament.divisions.iter())
+        divisions: tournament
+            .divisions
+            .iter()
             .map(|division| DivisionBracketsView::new(tournament, division.id))
             .collect(),
     }

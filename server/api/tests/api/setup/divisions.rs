@@ -33,10 +33,8 @@ async fn new_division_stores_its_tiebreaker_set() {
         .expect_success();
 
     let stored = app.load_tournament(tournament.event.id).await;
-    assert_eq!(
-        stored.divisions[0].rules.get_tiebreaker_set_id(),
-        Some(set_id)
-    );
+    let set = stored.divisions[0].rules.tiebreaker_set.as_ref();
+    assert_eq!(set.unwrap().id, set_id);
 }
 
 #[tokio::test]
