@@ -1,5 +1,16 @@
+use homestand_domain::model::Tournament;
+
 use super::fixtures::*;
 use crate::harness::*;
+
+/// Stores a tier of pool ranks 1 and 2, and previews another of pool rank 2.
+async fn preview_overlapping_tier(app: &TestApp) -> (Tournament, Value) {
+    let tournament = build_pooled_bracket(&[2, 2], seed_by_pool_ranks(&[1, 2]));
+    let director = app.store_tournament(&tournament).await;
+    let path = format!("/divisions/{}/tier-preview", tournament.divisions[0].id);
+    let body = json!({"name": "", "placingsFrom": [{"poolRank": 2}]});
+    (tournament, director.post(path, body).await.expect_success())
+}
 
 #[tokio::test]
 async fn tier_with_only_the_minimum_fields_is_single_elimination() {
@@ -16,45 +27,54 @@ async fn tier_with_only_the_minimum_fields_is_single_elimination() {
 }
 
 #[tokio::test]
-async fn preview_shows_games_and_overlaps_and_stores_nothing() {
-    let app = TestApp::start().await;
-    let tournament = build_pooled_bracket(&[2, 2], seed_by_pool_ranks(&[1, 2]));
-    let director = app.store_tournament(&tournament).await;
-    let body = json!({"name": "", "placingsFrom": [{"poolRank": 2}]});
-
-    let path = format!("/divisions/{}/tier-preview", tournament.divisions[0].id);
-    let preview = director.post(path, body).await.expect_success();
+async fn preview_shows_the_games() {
+    let (_, preview) = preview_overlapping_tier(&TestApp::start().await).await;
 
     assert_eq!(preview["tiers"][1]["games"][0]["awaySource"], "2nd Pool B");
-    assert_eq!(preview["issues"][0]["kind"], "overlap");
-    assert_eq!(
-        app.load_tournament(tournament.event.id).await.tiers,
-        tournament.tiers
-    );
 }
 
 #[tokio::test]
-async fn change_of_format_requires_discarding_the_games() {
+async fn preview_reports_an_overlap() {
+    let (_, preview) = preview_overlapping_tier(&TestApp::start().await).await;
+
+    assert_eq!(preview["issues"][0]["kind"], "overlap");
+}
+
+#[tokio::test]
+async fn preview_stores_nothing() {
+    let app = TestApp::start().await;
+
+    let (tournament, _) = preview_overlapping_tier(&app).await;
+
+    let stored = app.load_tournament(tournament.event.id).await;
+    assert_eq!(stored.tiers, tournament.tiers);
+}
+
+#[tokio::test]
+async fn change_of_format_is_refused_while_the_tier_has_games() {
     let app = TestApp::start().await;
     let tournament = build_seeded_bracket(4, SINGLE_ELIMINATION);
     let director = app.store_tournament(&tournament).await;
     let path = format!("/tiers/{}", tournament.tiers[0].id);
 
-    let refused = director
-        .patch(&path, json!({"format": DOUBLE_ELIMINATION}))
-        .await;
-    let accepted = director
-        .patch(
-            &path,
-            json!({"format": DOUBLE_ELIMINATION, "discardsGames": true}),
-        )
+    let response = director
+        .patch(path, json!({"format": DOUBLE_ELIMINATION}))
         .await;
 
-    refused.expect_problem(409, "in_use");
-    assert_eq!(
-        accepted.expect_success()["format"],
-        json!(DOUBLE_ELIMINATION)
-    );
+    response.expect_problem(409, "in_use");
+}
+
+#[tokio::test]
+async fn change_of_format_can_discard_the_games() {
+    let app = TestApp::start().await;
+    let tournament = build_seeded_bracket(4, SINGLE_ELIMINATION);
+    let director = app.store_tournament(&tournament).await;
+    let path = format!("/tiers/{}", tournament.tiers[0].id);
+    let body = json!({"format": DOUBLE_ELIMINATION, "discardsGames": true});
+
+    let tier = director.patch(path, body).await.expect_success();
+
+    assert_eq!(tier["format"], json!(DOUBLE_ELIMINATION));
     assert_eq!(app.load_tournament(tournament.event.id).await.games, []);
 }
 

@@ -1,6 +1,5 @@
 use homestand_domain::brackets::CorrectionPolicy::{KeepAsPlayed, Replay};
 use homestand_domain::brackets::advance_teams;
-use homestand_domain::errors::BracketError;
 use homestand_domain::model::*;
 
 use super::fixtures::*;
@@ -24,16 +23,6 @@ fn build_seeded_pool(team_count: u8) -> Tournament {
 }
 
 #[test]
-fn corrected_winner_replaces_the_team_in_the_next_game() {
-    let mut tournament = build_seeded_bracket(3, SINGLE_ELIMINATION);
-    play_game(&mut tournament, "W1-1", "S2");
-
-    play_game(&mut tournament, "W1-1", "S3");
-
-    assert_eq!(describe_game(&tournament, "W2-1"), "S1 v S3");
-}
-
-#[test]
 fn correction_that_keeps_the_winner_changes_no_other_game() {
     let mut tournament = build_live_final();
     set_bracket_result(&mut tournament, "W1-1", 7, 4);
@@ -42,20 +31,6 @@ fn correction_that_keeps_the_winner_changes_no_other_game() {
     advance_teams(&mut tournament, None).unwrap();
 
     assert_eq!(tournament, expected);
-}
-
-#[test]
-fn correction_that_changes_a_started_game_is_refused_without_a_policy() {
-    let mut tournament = build_live_final();
-    set_bracket_result(&mut tournament, "W1-1", 4, 6);
-
-    let result = advance_teams(&mut tournament, None);
-
-    let game_ids = vec![find_game(&tournament, "W2-1").id];
-    assert_eq!(
-        result,
-        Err(BracketError::StartedGamesAffected { game_ids }.into())
-    );
 }
 
 #[test]
@@ -68,18 +43,6 @@ fn keep_as_played_keeps_the_teams_and_score_through_later_writes() {
 
     assert_eq!(describe_game(&tournament, "W2-1"), "S1 v S2");
     assert_eq!(find_game(&tournament, "W2-1").score.unwrap().away_runs, 3);
-}
-
-#[test]
-fn replay_does_not_credit_runs_to_the_new_team() {
-    let mut tournament = build_live_final();
-    set_bracket_result(&mut tournament, "W1-1", 4, 6);
-
-    advance_teams(&mut tournament, Some(Replay)).unwrap();
-
-    let game = find_game(&tournament, "W2-1");
-    assert_eq!(describe_game(&tournament, "W2-1"), "S1 v S3");
-    assert_eq!((game.status, game.score), (GameStatus::Scheduled, None));
 }
 
 #[test]

@@ -116,14 +116,18 @@ pub fn play_pool_games(tournament: &mut Tournament, prefix: &str) {
 
 /// Stores a confirmed pool result without advancing teams.
 pub fn set_pool_result(tournament: &mut Tournament, matchup: &str, home_runs: u8, away_runs: u8) {
-    let game = (tournament.games.iter())
+    let game = tournament
+        .games
+        .iter()
         .find(|game| game.is_pool_game() && describe_matchup(tournament, game) == matchup);
     set_final_score(tournament, game.unwrap().id, home_runs, away_runs);
 }
 
 /// Returns the first game that has `label`.
 pub fn find_game<'a>(tournament: &'a Tournament, label: &str) -> &'a Game {
-    (tournament.games.iter())
+    tournament
+        .games
+        .iter()
         .find(|game| {
             get_bracket_position(game).is_some_and(|position| position.format_label() == label)
         })
@@ -154,7 +158,9 @@ pub fn play_game(tournament: &mut Tournament, label: &str, winner: &str) {
 /// Plays bracket games until none is playable.
 pub fn play_bracket(tournament: &mut Tournament, mut is_home_win: impl FnMut() -> bool) {
     loop {
-        let playable_ids = (tournament.games.iter())
+        let playable_ids = tournament
+            .games
+            .iter()
             .filter(|game| !game.is_pool_game() && game.has_both_teams() && !game.is_complete())
             .map(|game| game.id)
             .collect_vec();
@@ -180,7 +186,9 @@ pub fn describe_game(tournament: &Tournament, label: &str) -> String {
 
 /// Returns a line such as "W2-1: S1 v Winner of W1-1" for each bracket game.
 pub fn describe_bracket(tournament: &Tournament) -> Vec<String> {
-    (tournament.games.iter())
+    tournament
+        .games
+        .iter()
         .filter_map(|game| {
             let label = get_bracket_position(game)?.format_label();
             Some(format!("{label}: {}", describe_matchup(tournament, game)))
@@ -191,7 +199,9 @@ pub fn describe_bracket(tournament: &Tournament) -> Vec<String> {
 /// Returns "1 S1" for a decided placing and "1 S1?" for a suggestion.
 pub fn describe_proposal(tournament: &Tournament) -> Vec<String> {
     let groups = propose_placings(tournament).unwrap();
-    (groups.iter().flat_map(|group| &group.placings))
+    groups
+        .iter()
+        .flat_map(|group| &group.placings)
         .map(|placing| {
             let name = &tournament.get_team(placing.team_id).unwrap().name;
             let suffix = if placing.is_decided { "" } else { "?" };

@@ -25,7 +25,9 @@ fn play_every_bracket() -> impl Iterator<Item = Tournament> {
 
 /// Counts each team's losses. A third-place game is between teams that are already eliminated.
 fn count_losses(tournament: &Tournament) -> HashMap<TeamId, usize> {
-    (tournament.games.iter())
+    tournament
+        .games
+        .iter()
         .filter(|game| get_bracket_position(game).unwrap().section != BracketSection::ThirdPlace)
         .filter_map(|game| {
             game.get_participant(get_confirmed_winning_side(game)?.get_opponent())
@@ -64,7 +66,9 @@ fn every_team_but_the_champion_is_eliminated_after_exactly_the_allowed_losses() 
 #[test]
 fn no_game_waits_on_a_bye() {
     for tournament in play_every_bracket() {
-        let open_games = (tournament.games.iter())
+        let open_games = tournament
+            .games
+            .iter()
             .filter(|game| !game.is_complete() && is_game_needed(&tournament, game));
 
         assert_eq!(open_games.count(), 0);
@@ -107,7 +111,9 @@ fn labels_are_numbered_consecutively() {
 type Seed = (i32, PoolId);
 
 fn list_first_round_pairs(tournament: &Tournament) -> Vec<(Seed, Seed)> {
-    (tournament.games.iter())
+    tournament
+        .games
+        .iter()
         .filter(|game| get_bracket_position(game).is_some_and(|position| position.round == 1))
         .flat_map(|game| {
             iter_slots(game).map(|(side, slot)| {

@@ -52,7 +52,7 @@ fn assigned_team_never_plays_itself() {
 }
 
 #[test]
-fn assignment_in_place_of_a_withdrawn_team_removes_its_forfeit() {
+fn assignment_that_replaces_a_withdrawn_team_removes_its_forfeit() {
     let mut tournament = build_pooled_bracket(&[3], seed_by_pool_ranks(&[1, 2]));
     mark_withdrawn(&mut tournament, "A2");
     play_pool_games(&mut tournament, "");

@@ -1,7 +1,12 @@
 mod added_games;
+mod postponements;
 mod time_slots;
 
+use homestand_domain::errors::DomainResult;
 use homestand_domain::model::{EventState, GameId, TimeSlot, Tournament};
+use homestand_domain::moves::{GameMove, move_games};
+use homestand_domain::scheduling::Conflict;
+use itertools::Itertools;
 
 use crate::fixtures::{add_pool_game, parse_venue_time, set_time_slot};
 use crate::pools::build_pooled_tournament;
@@ -33,4 +38,20 @@ fn build_time_slot(tournament: &Tournament, field_index: usize, time: &str) -> T
         field_id: tournament.event.venue.fields[field_index].id,
         start: parse_venue_time(&format!("2027-06-12 {time}")),
     }
+}
+
+fn apply_moves(
+    tournament: &mut Tournament,
+    moves: &[(GameId, usize, &str)],
+) -> DomainResult<Vec<Conflict>> {
+    let moves = moves.iter().map(|&(game_id, field_index, time)| {
+        let time_slot = build_time_slot(tournament, field_index, time);
+        GameMove {
+            game_id,
+            field_id: Some(time_slot.field_id),
+            start: Some(time_slot.start),
+        }
+    });
+    let moves = moves.collect_vec();
+    move_games(tournament, &moves)
 }

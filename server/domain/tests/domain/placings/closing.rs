@@ -30,10 +30,7 @@ fn list_missing_ranks(result: DomainResult<()>) -> Vec<u16> {
 
 #[test]
 fn every_finished_bracket_closes_with_one_champion_and_each_team_placed_once() {
-    for (team_count, format) in iproduct!(
-        2..=64,
-        [SINGLE_ELIMINATION, WITH_THIRD_PLACE, DOUBLE_ELIMINATION]
-    ) {
+    for (team_count, format) in iproduct!(2..=64, FORMATS) {
         let mut tournament = build_seeded_bracket(team_count, format);
         play_bracket(&mut tournament, || team_count % 2 == 0);
 

@@ -24,6 +24,14 @@ fn build_live_final() -> (Tournament, GameId, GameId) {
     (tournament, semifinal_id, final_id)
 }
 
+/// As `build_live_final`, after the semifinal is corrected to a win for S3.
+fn reverse_semifinal(policy: CorrectionPolicy) -> (Tournament, GameId) {
+    let (mut tournament, semifinal_id, final_id) = build_live_final();
+    let change = build_score_change(4, 6);
+    change_result(&mut tournament, semifinal_id, change, Some(policy)).unwrap();
+    (tournament, final_id)
+}
+
 /// Returns a tier of 8 from a pool where each team beat all later ones. A1 v A8 is final.
 fn build_seeded_tier_of_eight() -> (Tournament, GameId) {
     let mut tournament = build_pooled_bracket(&[8], seed_by_pool_ranks(&[1, 2, 3, 4, 5, 6, 7, 8]));
@@ -31,28 +39,6 @@ fn build_seeded_tier_of_eight() -> (Tournament, GameId) {
     let played_id = find_game(&tournament, "W1-1").id;
     save_score(&mut tournament, played_id, build_final_score(9, 1)).unwrap();
     (tournament, played_id)
-}
-
-#[test]
-fn unconfirmed_winner_advances_only_on_confirmation() {
-    let mut tournament = build_seeded_bracket(3, SINGLE_ELIMINATION);
-    let game_id = find_game_id(&tournament, "S2", "S3");
-    set_unconfirmed_score(&mut tournament, game_id, 6, 4);
-    homestand_domain::brackets::advance_teams(&mut tournament, None).unwrap();
-    assert_eq!(tournament.games[1].away.team_id, None);
-    confirm_score(
-        &mut tournament,
-        game_id,
-        RunTotals {
-            home_runs: 6,
-            away_runs: 4,
-        },
-    )
-    .unwrap();
-    assert_eq!(
-        tournament.games[1].away.team_id,
-        Some(find_team(&tournament, "S2").id)
-    );
 }
 
 #[test]
@@ -89,15 +75,7 @@ fn correction_that_changes_a_live_game_is_refused_without_a_policy() {
 
 #[test]
 fn keep_as_played_leaves_the_teams_and_score_of_a_live_game() {
-    let (mut tournament, semifinal_id, final_id) = build_live_final();
-    let policy = Some(CorrectionPolicy::KeepAsPlayed);
-    change_result(
-        &mut tournament,
-        semifinal_id,
-        build_score_change(4, 6),
-        policy,
-    )
-    .unwrap();
+    let (tournament, final_id) = reverse_semifinal(CorrectionPolicy::KeepAsPlayed);
     assert_eq!(find_game_id(&tournament, "S2", "S1"), final_id);
     assert_eq!(
         get_result(&tournament, final_id),
@@ -107,15 +85,7 @@ fn keep_as_played_leaves_the_teams_and_score_of_a_live_game() {
 
 #[test]
 fn replay_credits_no_runs_to_the_new_team() {
-    let (mut tournament, semifinal_id, final_id) = build_live_final();
-    let policy = Some(CorrectionPolicy::Replay);
-    change_result(
-        &mut tournament,
-        semifinal_id,
-        build_score_change(4, 6),
-        policy,
-    )
-    .unwrap();
+    let (tournament, final_id) = reverse_semifinal(CorrectionPolicy::Replay);
     assert_eq!(find_game_id(&tournament, "S3", "S1"), final_id);
     assert_eq!(
         get_result(&tournament, final_id),

@@ -4,14 +4,6 @@ use homestand_domain::results::*;
 
 use super::fixtures::*;
 use crate::brackets::fixtures::*;
-use crate::fixtures::{add_pool_game, set_time_slot};
-
-fn build_run_totals(home_runs: u8, away_runs: u8) -> RunTotals {
-    RunTotals {
-        home_runs,
-        away_runs,
-    }
-}
 
 #[test]
 fn final_score_of_the_director_needs_no_confirmation() {
@@ -119,13 +111,17 @@ fn pool_game_may_end_tied() {
 }
 
 #[test]
-fn bracket_game_may_be_tied_only_while_live() {
+fn live_bracket_game_may_be_tied() {
     let mut tournament = build_seeded_bracket(2, SINGLE_ELIMINATION);
     let game_id = find_game_id(&tournament, "S1", "S2");
-    assert_eq!(
-        save_score(&mut tournament, game_id, build_running_score(4, 4)),
-        Ok(())
-    );
+    let actual = save_score(&mut tournament, game_id, build_running_score(4, 4));
+    assert_eq!(actual, Ok(()));
+}
+
+#[test]
+fn bracket_game_cannot_end_tied() {
+    let mut tournament = build_seeded_bracket(2, SINGLE_ELIMINATION);
+    let game_id = find_game_id(&tournament, "S1", "S2");
     let actual = save_score(&mut tournament, game_id, build_final_score(4, 4));
     assert_eq!(actual, Err(ResultError::TiedBracketGame.into()));
 }
@@ -181,86 +177,4 @@ fn played_score_replaces_a_forfeit() {
     record_forfeit(&mut tournament, game_id, Side::Away).unwrap();
     save_score(&mut tournament, game_id, build_final_score(7, 0)).unwrap();
     assert_eq!(tournament.games[0].score.unwrap().forfeited_by, None);
-}
-
-#[test]
-fn reset_removes_the_score() {
-    let (mut tournament, game_id) = build_pool_event();
-    save_score(&mut tournament, game_id, build_final_score(5, 3)).unwrap();
-    change_result(&mut tournament, game_id, ResultChange::Reset, None).unwrap();
-    assert_eq!(
-        get_result(&tournament, game_id),
-        (GameStatus::Scheduled, None)
-    );
-}
-
-#[test]
-fn reset_keeps_a_free_time_slot() {
-    let (mut tournament, game_id) = build_pool_event();
-    save_score(&mut tournament, game_id, build_final_score(5, 3)).unwrap();
-    change_result(&mut tournament, game_id, ResultChange::Reset, None).unwrap();
-    assert!(tournament.get_game(game_id).unwrap().time_slot.is_some());
-}
-
-#[test]
-fn reset_postpones_a_game_whose_time_slot_was_reused() {
-    let (mut tournament, game_id) = build_pool_event();
-    save_score(&mut tournament, game_id, build_final_score(5, 3)).unwrap();
-    let other_game_id = add_pool_game(&mut tournament, "C", "D");
-    set_time_slot(&mut tournament, other_game_id, 0, "2027-06-12 08:00");
-    change_result(&mut tournament, game_id, ResultChange::Reset, None).unwrap();
-    assert_eq!(tournament.get_game(game_id).unwrap().time_slot, None);
-}
-
-#[test]
-fn reset_does_not_restore_a_cancelled_game() {
-    let (mut tournament, game_id) = build_pool_event();
-    tournament.games[0].status = GameStatus::Cancelled;
-    change_result(&mut tournament, game_id, ResultChange::Reset, None).unwrap();
-    assert_eq!(tournament.games[0].status, GameStatus::Cancelled);
-}
-
-#[test]
-fn confirmation_keeps_the_slip_as_author() {
-    let (mut tournament, game_id) = build_pool_event();
-    set_unconfirmed_score(&mut tournament, game_id, 5, 3);
-    confirm_score(&mut tournament, game_id, build_run_totals(5, 3)).unwrap();
-    assert_eq!(tournament.games[0].status, GameStatus::Final);
-    assert_eq!(
-        tournament.games[0].score,
-        Some(Score::new(5, 3, ScoreAuthor::Slip))
-    );
-}
-
-#[test]
-fn confirmation_of_a_changed_score_is_refused_with_both_scores() {
-    let (mut tournament, game_id) = build_pool_event();
-    set_unconfirmed_score(&mut tournament, game_id, 3, 5);
-    let actual = confirm_score(&mut tournament, game_id, build_run_totals(5, 3));
-    let expected = ResultError::StaleScore {
-        game_id,
-        expected: build_run_totals(5, 3),
-        actual: Some(build_run_totals(3, 5)),
-    };
-    assert_eq!(actual, Err(expected.into()));
-}
-
-#[test]
-fn confirmation_of_more_than_99_runs_is_out_of_range() {
-    let (mut tournament, game_id) = build_pool_event();
-    let error = confirm_score(&mut tournament, game_id, build_run_totals(100, 0)).unwrap_err();
-    assert_eq!(error.to_string(), "homeRuns is 100; the range is 0 to 99");
-}
-
-#[test]
-fn running_score_cannot_be_confirmed() {
-    let (mut tournament, game_id) = build_pool_event();
-    save_score(&mut tournament, game_id, build_running_score(5, 3)).unwrap();
-    let actual = confirm_score(&mut tournament, game_id, build_run_totals(5, 3));
-    let expected = ResultError::StaleScore {
-        game_id,
-        expected: build_run_totals(5, 3),
-        actual: None,
-    };
-    assert_eq!(actual, Err(expected.into()));
 }

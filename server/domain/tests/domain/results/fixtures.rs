@@ -23,7 +23,9 @@ pub fn build_pool_event() -> (Tournament, GameId) {
 /// Returns the id of the first game between two named teams.
 pub fn find_game_id(tournament: &Tournament, first_name: &str, second_name: &str) -> GameId {
     let team_ids = [first_name, second_name].map(|name| find_team(tournament, name).id);
-    let game = (tournament.games.iter())
+    let game = tournament
+        .games
+        .iter()
         .find(|game| team_ids.iter().all(|id| game.find_side(*id).is_some()));
     game.unwrap_or_else(|| panic!("no game has teams {first_name:?} and {second_name:?}"))
         .id
@@ -75,4 +77,11 @@ pub fn get_result(tournament: &Tournament, game_id: GameId) -> (GameStatus, Opti
     let game = tournament.get_game(game_id).unwrap();
     let runs = game.score.map(|score| (score.home_runs, score.away_runs));
     (game.status, runs)
+}
+
+pub fn build_run_totals(home_runs: u8, away_runs: u8) -> RunTotals {
+    RunTotals {
+        home_runs,
+        away_runs,
+    }
 }

@@ -11,7 +11,8 @@ fn list_review_ids(tournament: &Tournament) -> Vec<(Option<GameId>, Option<GameI
         ReviewSubject::Score(game) => Some(game.id),
         ReviewSubject::Ruling(_) => None,
     };
-    (list_pending_reviews(tournament).iter())
+    list_pending_reviews(tournament)
+        .iter()
         .map(|review| {
             (
                 get_game_id(&review.subject),

@@ -31,3 +31,9 @@ pub fn resolve_value(tournament: &Tournament, key: RuleKey) -> (RuleValue, Value
         .unwrap();
     (entry.value, entry.source)
 }
+
+/// Edits the event's rules in their stored form, as if an earlier catalogue had supplied them.
+pub fn edit_stored_rules(tournament: &mut Tournament, old_json: &str, new_json: &str) {
+    let stored = serde_json::to_string(&tournament.event.rules).unwrap();
+    tournament.event.rules = serde_json::from_str(&stored.replace(old_json, new_json)).unwrap();
+}

@@ -63,13 +63,29 @@ fn reset_restores_the_selected_set() {
 }
 
 #[test]
-fn only_a_per_inning_set_asks_for_defensive_outs() {
-    let (mut tournament, division_id) = build_event(None, None);
+fn default_tiebreakers_need_no_defensive_outs() {
+    let (tournament, division_id) = build_event(None, None);
+
     assert!(!requires_defensive_outs(&tournament, division_id));
+}
+
+#[test]
+fn per_inning_set_needs_defensive_outs() {
+    let (mut tournament, division_id) = build_event(None, None);
 
     select_tiebreaker_set(&mut tournament, division_id, "little_league_baseball_2002").unwrap();
 
     assert!(requires_defensive_outs(&tournament, division_id));
+}
+
+#[test]
+fn event_keeps_its_stored_set_when_the_catalogue_differs() {
+    let (mut tournament, _) = build_event(Some("usssa_baseball"), None);
+
+    edit_stored_rules(&mut tournament, r#""runCap":8"#, r#""runCap":6"#);
+
+    let procedure = build_division_sheet(&tournament).tiebreakers.procedure;
+    assert_eq!(procedure.steps[4].run_cap, Some(6));
 }
 
 #[test]

@@ -141,29 +141,18 @@ fn division_preset_of_the_other_sport_is_refused() {
 }
 
 #[test]
-fn event_keeps_its_stored_copy_when_the_catalogue_differs() {
+fn event_keeps_its_stored_values_when_the_catalogue_differs() {
     let (mut tournament, _) = build_event(USSSA, Some(12));
-    let stored = serde_json::to_string(&tournament.event.rules).unwrap();
-    let stored_by_earlier_catalogue = stored
-        .replace(
-            r#""key":"innings","value":6"#,
-            r#""key":"innings","value":5"#,
-        )
-        .replace(r#""runCap":8"#, r#""runCap":6"#);
 
-    tournament.event.rules = serde_json::from_str(&stored_by_earlier_catalogue).unwrap();
+    edit_stored_rules(
+        &mut tournament,
+        r#""innings","value":6"#,
+        r#""innings","value":5"#,
+    );
 
     assert_eq!(
         resolve_value(&tournament, RuleKey::Innings),
         (RuleValue::Innings(5), Rule)
-    );
-    assert_eq!(
-        build_division_sheet(&tournament)
-            .tiebreakers
-            .procedure
-            .steps[4]
-            .run_cap,
-        Some(6)
     );
 }
 

@@ -2,7 +2,7 @@ use homestand_domain::errors::{
     DomainError, InputError, ResourceKind, SchedulingError, SetupError,
 };
 use homestand_domain::model::Sport;
-use homestand_domain::rules::{get_default_game_minutes, select_preset};
+use homestand_domain::rules::select_preset;
 use homestand_domain::setup::{
     DivisionSettings, create_division, delete_division, update_division,
 };
@@ -15,15 +15,19 @@ fn build_settings(name: &str) -> DivisionSettings {
 }
 
 #[test]
-fn new_division_derives_its_age_and_game_length() {
+fn new_division_takes_its_age_from_its_name() {
     let mut tournament = build_tournament(1);
     create_division(&mut tournament, NEW_ID.into(), &build_settings("U10 Gold")).unwrap();
-    let expected_minutes = get_default_game_minutes(&tournament, Sport::Softball, Some(10));
-    let division = &tournament.divisions[0];
-    assert_eq!(
-        (division.age, division.game_minutes),
-        (Some(10), expected_minutes)
-    );
+    assert_eq!(tournament.divisions[0].age, Some(10));
+}
+
+#[test]
+fn new_division_takes_its_game_length_from_the_preset() {
+    let mut tournament = build_tournament(1);
+    select_preset(&mut tournament, None, Some("usssa_baseball")).unwrap();
+    let settings = DivisionSettings::new("8U".into(), Sport::Baseball);
+    create_division(&mut tournament, NEW_ID.into(), &settings).unwrap();
+    assert_eq!(tournament.divisions[0].game_minutes, 75);
 }
 
 #[test]

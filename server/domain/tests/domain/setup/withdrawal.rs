@@ -1,4 +1,4 @@
-use homestand_domain::errors::SetupError;
+use homestand_domain::errors::{DomainResult, SetupError};
 use homestand_domain::model::{Game, GameStatus};
 use homestand_domain::setup::{create_team, replace_team, withdraw_team};
 use itertools::Itertools;
@@ -12,6 +12,10 @@ fn build_scenario(pool_game_count: Option<u8>) -> (Tournament, TeamId, Vec<GameI
     let team_id = find_team(&tournament, "A4").id;
     let game_ids = list_team_game_ids(&tournament, team_id);
     (tournament, team_id, game_ids)
+}
+
+fn replace_with_hawks(tournament: &mut Tournament, team_id: TeamId) -> DomainResult<()> {
+    replace_team(tournament, team_id, NEW_ID.into(), &build_details("Hawks"))
 }
 
 #[test]
@@ -109,26 +113,14 @@ fn replacement_keeps_all_six_games_in_their_time_slots() {
             .collect_vec()
     };
     let expected = list_schedule(&tournament.games);
-    replace_team(
-        &mut tournament,
-        team_id,
-        NEW_ID.into(),
-        &build_details("Hawks"),
-    )
-    .unwrap();
+    replace_with_hawks(&mut tournament, team_id).unwrap();
     assert_eq!(list_schedule(&tournament.games), expected);
 }
 
 #[test]
 fn replacement_takes_over_the_pool_and_games() {
     let (mut tournament, team_id, game_ids) = build_scenario(None);
-    replace_team(
-        &mut tournament,
-        team_id,
-        NEW_ID.into(),
-        &build_details("Hawks"),
-    )
-    .unwrap();
+    replace_with_hawks(&mut tournament, team_id).unwrap();
     let pool_teams = tournament.iter_pool_teams(tournament.pools[0].id);
     assert_eq!(
         pool_teams.map(|team| &team.name).collect_vec(),
@@ -141,12 +133,7 @@ fn replacement_takes_over_the_pool_and_games() {
 fn team_that_has_played_cannot_be_replaced() {
     let (mut tournament, team_id, game_ids) = build_scenario(None);
     set_final_score(&mut tournament, game_ids[0], 5, 3);
-    let actual = replace_team(
-        &mut tournament,
-        team_id,
-        NEW_ID.into(),
-        &build_details("Hawks"),
-    );
+    let actual = replace_with_hawks(&mut tournament, team_id);
     assert_eq!(actual, Err(SetupError::TeamHasPlayed { team_id }.into()));
 }
 
@@ -154,11 +141,6 @@ fn team_that_has_played_cannot_be_replaced() {
 fn withdrawn_team_cannot_be_replaced() {
     let (mut tournament, team_id, _) = build_scenario(None);
     withdraw_team(&mut tournament, team_id).unwrap();
-    let actual = replace_team(
-        &mut tournament,
-        team_id,
-        NEW_ID.into(),
-        &build_details("Hawks"),
-    );
+    let actual = replace_with_hawks(&mut tournament, team_id);
     assert_eq!(actual, Err(SetupError::TeamWithdrawn { team_id }.into()));
 }

@@ -44,19 +44,23 @@ fn iter_pools(meetings: &[Meeting]) -> impl Iterator<Item = PoolFixture> {
         .map(|set| build_pool(meetings, &set.id))
 }
 
-fn are_tied(order: PrimaryOrder, a: TeamRecord, b: TeamRecord) -> bool {
+fn are_tied(order: PrimaryOrder, left: TeamRecord, right: TeamRecord) -> bool {
     let count_points = |record: TeamRecord, win_points: u8, tie_points: u8| {
         record.wins * u32::from(win_points) + record.ties * u32::from(tie_points)
     };
     match order {
         PrimaryOrder::WinPercentage => {
-            count_points(a, 2, 1) * b.count_games() == count_points(b, 2, 1) * a.count_games()
+            count_points(left, 2, 1) * right.count_games()
+                == count_points(right, 2, 1) * left.count_games()
         }
-        PrimaryOrder::Wins => a.wins == b.wins,
+        PrimaryOrder::Wins => left.wins == right.wins,
         PrimaryOrder::Points {
             win_points,
             tie_points,
-        } => count_points(a, win_points, tie_points) == count_points(b, win_points, tie_points),
+        } => {
+            count_points(left, win_points, tie_points)
+                == count_points(right, win_points, tie_points)
+        }
     }
 }
 
