@@ -1,11 +1,14 @@
 //! The structure of a pasted table: header, section headings, columns and team entries.
 
+use std::iter::zip;
+
 use itertools::Itertools;
 
 use super::divisions::DivisionMatcher;
 use super::header::Header;
 use super::positions::{
-    DEFAULT_CITY_INDEX, DEFAULT_COLUMN_COUNT, count_columns, is_state_code, map_columns_by_position,
+    DEFAULT_CITY_INDEX, DEFAULT_COLUMN_COUNT, count_columns, count_title_rows, is_state_code,
+    map_columns_by_position,
 };
 use super::table::Record;
 use super::types::{ColumnAmbiguity, ColumnMapping};
@@ -33,6 +36,7 @@ pub(super) struct Entry {
     /// The nearest earlier line that consists of a division name, or an empty string.
     pub section_heading: String,
     pub has_extra_cells: bool,
+    pub is_title: bool,
 }
 
 pub(super) fn read_layout(
@@ -41,21 +45,12 @@ pub(super) fn read_layout(
     divisions: &DivisionMatcher,
 ) -> Layout {
     let header = Header::find(&records, divisions);
-    let (column_count, city_index) = match &header {
-        Some(header) => (
-            records[header.record_index].cells.len(),
-            header.find_city_index(),
-        ),
-        None => (DEFAULT_COLUMN_COUNT, Some(DEFAULT_CITY_INDEX)),
-    };
-    if let Some(city_index) = city_index {
-        for record in &mut records {
-            join_city_and_state(record, city_index, column_count);
-        }
-    }
-
+    join_cities_and_states(&mut records, header.as_ref());
     let header_record = header.as_ref().map(|header| &records[header.record_index]);
-    let (rows, _) = select_rows(&records, header_record, |text| divisions.is_division(text));
+    let (mut rows, _) = select_rows(&records, header_record, |text| divisions.is_division(text));
+    if header.is_none() {
+        rows.drain(..count_title_rows(&rows));
+    }
     let (mapping, ambiguity) = match (chosen_mapping, &header) {
         (Some(mapping), _) => (
             mapping,
@@ -67,25 +62,6 @@ pub(super) fn read_layout(
         (None, Some(header)) => header.map_columns(&rows, divisions),
         (None, None) => map_columns_by_position(&rows, divisions),
     };
-    let (rows, section_headings) =
-        select_rows(&records, header_record, |text| match mapping.division {
-            None => divisions.is_division(text),
-            // A value alone in the division column is a row with a blank team name.
-            Some(0) => false,
-            Some(_) => DivisionKey::parse(text).is_age_and_level(),
-        });
-    let max_width = header_record.map_or_else(|| count_columns(&rows), |record| record.cells.len());
-    let build_entry = |(row, section_heading): (&&Record, &str)| Entry {
-        line_number: row.line_number,
-        name: row.get_cell(mapping.name).to_owned(),
-        club: row.get_cell(mapping.club).to_owned(),
-        city: row.get_cell(mapping.city).to_owned(),
-        division: row.get_cell(mapping.division).to_owned(),
-        level: row.get_cell(mapping.level).to_owned(),
-        status: row.get_cell(mapping.status).to_owned(),
-        section_heading: section_heading.to_owned(),
-        has_extra_cells: row.get_width() > max_width,
-    };
     Layout {
         column_labels: list_column_labels(header_record, &rows),
         mapping,
@@ -94,9 +70,42 @@ pub(super) fn read_layout(
         is_roster: header.as_ref().is_some_and(Header::is_roster),
         entries: match ambiguity {
             Some(_) => Vec::new(),
-            None => rows.iter().zip(section_headings).map(build_entry).collect(),
+            None => read_entries(&records, header_record, &mapping, divisions),
         },
     }
+}
+
+fn read_entries(
+    records: &[Record],
+    header: Option<&Record>,
+    mapping: &ColumnMapping,
+    divisions: &DivisionMatcher,
+) -> Vec<Entry> {
+    let (rows, section_headings) = select_rows(records, header, |text| match mapping.division {
+        None => divisions.is_division(text),
+        // A value alone in the division column is a row with a blank team name.
+        Some(0) => false,
+        Some(_) => DivisionKey::parse(text).is_age_and_level(),
+    });
+    let (max_width, title_count) = match header {
+        Some(header) => (header.cells.len(), 0),
+        None => (count_columns(&rows), count_title_rows(&rows)),
+    };
+    zip(rows, section_headings)
+        .enumerate()
+        .map(|(row_index, (row, section_heading))| Entry {
+            line_number: row.line_number,
+            name: row.get_cell(mapping.name).to_owned(),
+            club: row.get_cell(mapping.club).to_owned(),
+            city: row.get_cell(mapping.city).to_owned(),
+            division: row.get_cell(mapping.division).to_owned(),
+            level: row.get_cell(mapping.level).to_owned(),
+            status: row.get_cell(mapping.status).to_owned(),
+            section_heading: section_heading.to_owned(),
+            has_extra_cells: row.get_width() > max_width,
+            is_title: row_index < title_count,
+        })
+        .collect()
 }
 
 /// Returns the records that describe teams, and the section heading of each.
@@ -120,12 +129,20 @@ fn select_rows<'a>(
     rows.into_iter().unzip()
 }
 
-/// Repairs a row in which an unquoted "Austin, TX" was split into two cells.
-fn join_city_and_state(record: &mut Record, city_index: usize, column_count: usize) {
-    let is_state = is_state_code(record.get_cell(Some(city_index + 1)));
-    if is_state && record.get_width() == column_count + 1 {
-        let state = record.cells.remove(city_index + 1);
-        record.cells[city_index] += &format!(", {state}");
+/// Repairs each row in which an unquoted "Austin, TX" was split into two cells.
+fn join_cities_and_states(records: &mut [Record], header: Option<&Header>) {
+    let Some(city_index) = header.map_or(Some(DEFAULT_CITY_INDEX), Header::find_city_index) else {
+        return;
+    };
+    let column_count = header.map_or(DEFAULT_COLUMN_COUNT, |header| {
+        records[header.record_index].cells.len()
+    });
+    for record in records {
+        let is_state = is_state_code(record.get_cell(Some(city_index + 1)));
+        if is_state && record.get_width() == column_count + 1 {
+            let state = record.cells.remove(city_index + 1);
+            record.cells[city_index] += &format!(", {state}");
+        }
     }
 }
 

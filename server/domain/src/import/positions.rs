@@ -68,6 +68,14 @@ pub(super) fn map_columns_by_position(
     (mapping, None)
 }
 
+/// Counts the leading rows of one cell, if they precede several rows that all have more.
+pub(super) fn count_title_rows(rows: &[&Record]) -> usize {
+    let title_count = rows.iter().take_while(|row| row.get_width() == 1).count();
+    let table_rows = &rows[title_count..];
+    let is_table = table_rows.len() > 1 && table_rows.iter().all(|row| row.get_width() > 1);
+    if is_table { title_count } else { 0 }
+}
+
 /// Ignores the cells that a minority of rows has after the default columns.
 pub(super) fn count_columns(rows: &[&Record]) -> usize {
     let widths = rows.iter().map(|row| row.get_width());
@@ -84,10 +92,11 @@ pub(super) fn is_state_code(text: &str) -> bool {
     text.len() == 2 && text != "AA" && text.bytes().all(|byte| byte.is_ascii_alphabetic())
 }
 
-/// True if more than a quarter of the values have the form "Austin, TX".
+/// True if at least a quarter of the values have the form "Austin, TX".
 fn is_city_column(values: &[&str]) -> bool {
     let states = values.iter().filter_map(|value| value.rsplit_once(", "));
-    states.filter(|(_, state)| is_state_code(state)).count() * 4 > values.len()
+    let city_count = states.filter(|(_, state)| is_state_code(state)).count();
+    city_count > 0 && city_count * 4 >= values.len()
 }
 
 fn is_row_numbering(values: &[&str]) -> bool {

@@ -83,6 +83,8 @@ fn list_cell_errors(entry: &Entry, destination: &Destination) -> Vec<ImportRowEr
     let mut errors = Vec::new();
     if entry.name.is_empty() {
         errors.push(ImportRowError::BlankName);
+    } else if entry.is_title {
+        errors.push(ImportRowError::Title);
     } else if PLACEHOLDER_NAMES.contains(&build_word_key(&entry.name).as_str()) {
         errors.push(ImportRowError::Placeholder);
     }

@@ -20,8 +20,9 @@ static SPACE_BEFORE_QUOTE_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
     Regex::new(r#"(?m)(^|[,;\t]) +("[^"])"#).expect("SPACE_BEFORE_QUOTE_PATTERN is valid")
 });
 
-static LIST_MARKER_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"(?m)^ *([0-9]{1,3}[.)]|[-*•]) +").expect("LIST_MARKER_PATTERN is valid")
+/// Matches a list item's number or bullet, and the fence around a Markdown code block.
+static MARKUP_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(r"(?m)^ *(([0-9]{1,3}[.)]|[-*•]) +|```[a-z]* *$)").expect("MARKUP_PATTERN is valid")
 });
 
 /// A row that has at least one value. Cells are normalized to one line.
@@ -58,7 +59,7 @@ pub(super) fn parse_records(text: &str) -> DomainResult<Vec<Record>> {
         .replace("\r\n", "\n")
         .replace('\r', "\n")
         + "\n";
-    let text = LIST_MARKER_PATTERN.replace_all(&text, "");
+    let text = MARKUP_PATTERN.replace_all(&text, "");
     let text = SPACE_BEFORE_QUOTE_PATTERN.replace_all(&text, "$1$2");
     let delimiter = detect_delimiter(&text);
     Limit::ImportRowCount.check(count_rows(&text, delimiter))?;

@@ -10,7 +10,7 @@ use crate::model::{DivisionId, Sport};
 #[serde(rename_all = "camelCase")]
 #[schema(description = "A pasted table and the director's choices from its preview.")]
 pub struct ImportRequest {
-    /// Rows separated by tabs, commas or semicolons.
+    /// Rows separated by tabs, commas, semicolons or vertical bars.
     pub text: String,
     /// Replaces the detected mapping.
     pub column_mapping: Option<ColumnMapping>,
@@ -125,6 +125,8 @@ pub enum ImportRowError {
     ExtraCells,
     /// The name stands for an unfilled entry, such as "Open".
     Placeholder,
+    /// The row is a single cell above a table that has no header.
+    Title,
     WaitingList,
     Inactive,
     MissingDivision,
@@ -140,7 +142,7 @@ impl ImportRowError {
     pub(super) fn is_overridable(self) -> bool {
         matches!(
             self,
-            Self::ExtraCells | Self::Placeholder | Self::WaitingList | Self::Inactive
+            Self::ExtraCells | Self::Placeholder | Self::Title | Self::WaitingList | Self::Inactive
         )
     }
 }

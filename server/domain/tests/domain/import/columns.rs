@@ -127,6 +127,7 @@ fn headerless_city_is_recognized_by_its_state() {
 
 #[test]
 fn headerless_city_before_the_other_columns_is_ambiguous() {
-    let preview = preview_text("Austin, TX\tHawks\t12U\nWaco\tOwls\t12U\nHutto\tFoxes\t10U");
+    let preview =
+        preview_text("Austin, TX\tHawks\t12U\nWaco\tOwls\t12U\nHutto\tFoxes\t10U\nKyle\tBats\t10U");
     assert_eq!(preview.ambiguity, Some(ColumnAmbiguity::MissingHeader));
 }

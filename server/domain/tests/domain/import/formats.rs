@@ -189,3 +189,14 @@ fn vertical_bars_separate_cells() {
         "| Team | Club | City | Division |\n|-|-|-|-|\n| Hawks | North Club | Austin, TX | 12U |\n| Águilas | | Waco | 10U |",
     );
 }
+
+#[test]
+fn markdown_code_fence_is_not_a_row() {
+    let preview = preview_text("```csv\nHawks,12U\n```");
+    assert_eq!((preview.rows.len(), preview.team_count), (1, 1));
+}
+
+#[test]
+fn title_above_numbered_rows_does_not_shift_the_columns() {
+    assert_clean_result("Summer Slam\n1;Hawks;North Club;Austin, TX;12U\n2;Águilas;;Waco;10U");
+}

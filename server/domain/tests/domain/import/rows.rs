@@ -156,3 +156,27 @@ fn oversized_cell_is_truncated_in_the_preview() {
 fn short_team_names_are_not_section_headings() {
     assert_eq!(preview_text("A4\nT10\n8u Royals\nTeam 12").rows.len(), 4);
 }
+
+#[test]
+fn title_is_flagged_where_rows_need_no_division() {
+    let tournament = build_tournament_with_divisions(&["12U"]);
+    let request = build_request("Summer Slam\nHawks,North Club\nOwls,South Club");
+    let preview = preview_request(&tournament, &request).unwrap();
+    assert_eq!(list_errors(&preview), [(1, Title)]);
+}
+
+#[test]
+fn director_can_include_a_team_that_was_flagged_as_a_title() {
+    assert_eq!(
+        import_with_choice("Foxes\nHawks,North Club\nOwls,South Club", 1, true),
+        ["Foxes", "Hawks", "Owls"]
+    );
+}
+
+#[test]
+fn first_team_is_no_title_if_a_later_team_also_has_only_a_name() {
+    assert_eq!(
+        preview_text("12U\nFoxes\nHawks,North Club\nOwls").team_count,
+        3
+    );
+}
