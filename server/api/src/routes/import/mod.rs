@@ -42,14 +42,26 @@ async fn import_teams(
     Path(event_id): Path<EventId>,
     Json(request): Json<ImportRequest>,
 ) -> ApiResult<Json<ImportPreview>> {
-    let import_id = Uuid::new_v4();
     let mut transaction = writer.begin(event_id, AllowedStates::Open).await?;
-    let outcome =
-        transaction.apply(|tournament| import::import_teams(tournament, &request, import_id))?;
-    let snapshot = transaction.commit().await?;
-    Ok(Json(match outcome {
-        Some(preview) => preview,
+    let (outcome, transaction) =
+        spawn_blocking(move || (apply_import(&mut transaction, &request), transaction)).await?;
+    let preview = outcome?;
+    transaction.commit().await?;
+    Ok(Json(preview))
+}
+
+fn apply_import(
+    transaction: &mut EventTransaction,
+    request: &ImportRequest,
+) -> ApiResult<ImportPreview> {
+    let import_id = Uuid::new_v4();
+    match transaction.apply(|tournament| import::import_teams(tournament, request, import_id))? {
+        Some(preview) => Ok(preview),
         // On an idempotent replay, the saved rows are reported as duplicates.
-        None => import::preview_import(&snapshot.tournament, &request, import_id)?,
-    }))
+        None => Ok(import::preview_import(
+            transaction.tournament(),
+            request,
+            import_id,
+        )?),
+    }
 }
