@@ -2,6 +2,7 @@ import type {ReactElement, Ref} from 'react';
 import {ScrollView, type ScrollViewProps} from 'react-native';
 import {useContentPadding} from '../../hooks/ui/useContentPadding';
 import {useRefreshControl} from '../../hooks/ui/useRefreshControl';
+import {useRevealFocusedInput} from './useRevealFocusedInput';
 
 interface Props extends ScrollViewProps {
   /** Enables pull to refresh. */
@@ -15,6 +16,7 @@ export default function ScreenScrollView({
   ...scrollViewProps
 }: Props): ReactElement {
   const padding = useContentPadding();
+  const revealProps = useRevealFocusedInput();
   return (
     <ScrollView
       tabIndex={0}
@@ -22,6 +24,7 @@ export default function ScreenScrollView({
       refreshControl={useRefreshControl(onRefresh)}
       style={{flex: 1}}
       contentContainerStyle={{flexGrow: 1, gap: 12, ...padding}}
+      {...revealProps}
       {...scrollViewProps}
     />
   );
