@@ -25,6 +25,7 @@ const MAX_BADGE_COUNT = 9;
 interface Props {
   name: keyof EventTabParamList;
   isSelected: boolean;
+  hasLabel: boolean;
   badgeCount: number;
   onPress: () => void;
 }
@@ -32,11 +33,13 @@ interface Props {
 export default function EventTabButton({
   name,
   isSelected,
+  hasLabel,
   badgeCount,
   onPress,
 }: Props): ReactElement {
   const {t} = useTranslation('event');
   const label = t(`tabs.${name}`);
+  const color = isSelected ? 'background' : 'foreground-subtle';
   return (
     <Touchable
       role="tab"
@@ -56,14 +59,9 @@ export default function EventTabButton({
             isSelected ? 'bg-foreground px-1' : 'bg-transparent',
           )}>
           <View>
-            <Icon
-              icon={TAB_ICONS[name]}
-              size={22}
-              color={isSelected ? 'background' : 'foreground-subtle'}
-              isFilled
-            />
+            <Icon icon={TAB_ICONS[name]} size={22} color={color} isFilled />
             {badgeCount > 0 && (
-              <View className="absolute -right-2 -top-2 min-w-[17px] items-center rounded-full bg-danger px-1">
+              <View className="absolute -right-1 -top-2 min-w-[17px] items-center rounded-full bg-danger px-1">
                 <Text
                   variant="captionStrong"
                   color="on-danger"
@@ -76,10 +74,10 @@ export default function EventTabButton({
               </View>
             )}
           </View>
-          {isSelected && (
+          {hasLabel && (
             <Text
               variant="bodyStrong"
-              color="background"
+              color={color}
               numberOfLines={1}
               maxFontSizeMultiplier={1}
               className="shrink">

@@ -16,6 +16,10 @@ body {
   display: flex;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 :focus-visible {
   outline: 2px solid rgb(var(--color-rule-text));
   outline-offset: 2px;

@@ -127,6 +127,11 @@ const SHAPES = {
 
 export type ArtworkName = keyof typeof SHAPES;
 
-export default function Artwork({name}: {name: ArtworkName}): ReactElement {
-  return <ArtworkFrame>{SHAPES[name]}</ArtworkFrame>;
+interface Props {
+  name: ArtworkName;
+  scale?: number;
+}
+
+export default function Artwork({name, scale}: Props): ReactElement {
+  return <ArtworkFrame scale={scale}>{SHAPES[name]}</ArtworkFrame>;
 }

@@ -5,12 +5,13 @@ import {useThemeColors} from '../../theme/colors';
 
 /** The backdrop, 200 by 150 canvas and default stroke and fill of every artwork. */
 export default function ArtworkFrame({
+  scale = 1,
   children,
-}: PropsWithChildren): ReactElement {
+}: PropsWithChildren<{scale?: number}>): ReactElement {
   const colors = useThemeColors();
   return (
     <View aria-hidden>
-      <Svg width={200} height={150} viewBox="0 0 200 150">
+      <Svg width={200 * scale} height={150 * scale} viewBox="0 0 200 150">
         <Circle cx={100} cy={75} r={70} fill={colors['artwork-backdrop']} />
         <Circle cx={20} cy={104} r={4} fill={colors['palette-iris']} />
         <Circle cx={184} cy={92} r={3} fill={colors['palette-peach']} />

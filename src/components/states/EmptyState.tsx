@@ -1,8 +1,14 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
+import {useFontScale} from '../../theme/useFontScale';
+import {joinClasses} from '../../utils/joinClasses';
 import Artwork, {type ArtworkName} from '../artwork/Artwork';
 import Button from '../ui/Button';
 import Text from '../ui/Text';
+
+/** In a shorter window the artwork shrinks, which keeps the action in view. */
+const MIN_FULL_SIZE_HEIGHT = 700;
+const COMPACT_ARTWORK_SCALE = 0.7;
 
 interface Action {
   label: string;
@@ -26,9 +32,15 @@ export default function EmptyState({
   action,
   secondaryAction,
 }: Props): ReactElement {
+  const {height} = useWindowDimensions();
+  const isCompact = height / useFontScale() < MIN_FULL_SIZE_HEIGHT;
   return (
-    <View className="grow items-center justify-center gap-1.5 pb-12 pt-6">
-      <Artwork name={artwork} />
+    <View
+      className={joinClasses(
+        'grow items-center justify-center gap-1.5',
+        isCompact ? 'pb-6' : 'pb-12 pt-6',
+      )}>
+      <Artwork name={artwork} scale={isCompact ? COMPACT_ARTWORK_SCALE : 1} />
       <Text
         role="heading"
         aria-level={2}
@@ -41,7 +53,7 @@ export default function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} className="mt-4" />}
+      {action && <Button {...action} className="mt-4 min-w-40" />}
       {secondaryAction && <Button {...secondaryAction} variant="plain" />}
     </View>
   );

@@ -15,6 +15,7 @@ const VARIANTS = {
     containerClass: 'border border-outline bg-surface',
     color: 'foreground',
   },
+  accentTonal: {containerClass: 'bg-accent-tint', color: 'accent-text'},
   plain: {containerClass: '', color: 'foreground'},
   danger: {containerClass: 'bg-danger', color: 'on-danger'},
   dangerTonal: {containerClass: 'bg-danger-tint', color: 'danger-text'},

@@ -15,6 +15,8 @@ interface Props {
   subtitle?: string;
   /** Short text at the right edge, such as "32 teams". */
   value?: string;
+  /** A Tag at the right edge. */
+  tag?: ReactNode;
   icon?: IconComponent;
   tone?: Tone;
   leading?: ReactNode;
@@ -28,6 +30,7 @@ export default function ListRow({
   title,
   subtitle,
   value,
+  tag,
   icon,
   tone,
   leading,
@@ -53,6 +56,7 @@ export default function ListRow({
               {value}
             </Text>
           ) : null}
+          {tag}
         </View>
         {subtitle ? (
           <Text variant="caption" color="foreground-subtle">
