@@ -44,7 +44,7 @@ test('deleting the account removes its published event', async ({
 
   await directorPage.getByRole('button', {name: 'Delete account'}).click();
   await directorPage
-    .getByRole('button', {name: 'Delete account and tournaments'})
+    .getByRole('button', {name: 'Delete account and events'})
     .click();
   await expect(directorPage.getByText('Your account is deleted')).toBeVisible();
 

@@ -76,7 +76,7 @@ test('deleting the account signs out after confirmation', async () => {
   const {server, services} = await renderApp('/settings', {isSignedIn: true});
 
   await pressButton('Delete account');
-  await pressButton('Delete account and tournaments');
+  await pressButton('Delete account and events');
 
   await expectSignedOut(services);
   expect(server.findRequests('DELETE /me')).toHaveLength(1);
@@ -89,7 +89,7 @@ test('deleting the account offline explains why and keeps the session', async ()
   await setOnline(false);
 
   await pressButton('Delete account');
-  await pressButton('Delete account and tournaments');
+  await pressButton('Delete account and events');
 
   await screen.findByText(/needs a connection/);
   expect(await services.credentialStore.read()).not.toBeNull();
