@@ -1,7 +1,8 @@
 import {createEvent} from '../dev/demo/createEvent';
-import {fetchGames} from '../dev/demo/playGames';
+import {fetchGames, postResults} from '../dev/demo/playGames';
 import {expectNoSeriousAxeViolation} from './support/accessibility';
 import {expect, test} from './support/fixtures';
+import {LONG_NAME_EVENT} from './support/longNameEvent';
 import {doubleTextSize} from './support/textSize';
 
 const LONG_TEAM_NAME = 'Northwest Travis County Thunderbirds Red';
@@ -74,6 +75,44 @@ test('game cards fit 320 points at 200% text', async ({page, director}) => {
   expect(
     await card.evaluate(element => element.scrollWidth - element.clientWidth),
   ).toBe(0);
+});
+
+test('a team name keeps its words whole at 200% text', async ({
+  page,
+  director,
+}) => {
+  const event = await createEvent(director, {
+    divisions: [{name: '12U', pools: [['Copperheads', 'Owls']]}],
+  });
+  await postResults(director, event, [{Copperheads: 12, Owls: 10}]);
+  await page.goto(`/e/${event.code}`);
+  const measureHeight = async (name: string) =>
+    (await page.getByText(name).boundingBox()).height;
+  await page.getByText('Owls').waitFor();
+
+  await doubleTextSize(page);
+
+  await expect
+    .poll(() => measureHeight('Copperheads'))
+    .toBe(await measureHeight('Owls'));
+});
+
+test('the header shows a long name in full at 200% text', async ({
+  page,
+  director,
+}) => {
+  const event = await createEvent(director, LONG_NAME_EVENT);
+  await page.goto(`/e/${event.code}`);
+  const heading = page.getByRole('heading', {name: event.name});
+  await heading.waitFor();
+
+  await doubleTextSize(page);
+
+  expect(
+    await heading.evaluate(
+      element => element.scrollHeight - element.clientHeight,
+    ),
+  ).toBeLessThanOrEqual(1);
 });
 
 test('spectator screens have no serious accessibility violation', async ({

@@ -1,6 +1,5 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {useFilterStore} from '../../src/store/filterStore';
 import * as gameFormat from '../../src/utils/gameFormat';
 import {
   createDivision,
@@ -32,8 +31,6 @@ function renderSchedule(games = [SCHEDULED_GAME, LIVE_GAME]) {
     server: createServer({divisions}, {schedule: {revision: 1, games}}),
   });
 }
-
-beforeEach(() => useFilterStore.setState(useFilterStore.getInitialState()));
 
 test('labels a game with one sentence', async () => {
   await renderSchedule();
@@ -80,11 +77,32 @@ test('filters live games', async () => {
 test('filters the games of followed teams', async () => {
   await renderSchedule();
   fireEvent.press(await screen.findByLabelText('Follow Hawks'));
+  await screen.findByLabelText('Stop following Hawks');
 
   fireEvent.press(screen.getByText('My teams'));
 
   expect(await screen.findByText('Owls')).toBeOnTheScreen();
   expect(screen.queryByText('Foxes')).toBeNull();
+});
+
+test('My teams asks for a team when none is followed, then shows its games', async () => {
+  await renderSchedule();
+
+  fireEvent.press(await screen.findByText('My teams'));
+  fireEvent.press(await screen.findByRole('radio', {name: /Hawks/}));
+
+  await screen.findByLabelText('Stop following Hawks');
+  await waitFor(() => expect(screen.queryByText('Foxes')).toBeNull());
+});
+
+test('a complete event has no Live filter', async () => {
+  await renderApp(`/e/${EVENT_CODE}`, {
+    server: createServer({state: 'complete'}),
+  });
+
+  await screen.findByText('My teams');
+
+  expect(screen.queryByText('Live')).toBeNull();
 });
 
 test('clears filters that match no game', async () => {

@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createServer, EVENT_CODE} from '../support/fixtures';
+import {createGameView, createServer, EVENT_CODE} from '../support/fixtures';
+import {pressButton} from '../support/pressButton';
 import {renderApp} from '../support/renderApp';
 
 async function typeQuery(text) {
@@ -50,4 +51,18 @@ test('lists an opened event as recent', async () => {
 
   expect(await screen.findByText('Recent')).toBeOnTheScreen();
   expect(screen.getByText('Lakeside Summer Slam')).toBeOnTheScreen();
+});
+
+test('says when the next game of a followed team was last updated while offline', async () => {
+  const games = [createGameView({start: new Date().toISOString()})];
+  const {setOnline} = await renderApp(`/e/${EVENT_CODE}`, {
+    server: createServer({}, {schedule: {revision: 1, games}}),
+  });
+  await pressButton('Follow Hawks');
+  await pressButton('Back');
+  await screen.findByText('vs Owls');
+
+  await setOnline(false);
+
+  expect(await screen.findByText(/Offline · last updated/)).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import {
 import {t} from 'i18next';
 import {useMemo, type ReactElement} from 'react';
 import {useColorScheme} from 'react-native';
+import AlertPermissionProvider from '../components/follows/AlertPermissionProvider';
 import {usePlatformServices} from '../hooks/runtime/usePlatformServices';
 import {useThemeColors} from '../theme/colors';
 import {joinDetails} from '../utils/joinDetails';
@@ -45,7 +46,9 @@ export default function AppNavigation({
       linking={linking}
       initialState={initialPath ? getStackFromPath(initialPath) : undefined}
       documentTitle={{formatter: formatPageTitle}}>
-      <ScreenStack />
+      <AlertPermissionProvider>
+        <ScreenStack />
+      </AlertPermissionProvider>
     </NavigationContainer>
   );
 }

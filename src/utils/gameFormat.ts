@@ -84,6 +84,17 @@ export function formatPreviousTimeSlot(
   });
 }
 
+/** Returns "Leading 3–1" for the team that has `runs`. */
+export function formatRunningScore(runs: number, opponentRuns: number): string {
+  if (runs === opponentRuns) {
+    return t('game.tied', {runs});
+  }
+  return t(runs > opponentRuns ? 'game.leading' : 'game.trailing', {
+    runs,
+    opponentRuns,
+  });
+}
+
 /** Returns the whole game as one sentence for a screen reader. */
 export function describeGame(
   game: GameView,

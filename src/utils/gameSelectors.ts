@@ -73,6 +73,11 @@ export function getLosingSide(game: GameView): Side | undefined {
   return homeRuns < awayRuns ? 'home' : 'away';
 }
 
+/** True for the losing side, and for both sides of a cancelled game. */
+export function isSideMuted(game: GameView, side: Side): boolean {
+  return game.status === 'cancelled' || getLosingSide(game) === side;
+}
+
 /** A game that started longer ago than this is over, even if nobody posted its score. */
 const MAX_GAME_DURATION_MS = 3 * 60 * 60 * 1000;
 

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {FollowRow} from '../../database/rows';
 import {useGetEvent} from '../../hooks/events/useGetEvent';
 import type {RootNavigation} from '../../navigation/types';
+import {useIsLargeText} from '../../theme/useIsLargeText';
 import Skeleton from '../states/Skeleton';
 import TeamMonogram from '../teams/TeamMonogram';
 import ListRow from '../ui/ListRow';
@@ -19,6 +20,7 @@ export default function FollowedTeamRow({
   const {t} = useTranslation('follows');
   const navigation = useNavigation<RootNavigation>();
   const {data: event, isLoading, isNotFound} = useGetEvent(eventId);
+  const isLargeText = useIsLargeText();
 
   if (isLoading) {
     return <Skeleton className="my-3 h-10" />;
@@ -30,7 +32,7 @@ export default function FollowedTeamRow({
     <ListRow
       title={title}
       subtitle={event?.name}
-      leading={<TeamMonogram teamName={team?.name} />}
+      leading={!isLargeText && <TeamMonogram teamName={team?.name} />}
       trailing={
         <FollowButton eventId={eventId} teamId={teamId} teamName={title} />
       }

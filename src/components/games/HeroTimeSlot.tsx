@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {GameView} from '../../services/generated/api';
 import {formatTime} from '../../utils/dateFormat';
 import type {EventNames} from '../../utils/eventLookup';
@@ -25,12 +26,20 @@ export default function HeroTimeSlot({
       </Text>
     );
   }
+  const isCancelled = game.status === 'cancelled' || !game.isNeeded;
+  const textClass = isCancelled ? 'line-through opacity-70' : undefined;
   return (
-    <Text variant="display" color="on-hero">
-      {formatTime(game.start, timeZone)}&nbsp;·{' '}
-      <Text variant="display" color="accent">
-        {names.getFieldName(game.fieldId)}
+    <View className="flex-row flex-wrap gap-x-5 overflow-hidden">
+      <Text variant="display" color="on-hero" className={textClass}>
+        {formatTime(game.start, timeZone)}
       </Text>
-    </Text>
+      <View className="max-w-full justify-center">
+        {/* The dot lies in the gap, so it is clipped when the field wraps. */}
+        <View className="absolute -left-3 h-[5px] w-[5px] rounded-full bg-on-hero" />
+        <Text variant="display" color="accent" className={textClass}>
+          {names.getFieldName(game.fieldId)}
+        </Text>
+      </View>
+    </View>
   );
 }

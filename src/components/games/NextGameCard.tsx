@@ -3,9 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useCurrentTime} from '../../hooks/ui/useCurrentTime';
 import type {GameView} from '../../services/generated/api';
+import {useIsLargeText} from '../../theme/useIsLargeText';
 import type {EventNames} from '../../utils/eventLookup';
 import {
   formatPreviousTimeSlot,
+  formatRunningScore,
   formatTimeUntil,
   getSideName,
 } from '../../utils/gameFormat';
@@ -36,12 +38,14 @@ export default function NextGameCard({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const now = useCurrentTime();
+  const isLargeText = useIsLargeText();
   const teamName = names.getTeamName(teamId);
   const [side, opponentSide] =
     game.homeTeamId === teamId
       ? (['home', 'away'] as const)
       : (['away', 'home'] as const);
   const runs = game[`${side}Runs`];
+  const opponentRuns = game[`${opponentSide}Runs`];
 
   const caption = (
     <Text variant="caption" color="on-hero-subtle">
@@ -59,7 +63,7 @@ export default function NextGameCard({
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         {showsTeam ? (
           <View className="min-w-[8rem] flex-1 flex-row items-center gap-2.5">
-            <TeamMonogram teamName={teamName} />
+            {!isLargeText && <TeamMonogram teamName={teamName} />}
             <Text variant="headline" color="on-hero" className="flex-1">
               {joinDetails(teamName, names.getDivisionName(game.divisionId))}
             </Text>
@@ -74,7 +78,9 @@ export default function NextGameCard({
       <Text color="on-hero-subtle" className="mt-1">
         {joinDetails(
           t('game.opponent', {name: getSideName(game, opponentSide, names)}),
-          runs !== null && `${runs}–${game[`${opponentSide}Runs`]}`,
+          runs !== null &&
+            opponentRuns !== null &&
+            formatRunningScore(runs, opponentRuns),
           formatPreviousTimeSlot(game, names, timeZone),
         )}
       </Text>

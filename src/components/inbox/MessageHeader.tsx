@@ -1,8 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Tone} from '../../theme/tones';
 import {useIsLargeText} from '../../theme/useIsLargeText';
+import {joinDetails} from '../../utils/joinDetails';
 import type {IconComponent} from '../ui/Icon';
 import IconBadge from '../ui/IconBadge';
 import Text from '../ui/Text';
@@ -13,6 +15,7 @@ interface Props {
   title: string;
   subtitle: string;
   time?: string;
+  isNew?: boolean;
   trailing?: ReactNode;
 }
 
@@ -22,8 +25,10 @@ export default function MessageHeader({
   title,
   subtitle,
   time,
+  isNew = false,
   trailing,
 }: Props): ReactElement {
+  const {t} = useTranslation('inbox');
   const isLargeText = useIsLargeText();
   return (
     <View className="flex-row items-start gap-3">
@@ -38,8 +43,10 @@ export default function MessageHeader({
             {subtitle}
           </Text>
           {time ? (
-            <Text variant="caption" color="foreground-subtle">
-              {time}
+            <Text
+              variant={isNew ? 'captionStrong' : 'caption'}
+              color={isNew ? 'danger-text' : 'foreground-subtle'}>
+              {joinDetails(isNew && t('new'), time)}
             </Text>
           ) : null}
         </View>

@@ -3,6 +3,7 @@ import ArrowDown2 from 'iconsax-react-native/dist/esm/ArrowDown2';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useContentPadding} from '../../hooks/ui/useContentPadding';
+import {MAX_HEADER_FONT_SCALE} from '../../theme/fontScales';
 import {formatDate} from '../../utils/dateFormat';
 import OptionSheet from '../sheets/OptionSheet';
 import Icon from '../ui/Icon';
@@ -39,7 +40,10 @@ export default function DayHeading({
           aria-label={t('event:schedule.changeDay', {day})}
           onPress={() => setIsOpen(true)}
           className="min-h-11 max-w-full flex-row items-center gap-1.5">
-          <Text variant="title" className="shrink">
+          <Text
+            variant="title"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            className="shrink">
             {day}
           </Text>
           <Icon icon={ArrowDown2} size={16} />
@@ -49,6 +53,7 @@ export default function DayHeading({
           role="heading"
           aria-level={2}
           variant="title"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           className="max-w-full">
           {day}
         </Text>

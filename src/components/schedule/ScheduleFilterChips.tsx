@@ -6,6 +6,7 @@ import type {EventFilters} from '../../store/filterStore';
 import ChipRow from '../layout/ChipRow';
 import Chip from '../ui/Chip';
 import FilterMenuChip from './FilterMenuChip';
+import FollowedFilterChip from './FollowedFilterChip';
 
 interface Props {
   event: EventView;
@@ -23,6 +24,13 @@ export default function ScheduleFilterChips({
   const {t} = useTranslation('event', {keyPrefix: 'filters'});
   return (
     <ChipRow>
+      {hasFollowFilter && (
+        <FollowedFilterChip
+          event={event}
+          isSelected={filters.isFollowedOnly}
+          onChange={onChange}
+        />
+      )}
       {event.divisions.length > 1 && (
         <FilterMenuChip
           label={t('division')}
@@ -39,19 +47,13 @@ export default function ScheduleFilterChips({
         selectedId={filters.fieldId}
         onSelect={fieldId => onChange({fieldId})}
       />
-      <Chip
-        kind="toggle"
-        label={t('live')}
-        leading={<View className="h-2 w-2 rounded-full bg-danger" />}
-        isSelected={filters.isLiveOnly}
-        onPress={() => onChange({isLiveOnly: !filters.isLiveOnly})}
-      />
-      {hasFollowFilter && (
+      {(event.state !== 'complete' || filters.isLiveOnly) && (
         <Chip
           kind="toggle"
-          label={t('followed')}
-          isSelected={filters.isFollowedOnly}
-          onPress={() => onChange({isFollowedOnly: !filters.isFollowedOnly})}
+          label={t('live')}
+          leading={<View className="h-2 w-2 rounded-full bg-danger" />}
+          isSelected={filters.isLiveOnly}
+          onPress={() => onChange({isLiveOnly: !filters.isLiveOnly})}
         />
       )}
     </ChipRow>

@@ -1,5 +1,4 @@
 import {useMemo, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFollowedTeamIds} from '../../hooks/follows/useFollowedTeamIds';
 import {useContentPadding} from '../../hooks/ui/useContentPadding';
@@ -10,8 +9,8 @@ import {
   type EventFilters,
 } from '../../store/filterStore';
 import ScreenScrollView from '../layout/ScreenScrollView';
-import EmptyState from '../states/EmptyState';
 import GameDayList, {type GameDayListProps} from './GameDayList';
+import NoMatchingGames from './NoMatchingGames';
 import ScheduleFilterChips from './ScheduleFilterChips';
 import {filterGames} from './scheduleRows';
 
@@ -22,16 +21,6 @@ interface Props extends Omit<GameDayListProps, 'timeZone'> {
   hasFollowFilter?: boolean;
 }
 
-function getEmptyReason(
-  filters: EventFilters,
-  followCount: number,
-): 'noFollows' | 'noLiveGames' | 'noMatches' {
-  if (filters.isFollowedOnly && followCount === 0) {
-    return 'noFollows';
-  }
-  return filters.isLiveOnly ? 'noLiveGames' : 'noMatches';
-}
-
 /** Filter chips above the matching games. `games` must be in schedule order. */
 export default function ScheduleList({
   event,
@@ -40,7 +29,6 @@ export default function ScheduleList({
   hasFollowFilter = false,
   ...listProps
 }: Props): ReactElement {
-  const {t} = useTranslation('event');
   const {paddingHorizontal} = useContentPadding();
   const followedTeamIds = useFollowedTeamIds(event.id);
   const updateFilters = useFilterStore(state => state.updateFilters);
@@ -58,7 +46,6 @@ export default function ScheduleList({
     () => filterGames(games, filters, followedTeamIds),
     [games, filters, followedTeamIds],
   );
-  const emptyReason = getEmptyReason(filters, followedTeamIds.size);
 
   return (
     <>
@@ -83,14 +70,10 @@ export default function ScheduleList({
         />
       ) : (
         <ScreenScrollView onRefresh={listProps.onRefresh}>
-          <EmptyState
-            artwork={emptyReason === 'noFollows' ? 'teams' : 'search'}
-            title={t(`schedule.${emptyReason}.title`)}
-            message={t(`schedule.${emptyReason}.message`)}
-            action={{
-              label: t('filters.clear'),
-              onPress: () => updateFilters(event.id, EMPTY_FILTERS),
-            }}
+          <NoMatchingGames
+            filters={filters}
+            hasFollows={followedTeamIds.size > 0}
+            onClearFilters={() => updateFilters(event.id, EMPTY_FILTERS)}
           />
         </ScreenScrollView>
       )}

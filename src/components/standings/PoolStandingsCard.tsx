@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {RootNavigation} from '../../navigation/types';
+import {useOpenTeam} from '../../navigation/useOpenTeam';
 import type {
   EventView,
   PoolStandings,
@@ -29,6 +30,7 @@ export default function PoolStandingsCard({
   const {t} = useTranslation('standings');
   const navigation = useNavigation<RootNavigation>();
   const {code} = event;
+  const openTeam = useOpenTeam(code);
   const poolName = names.getPoolName(pool.poolId);
   return (
     <StandingsCard
@@ -37,7 +39,7 @@ export default function PoolStandingsCard({
       ranking={pool}
       rules={rules}
       names={names}
-      onTeamPress={teamId => navigation.navigate('Team', {code, teamId})}>
+      onTeamPress={openTeam}>
       {!pool.isComplete && event.state !== 'complete' && (
         <Button
           label={t('whatIf.open')}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
 import GameCard from '../../components/games/GameCard';
 import type {RootNavigation} from '../../navigation/types';
+import {useOpenTeam} from '../../navigation/useOpenTeam';
 import type {EventView, GameView} from '../../services/generated/api';
 import {useEventNames} from './useEventNames';
 
@@ -16,10 +17,7 @@ export function useGameCardRenderer(
     (game: GameView) => navigation.navigate('Game', {code, gameId: game.id}),
     [navigation, code],
   );
-  const openTeam = useCallback(
-    (teamId: string) => navigation.navigate('Team', {code, teamId}),
-    [navigation, code],
-  );
+  const openTeam = useOpenTeam(code);
 
   return useCallback(
     game => (

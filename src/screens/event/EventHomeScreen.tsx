@@ -8,7 +8,7 @@ import {CurrentEventContext} from '../../hooks/events/useCurrentEvent';
 import {useGetEventByCode} from '../../hooks/events/useGetEventByCode';
 import EventTabNavigator from '../../navigation/EventTabNavigator';
 import type {ScreenProps} from '../../navigation/types';
-import {formatDateRange} from '../../utils/dateFormat';
+import {formatEventDates} from '../../utils/dateFormat';
 import {joinDetails} from '../../utils/joinDetails';
 
 export default function EventHomeScreen({
@@ -24,7 +24,7 @@ export default function EventHomeScreen({
       subtitle={
         event &&
         joinDetails(
-          formatDateRange(event.startDate, event.endDate),
+          formatEventDates(event.startDate, event.endDate),
           event.venue.city,
         )
       }

@@ -19,14 +19,15 @@ import RemovedState from './components/RemovedState';
 export default function GameScreen({route}: ScreenProps<'Game'>): ReactElement {
   const {t} = useTranslation('event');
   const {code, gameId} = route.params;
-  const query = useEventWithGames(useGetEventByCode(code));
-  const names = useEventNames(query.data?.event.id);
+  const eventQuery = useGetEventByCode(code);
+  const query = useEventWithGames(eventQuery);
+  const names = useEventNames(eventQuery.data?.id);
   const game = query.data?.games.find(({id}) => id === gameId);
 
   return (
     <Screen
       title={game ? formatStage(game, names) : t('game.title')}
-      subtitle={query.data?.event.name}
+      subtitle={eventQuery.data?.name}
       headerRight={
         query.data &&
         game && (

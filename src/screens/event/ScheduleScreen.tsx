@@ -7,6 +7,7 @@ import {useCurrentEvent} from '../../hooks/events/useCurrentEvent';
 import {useGameCardRenderer} from '../../hooks/events/useGameCardRenderer';
 import {useGetSchedule} from '../../hooks/events/useGetSchedule';
 import EmptySchedule from './components/EmptySchedule';
+import ScheduleSkeleton from './components/ScheduleSkeleton';
 import UpdatedLabel from './components/UpdatedLabel';
 
 export default function ScheduleScreen(): ReactElement {
@@ -21,7 +22,7 @@ export default function ScheduleScreen(): ReactElement {
     );
 
   return (
-    <QueryState query={scheduleQuery}>
+    <QueryState query={scheduleQuery} skeleton={<ScheduleSkeleton />}>
       {({games}) =>
         games.length === 0 ? (
           <EmptySchedule

@@ -15,8 +15,9 @@ import TeamDetails from './components/TeamDetails';
 export default function TeamScreen({route}: ScreenProps<'Team'>): ReactElement {
   const {t} = useTranslation('event');
   const {code, teamId} = route.params;
-  const query = useEventWithGames(useGetEventByCode(code));
-  const event = query.data?.event;
+  const eventQuery = useGetEventByCode(code);
+  const query = useEventWithGames(eventQuery);
+  const event = eventQuery.data;
   const team = event?.teams.find(({id}) => id === teamId);
 
   return (
@@ -34,7 +35,7 @@ export default function TeamScreen({route}: ScreenProps<'Team'>): ReactElement {
       }>
       <QueryState query={query} skeleton={<HeroSkeleton />}>
         {data => (
-          // The key resets the scroll position when the route changes to an opponent.
+          // The key resets the scroll position when a deep link changes the team.
           <ScreenScrollView key={teamId} onRefresh={query.refetch}>
             {team ? (
               <TeamDetails {...data} team={team} />

@@ -1,12 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import FollowedTeamsSection from '../../components/follows/FollowedTeamsSection';
 import SearchField from '../../components/fields/SearchField';
 import ScreenFrame from '../../components/layout/ScreenFrame';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import Text from '../../components/ui/Text';
 import {useSearchEvents} from '../../hooks/events/useSearchEvents';
 import {useDebouncedValue} from '../../hooks/ui/useDebouncedValue';
+import {useIsLargeText} from '../../theme/useIsLargeText';
+import FollowedTeamsSection from './components/FollowedTeamsSection';
 import SearchHeader from './components/SearchHeader';
 import SearchResults from './components/SearchResults';
 import SuggestedEvents from './components/SuggestedEvents';
@@ -15,6 +16,7 @@ const SEARCH_DELAY_MS = 250;
 
 export default function SearchScreen(): ReactElement {
   const {t} = useTranslation('search');
+  const isLargeText = useIsLargeText();
   const [text, setText] = useState('');
   const queryText = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
   const searchQuery = useSearchEvents(queryText);
@@ -31,6 +33,12 @@ export default function SearchScreen(): ReactElement {
           value={text}
           onChangeText={setText}
         />
+        {isLargeText && text === '' && (
+          // The placeholder is truncated at this text size.
+          <Text aria-hidden variant="caption" color="foreground-subtle">
+            {t('placeholder')}
+          </Text>
+        )}
         {queryText ? (
           <SearchResults query={searchQuery} onClear={() => setText('')} />
         ) : (

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import FollowSettings from '../../components/follows/FollowSettings';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import SectionHeader from '../../components/ui/SectionHeader';
 import AccountSettings from './components/AccountSettings';
+import FollowSettings from './components/FollowSettings';
 import PrivacyStatement from './components/PrivacyStatement';
 
 export default function SettingsScreen(): ReactElement {

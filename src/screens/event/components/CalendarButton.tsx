@@ -24,8 +24,8 @@ export default function CalendarButton({team}: {team: Team}): ReactElement {
     <>
       <Button
         label={t('button')}
-        icon={CalendarAdd}
         variant="tonal"
+        size="small"
         className="grow"
         onPress={() => setIsOpen(true)}
       />

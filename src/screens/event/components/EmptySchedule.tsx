@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import FollowButton from '../../../components/follows/FollowButton';
@@ -7,8 +6,11 @@ import EmptyState from '../../../components/states/EmptyState';
 import TeamRow from '../../../components/teams/TeamRow';
 import Card from '../../../components/ui/Card';
 import {useEventNames} from '../../../hooks/events/useEventNames';
+import {useOpenEventTab} from '../../../navigation/useOpenEventTab';
+import {useOpenTeam} from '../../../navigation/useOpenTeam';
 import type {EventView} from '../../../services/generated/api';
 import {joinDetails} from '../../../utils/joinDetails';
+import {listActiveTeamsByName} from '../../../utils/listActiveTeamsByName';
 
 interface Props {
   event: EventView;
@@ -23,9 +25,10 @@ export default function EmptySchedule({
   onRefresh,
 }: Props): ReactElement {
   const {t} = useTranslation('event', {keyPrefix: 'schedule.noGames'});
-  const navigation = useNavigation();
+  const openTeam = useOpenTeam(event.code);
+  const openEventTab = useOpenEventTab(event.code);
   const names = useEventNames(event.id);
-  const teams = event.teams.filter(team => !team.isWithdrawn);
+  const teams = listActiveTeamsByName(event.teams);
   return (
     <ScreenList
       data={teams}
@@ -43,11 +46,7 @@ export default function EmptySchedule({
                 ? undefined
                 : {
                     label: t('action'),
-                    onPress: () =>
-                      navigation.navigate('EventHome', {
-                        code: event.code,
-                        screen: 'Venue',
-                      }),
+                    onPress: () => openEventTab('Venue'),
                   }
             }
           />
@@ -68,9 +67,7 @@ export default function EmptySchedule({
                 teamName={team.name}
               />
             }
-            onPress={() =>
-              navigation.navigate('Team', {code: event.code, teamId: team.id})
-            }
+            onPress={() => openTeam(team.id)}
           />
         </Card>
       )}

@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import GameStatusTag from '../../../components/games/GameStatusTag';
 import ListCard from '../../../components/ui/ListCard';
 import ListRow from '../../../components/ui/ListRow';
 import {useCurrentTime} from '../../../hooks/ui/useCurrentTime';
+import {useOpenEventTab} from '../../../navigation/useOpenEventTab';
 import type {EventView, GameView} from '../../../services/generated/api';
 import {EMPTY_FILTERS, useFilterStore} from '../../../store/filterStore';
 import {
@@ -23,7 +23,7 @@ interface Props {
 /** Each field with its live or next game. A row opens the schedule filtered to that field. */
 export default function FieldList({event, games}: Props): ReactElement {
   const {t} = useTranslation('event');
-  const navigation = useNavigation();
+  const openEventTab = useOpenEventTab(event.code);
   const now = useCurrentTime();
   const updateFilters = useFilterStore(state => state.updateFilters);
   const gamesByFieldId = useMemo(
@@ -44,7 +44,7 @@ export default function FieldList({event, games}: Props): ReactElement {
 
   function openFieldSchedule(fieldId: string): void {
     updateFilters(event.id, {...EMPTY_FILTERS, fieldId});
-    navigation.navigate('EventHome', {code: event.code, screen: 'Schedule'});
+    openEventTab('Schedule');
   }
 
   return (
@@ -59,7 +59,7 @@ export default function FieldList({event, games}: Props): ReactElement {
             value={
               game?.start && !isLive ? formatNextStart(game.start) : undefined
             }
-            trailing={isLive ? <GameStatusTag game={game} /> : undefined}
+            tag={isLive && <GameStatusTag game={game} />}
             onPress={() => openFieldSchedule(field.id)}
           />
         );

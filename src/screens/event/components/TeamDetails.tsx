@@ -1,25 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
+import Calendar from 'iconsax-react-native/dist/esm/Calendar';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import FollowButton from '../../../components/follows/FollowButton';
 import NextGameCard from '../../../components/games/NextGameCard';
 import TeamStandingsSection from '../../../components/standings/TeamStandingsSection';
 import EmptyState from '../../../components/states/EmptyState';
-import TeamMonogram from '../../../components/teams/TeamMonogram';
 import Banner from '../../../components/ui/Banner';
-import Card from '../../../components/ui/Card';
+import ListCard from '../../../components/ui/ListCard';
+import ListRow from '../../../components/ui/ListRow';
 import SectionHeader from '../../../components/ui/SectionHeader';
-import Text from '../../../components/ui/Text';
 import {useEventNames} from '../../../hooks/events/useEventNames';
 import type {EventWithGames} from '../../../hooks/events/useEventWithGames';
 import {useGameCardRenderer} from '../../../hooks/events/useGameCardRenderer';
 import {useCurrentTime} from '../../../hooks/ui/useCurrentTime';
+import {useOpenEventTab} from '../../../navigation/useOpenEventTab';
 import type {Team} from '../../../services/generated/api';
 import {findActiveGame, includesTeam} from '../../../utils/gameSelectors';
-import {joinDetails} from '../../../utils/joinDetails';
 import BracketPathSection from './BracketPathSection';
-import CalendarButton from './CalendarButton';
+import TeamPlacingCard from './TeamPlacingCard';
+import TeamProfileCard from './TeamProfileCard';
+import VenueRow from './VenueRow';
 
 interface Props extends EventWithGames {
   team: Team;
@@ -28,16 +28,19 @@ interface Props extends EventWithGames {
 export default function TeamDetails({event, games, team}: Props): ReactElement {
   const {t} = useTranslation('event', {keyPrefix: 'team'});
   const navigation = useNavigation();
+  const openEventTab = useOpenEventTab(event.code);
   const names = useEventNames(event.id);
   const renderGame = useGameCardRenderer(event, true);
   const teamGames = games.filter(game => includesTeam(game, team.id));
   const nextGame = findActiveGame(teamGames, useCurrentTime());
-  const origin = joinDetails(team.club, team.city);
   const isComplete = event.state === 'complete';
 
   return (
     <>
       {team.isWithdrawn && <Banner tone="caution" message={t('withdrawn')} />}
+      {isComplete && (
+        <TeamPlacingCard event={event} team={team} names={names} />
+      )}
       {nextGame && !isComplete && (
         <NextGameCard
           game={nextGame}
@@ -50,33 +53,7 @@ export default function TeamDetails({event, games, team}: Props): ReactElement {
           }
         />
       )}
-      <Card className="gap-4">
-        <View className="flex-row items-center gap-3.5">
-          <TeamMonogram teamName={team.name} size="large" />
-          <View className="flex-1">
-            <Text variant="title">
-              {joinDetails(
-                names.getDivisionName(team.divisionId),
-                names.getPoolName(team.poolId),
-              )}
-            </Text>
-            {origin !== '' && <Text color="foreground-subtle">{origin}</Text>}
-          </View>
-        </View>
-        {!isComplete && (
-          <View className="flex-row flex-wrap gap-2.5">
-            <View className="grow">
-              <FollowButton
-                eventId={event.id}
-                teamId={team.id}
-                teamName={team.name}
-                variant="button"
-              />
-            </View>
-            <CalendarButton team={team} />
-          </View>
-        )}
-      </Card>
+      <TeamProfileCard event={event} team={team} names={names} />
       {teamGames.length > 0 ? (
         <SectionHeader title={t('games')} />
       ) : (
@@ -91,6 +68,16 @@ export default function TeamDetails({event, games, team}: Props): ReactElement {
       ))}
       <TeamStandingsSection event={event} teamId={team.id} />
       <BracketPathSection event={event} team={team} names={names} />
+      <SectionHeader title={t('tournament')} />
+      <ListCard>
+        <ListRow
+          icon={Calendar}
+          title={t('fullSchedule')}
+          subtitle={event.name}
+          onPress={() => openEventTab('Schedule')}
+        />
+        <VenueRow event={event} />
+      </ListCard>
     </>
   );
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Text from '../../../components/ui/Text';
 import {useCurrentTime} from '../../../hooks/ui/useCurrentTime';
+import {MAX_HEADER_FONT_SCALE} from '../../../theme/fontScales';
 import {formatPastTime} from '../../../utils/dateFormat';
 
 const RECENT_UPDATE_MS = 60_000;
@@ -17,7 +18,8 @@ export default function UpdatedLabel({
     <Text
       variant="caption"
       color="foreground-subtle"
-      className="min-w-[3.5rem] flex-1 py-1 text-right">
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      className="min-w-[72px] flex-1 py-1 text-right">
       {now - updatedAt < RECENT_UPDATE_MS
         ? t('schedule.updatedNow')
         : t('schedule.updatedAt', {time: formatPastTime(updatedAt, now)})}

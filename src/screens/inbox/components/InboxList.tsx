@@ -1,29 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
-import VolumeHigh from 'iconsax-react-native/dist/esm/VolumeHigh';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import MessageHeader from '../../../components/inbox/MessageHeader';
-import Card from '../../../components/ui/Card';
 import SectionHeader from '../../../components/ui/SectionHeader';
-import Text from '../../../components/ui/Text';
 import {getSentTime, type InboxItem} from '../../../hooks/inbox/useInboxItems';
 import {useCurrentTime} from '../../../hooks/ui/useCurrentTime';
-import type {RootNavigation} from '../../../navigation/types';
 import type {EventView} from '../../../services/generated/api';
 import {formatDate, formatTime, getLocalDate} from '../../../utils/dateFormat';
 import {groupBy} from '../../../utils/groupBy';
+import AnnouncementCard from './AnnouncementCard';
 import NotificationCard from './NotificationCard';
 
 interface Props {
   event: EventView;
   items: InboxItem[];
+  newItemIds: string[];
 }
 
 /** Lists `items` under the day on which each was sent. */
-export default function InboxList({event, items}: Props): ReactElement[] {
+export default function InboxList({
+  event,
+  items,
+  newItemIds,
+}: Props): ReactElement[] {
   const {t} = useTranslation('inbox');
-  const navigation = useNavigation<RootNavigation>();
+  const navigation = useNavigation();
   const {timeZone} = event.venue;
   const today = getLocalDate(useCurrentTime(), timeZone);
   const itemsByDate = groupBy(items, item =>
@@ -31,22 +32,20 @@ export default function InboxList({event, items}: Props): ReactElement[] {
   );
 
   function renderItem(item: InboxItem): ReactElement {
+    const isNew = newItemIds.includes(item.id);
     return item.kind === 'announcement' ? (
-      <Card key={item.id} className="gap-3">
-        <MessageHeader
-          icon={VolumeHigh}
-          tone="accent"
-          title={t('announcementTitle')}
-          subtitle={t('announcementSubtitle')}
-          time={formatTime(getSentTime(item), timeZone)}
-        />
-        <Text selectable>{item.payload.text}</Text>
-      </Card>
+      <AnnouncementCard
+        key={item.id}
+        text={item.payload.text}
+        time={formatTime(getSentTime(item), timeZone)}
+        isNew={isNew}
+      />
     ) : (
       <NotificationCard
         key={item.id}
         notification={item.payload}
         timeZone={timeZone}
+        isNew={isNew}
         onPress={() =>
           navigation.navigate('Game', {
             code: event.code,

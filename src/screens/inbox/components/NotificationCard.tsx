@@ -32,12 +32,14 @@ const BADGES: Record<NotificationKind, {icon: IconComponent; tone: Tone}> = {
 interface Props {
   notification: NotificationView;
   timeZone: string;
+  isNew: boolean;
   onPress: () => void;
 }
 
 export default function NotificationCard({
   notification,
   timeZone,
+  isNew,
   onPress,
 }: Props): ReactElement {
   const title = formatNotificationTitle(notification);
@@ -52,6 +54,7 @@ export default function NotificationCard({
         title={title}
         subtitle={formatOpponent(notification)}
         time={formatTime(notification.createdAt, timeZone)}
+        isNew={isNew}
       />
       <TimeSlotChange change={notification.change} timeZone={timeZone} />
     </Card>

@@ -10,6 +10,7 @@ import type {
   NamedTimeSlot,
   Notification,
 } from '../../../services/generated/api';
+import {useIsLargeText} from '../../../theme/useIsLargeText';
 import {formatDayAndTime} from '../../../utils/dateFormat';
 
 interface Props {
@@ -22,6 +23,7 @@ export default function TimeSlotChange({
   timeZone,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const unscheduledText = t(
     kind === 'cancelled' ? 'game.statuses.cancelled' : 'game.timeToBeAnnounced',
   );
@@ -30,26 +32,36 @@ export default function TimeSlotChange({
     return `${formatDayAndTime(start, timeZone)}\n${fieldName}`;
   }
 
+  if (!previousTimeSlot || isLargeText) {
+    const formatSlot = isLargeText ? formatOnTwoLines : formatNamedTimeSlot;
+    return (
+      <Card variant="inset" hasPadding={false} className="px-4 py-3">
+        {previousTimeSlot && (
+          <Text
+            variant="caption"
+            color="foreground-subtle"
+            className="line-through">
+            {formatNamedTimeSlot(previousTimeSlot, timeZone)}
+          </Text>
+        )}
+        <Text variant="bodyStrong">
+          {timeSlot ? formatSlot(timeSlot, timeZone) : unscheduledText}
+        </Text>
+      </Card>
+    );
+  }
   return (
     <Card
       variant="inset"
       hasPadding={false}
       className="flex-row items-center gap-2 px-4 py-3">
-      {previousTimeSlot ? (
-        <>
-          <Text color="foreground-subtle" className="flex-1 line-through">
-            {formatOnTwoLines(previousTimeSlot)}
-          </Text>
-          <Icon icon={ArrowRight} size={16} />
-          <Text variant="bodyStrong" className="flex-1 text-right">
-            {timeSlot ? formatOnTwoLines(timeSlot) : unscheduledText}
-          </Text>
-        </>
-      ) : (
-        <Text variant="bodyStrong" className="flex-1">
-          {timeSlot ? formatNamedTimeSlot(timeSlot, timeZone) : unscheduledText}
-        </Text>
-      )}
+      <Text color="foreground-subtle" className="flex-1 line-through">
+        {formatOnTwoLines(previousTimeSlot)}
+      </Text>
+      <Icon icon={ArrowRight} size={16} />
+      <Text variant="bodyStrong" className="flex-1 text-right">
+        {timeSlot ? formatOnTwoLines(timeSlot) : unscheduledText}
+      </Text>
     </Card>
   );
 }

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useFollows} from '../../hooks/follows/useFollows';
-import Card from '../ui/Card';
-import ListCard from '../ui/ListCard';
-import SectionHeader from '../ui/SectionHeader';
-import Text from '../ui/Text';
-import AlertStatusBanner from './AlertStatusBanner';
-import FollowedTeamRow from './FollowedTeamRow';
+import AlertStatusBanner from '../../../components/follows/AlertStatusBanner';
+import FollowedTeamRow from '../../../components/follows/FollowedTeamRow';
+import Card from '../../../components/ui/Card';
+import ListCard from '../../../components/ui/ListCard';
+import SectionHeader from '../../../components/ui/SectionHeader';
+import Text from '../../../components/ui/Text';
+import {useFollows} from '../../../hooks/follows/useFollows';
 
 export default function FollowSettings(): ReactElement {
   const {t} = useTranslation('follows');
