@@ -24,7 +24,7 @@ test('Inbox and followed teams', async ({page, director}) => {
   await page.getByText('No news yet').waitFor();
   await captureScreen(page, 'inbox/empty');
 
-  await page.getByRole('button', {name: 'Find your team'}).click();
+  await page.getByRole('tab', {name: 'Schedule'}).click();
   for (const name of ['Blue Sox', LONG_NAME]) {
     const registration = page.waitForResponse(/\/follows\//);
     await page
@@ -66,10 +66,14 @@ test('Inbox and followed teams', async ({page, director}) => {
 
   await page.goto('/');
   await page.getByText('Next game').first().waitFor();
-  await captureScreen(page, 'inbox/your-teams');
+  await captureScreen(page, 'search/followedTeams');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'search/followedTeamsOffline');
+  await page.context().setOffline(false);
+
   await page.goto('/settings');
   await page.getByRole('button', {name: 'Stop following Blue Sox'}).waitFor();
-  await captureScreen(page, 'inbox/settings');
+  await captureScreen(page, 'settings/followedTeams');
 });
 
 test('Inbox before it has loaded', async ({page, director}) => {

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
 
-export async function expectNoSeriousAxeViolation(page: Page) {
+export async function expectNoSeriousAxeViolation(page: Page): Promise<void> {
   const {violations} = await new AxeBuilder({page}).analyze();
   const seriousViolations = violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
