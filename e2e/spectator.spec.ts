@@ -72,9 +72,11 @@ test('game cards fit 320 points at 200% text', async ({page, director}) => {
 
   await doubleTextSize(page);
 
-  expect(
-    await card.evaluate(element => element.scrollWidth - element.clientWidth),
-  ).toBe(0);
+  await expect
+    .poll(() =>
+      card.evaluate(element => element.scrollWidth - element.clientWidth),
+    )
+    .toBe(0);
 });
 
 test('a team name keeps its words whole at 200% text', async ({
@@ -115,39 +117,56 @@ test('the header shows a long name in full at 200% text', async ({
   ).toBeLessThanOrEqual(1);
 });
 
-test('spectator screens have no serious accessibility violation', async ({
+for (const [screenName, subpath, loadedText] of [
+  ['the schedule', '', '12U Pool A'],
+  ['the venue', '/venue', 'Rules sheet'],
+  ['a game', '/games/:gameId', 'Away'],
+  ['a team', '/teams/:teamId', 'Bracket path'],
+]) {
+  test(`${screenName} has no serious accessibility violation in either theme`, async ({
+    page,
+    director,
+  }) => {
+    const event = await createEvent(director, EVENT);
+    const [game] = await fetchGames(director, event);
+    await director.http.put(`/games/${game.id}/score`, {
+      homeRuns: 5,
+      awayRuns: 3,
+    });
+    const path = subpath
+      .replace(':gameId', game.id)
+      .replace(':teamId', game.homeTeamId);
+    await page.goto(`/e/${event.code}${path}`);
+    await page.getByText(loadedText, {exact: true}).first().waitFor();
+
+    await expectNoSeriousAxeViolation(page);
+    await page.emulateMedia({colorScheme: 'dark'});
+    await expectNoSeriousAxeViolation(page);
+  });
+}
+
+test('search results have no serious accessibility violation', async ({
   page,
   director,
 }) => {
   const event = await createEvent(director, EVENT);
   await page.goto('/');
+
   await page.getByRole('searchbox').fill(event.code);
   await page.getByText('1 tournament').waitFor();
-  await expectNoSeriousAxeViolation(page);
 
-  await page.getByRole('button', {name: event.name}).click();
-  await page.getByTestId('game-card').first().waitFor();
   await expectNoSeriousAxeViolation(page);
+});
 
-  await page.getByRole('button', {name: 'Field', exact: true}).click();
-  await expect(page.getByRole('radio', {name: 'All fields'})).toBeInViewport();
-  await expectNoSeriousAxeViolation(page);
-  await page.keyboard.press('Escape');
+test('a sheet has no serious accessibility violation', async ({
+  page,
+  director,
+}) => {
+  const event = await createEvent(director, EVENT);
+  await page.goto(`/e/${event.code}`);
 
-  await page.emulateMedia({colorScheme: 'dark'});
-  await page.getByRole('tab', {name: 'Venue'}).click();
-  await page.getByText('Rules sheet').waitFor();
-  await expectNoSeriousAxeViolation(page);
+  await page.getByRole('checkbox', {name: 'My teams'}).click();
+  await expect(page.getByRole('radio', {name: 'Owls'})).toBeInViewport();
 
-  await page.getByRole('tab', {name: 'Schedule'}).click();
-  await page
-    .getByRole('button', {name: /Hawks versus|versus Hawks/})
-    .first()
-    .click();
-  await page.getByText('Away', {exact: true}).waitFor();
-  await expectNoSeriousAxeViolation(page);
-
-  await page.getByRole('button', {name: 'Hawks', exact: true}).click();
-  await page.getByText('Bracket path').waitFor();
   await expectNoSeriousAxeViolation(page);
 });

@@ -1,12 +1,11 @@
 import type {Page} from '@playwright/test';
 
-/** Returns the previous size. `resize` makes `useFontScale` measure again. */
+/** Returns the previous size. */
 async function setRootFontSize(page: Page, fontSize: string): Promise<string> {
   return page.evaluate(nextFontSize => {
     const {style} = document.documentElement;
     const previousFontSize = style.fontSize;
     style.fontSize = nextFontSize;
-    window.visualViewport?.dispatchEvent(new Event('resize'));
     return previousFontSize;
   }, fontSize);
 }

@@ -9,6 +9,7 @@ import {useColorScheme} from 'react-native';
 import AlertPermissionProvider from '../components/follows/AlertPermissionProvider';
 import {usePlatformServices} from '../hooks/runtime/usePlatformServices';
 import {useThemeColors} from '../theme/colors';
+import FontScaleProvider from '../theme/FontScaleProvider';
 import {joinDetails} from '../utils/joinDetails';
 import {createLinking} from './createLinking';
 import {containerRef} from './containerRef';
@@ -46,9 +47,11 @@ export default function AppNavigation({
       linking={linking}
       initialState={initialPath ? getStackFromPath(initialPath) : undefined}
       documentTitle={{formatter: formatPageTitle}}>
-      <AlertPermissionProvider>
-        <ScreenStack />
-      </AlertPermissionProvider>
+      <FontScaleProvider>
+        <AlertPermissionProvider>
+          <ScreenStack />
+        </AlertPermissionProvider>
+      </FontScaleProvider>
     </NavigationContainer>
   );
 }

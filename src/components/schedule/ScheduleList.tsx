@@ -3,11 +3,7 @@ import {View} from 'react-native';
 import {useFollowedTeamIds} from '../../hooks/follows/useFollowedTeamIds';
 import {useContentPadding} from '../../hooks/ui/useContentPadding';
 import type {EventView} from '../../services/generated/api';
-import {
-  EMPTY_FILTERS,
-  useFilterStore,
-  type EventFilters,
-} from '../../store/filterStore';
+import {EMPTY_FILTERS, useFilterStore} from '../../store/filterStore';
 import ScreenScrollView from '../layout/ScreenScrollView';
 import GameDayList, {type GameDayListProps} from './GameDayList';
 import NoMatchingGames from './NoMatchingGames';
