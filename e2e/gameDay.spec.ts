@@ -149,3 +149,31 @@ test('Replay after a corrected result restarts the live game with the right team
     });
   }).toPass();
 });
+
+for (const {path, sheetButtonName} of [
+  {path: 'games/new', sheetButtonName: 'Away team'},
+  {path: 'announcements', sheetButtonName: 'Delete announcement'},
+  {path: 'slips', sheetButtonName: 'Show the slip for Field 1'},
+  {path: 'rulings', sheetButtonName: 'Coin flip'},
+]) {
+  test(`${path} and its sheet have no serious accessibility violation`, async ({
+    directorPage: page,
+    director,
+  }) => {
+    const event = await createEvent(director, ONE_GAME_EVENT);
+    await postResults(director, event, [{Hawks: 2, Owls: 2}]);
+    await director.http.post(`/events/${event.id}/announcements`, {
+      text: 'Gates open at 7.',
+    });
+    await page.goto(`/manage/${event.id}/${path}`);
+    const button = page.getByRole('button', {name: sheetButtonName});
+    await button.waitFor();
+    await expectNoSeriousAxeViolation(page);
+
+    await button.click();
+    await expect(
+      page.getByRole('dialog').getByRole('heading'),
+    ).toBeInViewport();
+    await expectNoSeriousAxeViolation(page);
+  });
+}

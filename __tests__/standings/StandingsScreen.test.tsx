@@ -95,6 +95,20 @@ test('a step with equal values states the value once, without bars', async () =>
   expect(screen.queryAllByText('11')).toEqual([]);
 });
 
+test('an equal head-to-head step states the shared record', async () => {
+  const ranking = createRanking(
+    {outcome: 'equal', teams: createEqualTeams(0.5)},
+    {step: {criterion: 'coin_flip'}},
+  );
+  await renderStandings(createStandingsView(ranking));
+
+  await pressButton(/tie for Hawks/);
+
+  expect(
+    await screen.findByText('Still tied: 2-1 against each other.'),
+  ).toBeOnTheScreen();
+});
+
 test('the sheet says when innings were assumed', async () => {
   const ranking = createRanking({
     step: {criterion: 'runs_allowed_ratio'},

@@ -96,7 +96,7 @@ export default function StandingsTeamRow({
           <Touchable
             aria-label={t('note.label', {note: tiebreakerNote, team: name})}
             onPress={onNotePress}
-            className="-mb-1 -mt-2.5 min-h-11 max-w-full justify-center self-start py-2.5">
+            className="-mb-1 -mt-2.5 min-h-11 max-w-full justify-center self-start rounded-full py-2.5">
             <Tag
               label={tiebreakerNote}
               tone={isTied ? 'caution' : 'rule'}

@@ -1,10 +1,12 @@
 import {t} from 'i18next';
 
 import type {
+  ComparedTeam,
   Comparison,
   Ranking,
   StandingsRow,
   TiebreakerRules,
+  TiebreakerStep,
 } from '../../services/generated/api';
 import type {EventNames} from '../eventLookup';
 import {formatOrdinal} from '../formatOrdinal';
@@ -77,16 +79,8 @@ export function describeComparison(
   if (outcome === 'not_all_met' && teams.length === 2) {
     return t('standings:trace.pairNotMet');
   }
-  if (outcome === 'equal' && firstTeam && step.criterion !== 'head_to_head') {
-    const options = formatStepOptions(step)
-      .toLowerCase()
-      .replaceAll(' · ', ', ');
-    return t(
-      options
-        ? 'standings:trace.equalValuesWithOptions'
-        : 'standings:trace.equalValues',
-      {value: formatComparedValue(step, firstTeam), options},
-    );
+  if (outcome === 'equal' && firstTeam) {
+    return describeEqualValues(step, firstTeam);
   }
   if (outcome !== 'separated') {
     return t(`standings:trace.outcomes.${outcome}`);
@@ -107,6 +101,18 @@ export function describeComparison(
     );
   }
   return sentences.join(' ');
+}
+
+/** Returns "Still tied: 7 each." for the value that `team` shares with the others. */
+function describeEqualValues(step: TiebreakerStep, team: ComparedTeam): string {
+  const value = formatComparedValue(step, team);
+  if (step.criterion === 'head_to_head') {
+    return t('standings:trace.equalRecords', {value});
+  }
+  const options = formatStepOptions(step).toLowerCase().replaceAll(' · ', ', ');
+  return options
+    ? t('standings:trace.equalValuesWithOptions', {value, options})
+    : t('standings:trace.equalValues', {value});
 }
 
 /** Names each team whose rank the step settled; in a large group, only the traced team. */
