@@ -1,5 +1,5 @@
 import {createEvent} from '../dev/demo/createEvent';
-import {fetchGames, postResults} from '../dev/demo/playGames';
+import {fetchGames, findGame, postResults} from '../dev/demo/playGames';
 import {expectNoSeriousAxeViolation} from './support/accessibility';
 import {expect, test} from './support/fixtures';
 import {LONG_NAME_EVENT} from './support/longNameEvent';
@@ -30,6 +30,15 @@ test('a tab keeps its URL and title after a reload', async ({
 
   await expect(page.getByRole('button', {name: 'Directions'})).toBeVisible();
   await expect(page).toHaveTitle(`Venue · ${event.name} · Homestand`);
+});
+
+test('the page title of a game names its teams', async ({page, director}) => {
+  const event = await createEvent(director, EVENT);
+  const game = await findGame(director, event, ['Hawks', 'Owls']);
+
+  await page.goto(`/e/${event.code}/games/${game.id}`);
+
+  await expect(page).toHaveTitle(/^(Hawks vs Owls|Owls vs Hawks) · Homestand$/);
 });
 
 test('Back from a deep link to a team opens its event', async ({

@@ -30,6 +30,14 @@ test('shows the privacy statement without an account', async () => {
   expect(await screen.findByText('Nothing about children')).toBeOnTheScreen();
 });
 
+test('leads to Search while no team is followed', async () => {
+  await renderApp('/settings');
+
+  await pressButton(/Follow a team/);
+
+  expect(await screen.findByText('Run an event')).toBeOnTheScreen();
+});
+
 test('signing out revokes the session on the server', async () => {
   const {server} = await renderApp('/settings', {isSignedIn: true});
 

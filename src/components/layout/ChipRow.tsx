@@ -6,12 +6,13 @@ import {useContentPadding} from '../../hooks/ui/useContentPadding';
 export default function ChipRow({children}: PropsWithChildren): ReactElement {
   const {paddingHorizontal} = useContentPadding();
   return (
-    <View className="pb-3">
+    <View className="-mt-1 pb-2">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{gap: 6, paddingHorizontal}}>
+        // The vertical padding keeps a chip's focus ring from being clipped.
+        contentContainerStyle={{gap: 6, paddingHorizontal, paddingVertical: 4}}>
         {children}
       </ScrollView>
     </View>

@@ -18,8 +18,9 @@ import ScreenTitle from './ScreenTitle';
 export const HeaderNoticeContext = createContext<ReactNode>(null);
 
 interface Props {
-  /** The heading, and the page title on the web. */
   title: string;
+  /** The title of the browser tab. Defaults to `title`. */
+  pageTitle?: string;
   subtitle?: string;
   headerRight?: ReactNode;
   children: ReactNode;
@@ -27,6 +28,7 @@ interface Props {
 
 export default function Screen({
   title,
+  pageTitle = title,
   subtitle,
   headerRight,
   children,
@@ -36,7 +38,10 @@ export default function Screen({
   const {paddingHorizontal} = useContentPadding();
   const headerNotice = useContext(HeaderNoticeContext);
 
-  useEffect(() => navigation.setOptions({title}), [navigation, title]);
+  useEffect(
+    () => navigation.setOptions({title: pageTitle}),
+    [navigation, pageTitle],
+  );
 
   return (
     <ScreenFrame>

@@ -27,6 +27,7 @@ export default function GameScreen({route}: ScreenProps<'Game'>): ReactElement {
   return (
     <Screen
       title={game ? formatStage(game, names) : t('game.title')}
+      pageTitle={game && formatMatchup(game, names)}
       subtitle={eventQuery.data?.name}
       headerRight={
         query.data &&

@@ -34,9 +34,9 @@ export default function SearchScreen(): ReactElement {
           onChangeText={setText}
         />
         {isLargeText && text === '' && (
-          // The placeholder is truncated at this text size.
+          // At this text size the placeholder is truncated before it mentions codes.
           <Text aria-hidden variant="caption" color="foreground-subtle">
-            {t('placeholder')}
+            {t('codeHint')}
           </Text>
         )}
         {queryText ? (
