@@ -21,8 +21,7 @@ function renderDashboard(eventOverrides, games?) {
 }
 
 test.each([
-  ['Pick your rules', {teams: []}],
-  ['Add your teams', {teams: [], presetId: 'usssa_fastpitch'}],
+  ['Add your teams', {teams: []}],
   [
     'Make the pools',
     {teams: [createTeam('Hawks'), createTeam('Owls', {poolId: null})]},
@@ -97,6 +96,17 @@ test('says that Publish needs a connection', async () => {
   fireEvent.press(await screen.findByText('Publish event'));
 
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+});
+
+test('an unknown event leads back to My Events', async () => {
+  await renderApp('/manage/unknown', {
+    server: createServer(),
+    isSignedIn: true,
+  });
+
+  await pressButton('Open my events');
+
+  expect(await screen.findByText('Coming up')).toBeOnTheScreen();
 });
 
 test('counts unconfirmed scores', async () => {

@@ -55,7 +55,7 @@ test('dashboard of a draft', async ({directorPage: page, director}) => {
     'dashboard',
   );
   await page.reload();
-  await captureWithText(page, 'Pick your rules', 'dashboard/new-draft');
+  await captureWithText(page, 'Add your teams', 'dashboard/new-draft');
 
   const draft = await createEvent(director, DRAFT_EVENT);
   await page.goto(`/manage/${draft.id}`);

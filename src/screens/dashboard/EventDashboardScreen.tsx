@@ -2,6 +2,8 @@ import Setting2 from 'iconsax-react-native/dist/esm/Setting2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Screen from '../../components/layout/Screen';
+import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import EmptyState from '../../components/states/EmptyState';
 import HeroSkeleton from '../../components/states/HeroSkeleton';
 import QueryState from '../../components/states/QueryState';
 import IconButton from '../../components/ui/IconButton';
@@ -46,15 +48,29 @@ export default function EventDashboardScreen({
           />
         )
       }>
-      <QueryState query={query} skeleton={<HeroSkeleton />}>
-        {data => (
-          <Dashboard
-            {...data}
-            presetName={presetName}
-            onRefresh={query.refetch}
+      {query.isNotFound ? (
+        <ScreenScrollView>
+          <EmptyState
+            artwork="search"
+            title={t('notFound.title')}
+            message={t('notFound.message')}
+            action={{
+              label: t('notFound.action'),
+              onPress: () => navigation.popTo('MyEvents'),
+            }}
           />
-        )}
-      </QueryState>
+        </ScreenScrollView>
+      ) : (
+        <QueryState query={query} skeleton={<HeroSkeleton />}>
+          {data => (
+            <Dashboard
+              {...data}
+              presetName={presetName}
+              onRefresh={query.refetch}
+            />
+          )}
+        </QueryState>
+      )}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import IconButton from '../../components/ui/IconButton';
 import {useGetMyEvents} from '../../hooks/events/useGetMyEvents';
 import type {ScreenProps} from '../../navigation/types';
 import {useSessionStore} from '../../store/sessionStore';
-import OwnedEventCard from './components/OwnedEventCard';
+import OwnedEventList from './components/OwnedEventList';
 
 export default function MyEventsScreen({
   navigation,
@@ -43,9 +43,7 @@ export default function MyEventsScreen({
                 message={t('empty.message')}
               />
             )}
-            {events.map(event => (
-              <OwnedEventCard key={event.id} event={event} />
-            ))}
+            <OwnedEventList events={events} />
           </ScreenScrollView>
         )}
       </QueryState>

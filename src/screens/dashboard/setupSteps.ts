@@ -33,7 +33,6 @@ export function buildSetupSteps(
 ): SetupStep[] {
   const {teams, divisions, pools, tiers, venue} = event;
   const unassignedCount = countUnassignedTeams(event);
-  const rulesSummary = describeRules(event, presetName);
   const scheduleGap = describeScheduleGap(event, games);
   const divisionsWithoutTier = divisions.filter(
     ({id}) => !tiers.some(tier => tier.divisionId === id),
@@ -53,10 +52,12 @@ export function buildSetupSteps(
     },
     {
       key: 'rules',
-      routeName: rulesSummary ? 'PresetDetail' : 'PresetSelect',
-      isComplete: rulesSummary !== undefined,
-      isOptional: true,
-      summary: rulesSummary,
+      routeName:
+        event.presetId || event.customRuleCount > 0
+          ? 'PresetDetail'
+          : 'PresetSelect',
+      isComplete: true,
+      summary: describeRules(event, presetName),
     },
     {
       key: 'teams',
@@ -100,11 +101,14 @@ export function buildSetupSteps(
   ];
 }
 
+/** The Rules step is always complete: creating an event asks for a preset, and the defaults are a valid answer. */
+type PromptedStep = SetupStep & {key: Exclude<SetupStep['key'], 'rules'>};
+
 /** Returns the incomplete steps in order. An optional step counts as skipped once a later step is complete. */
-export function listRemainingSteps(steps: SetupStep[]): SetupStep[] {
+export function listRemainingSteps(steps: SetupStep[]): PromptedStep[] {
   const lastCompleteIndex = steps.findLastIndex(step => step.isComplete);
   return steps.filter(
-    (step, index) =>
+    (step, index): step is PromptedStep =>
       !step.isComplete && !(step.isOptional && index < lastCompleteIndex),
   );
 }

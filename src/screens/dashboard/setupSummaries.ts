@@ -30,15 +30,13 @@ export function formatCount(
   return count > 0 ? t(`dashboard:counts.${key}`, {count}) : undefined;
 }
 
-/** Returns "USSSA Baseball · 2 values are yours", or undefined for unedited common defaults. */
+/** Returns text such as "USSSA Baseball · 2 values are yours". */
 export function describeRules(
   event: EventView,
   presetName: string | undefined,
-): string | undefined {
-  return (
-    joinDetails(
-      event.presetId && (presetName ?? t('dashboard:setup.presetSelected')),
-      formatCount('customRules', event.customRuleCount),
-    ) || undefined
+): string {
+  return joinDetails(
+    event.presetId ? presetName : t('rules:commonDefaults'),
+    formatCount('customRules', event.customRuleCount),
   );
 }

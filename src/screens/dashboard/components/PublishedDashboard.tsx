@@ -43,7 +43,7 @@ export default function PublishedDashboard({
           <ListCard>
             <ListRow
               title={t('rules')}
-              value={describeRules(event, presetName) ?? t('commonDefaults')}
+              value={describeRules(event, presetName)}
               onPress={() => navigate('PresetDetail', params)}
             />
             <ListRow

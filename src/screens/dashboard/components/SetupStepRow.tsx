@@ -21,7 +21,7 @@ export default function SetupStepRow({
 }: Props): ReactElement {
   const {t} = useTranslation('dashboard');
   const title = t(`steps.${step.key}.title`);
-  const summary = step.summary ?? t(`steps.${step.key}.hint`);
+  const summary = step.summary || t(`steps.${step.key}.hint`);
   return (
     <ListRow
       title={title}
