@@ -64,6 +64,37 @@ test('dry run after Publish', async ({directorPage: page, director}) => {
   await captureFromText(page, / AM – /, 'dry-run/difference-grid');
 });
 
+test('dry run with long names', async ({directorPage: page, director}) => {
+  const {id, divisions, venue} = await createEvent(director, WEEKEND_DRAFT);
+  await director.http.patch(`/divisions/${divisions[0]?.id}`, {
+    name: '10U Coach Pitch All-Stars',
+  });
+  await director.http.patch(`/fields/${venue.fields[0]?.id}`, {
+    name: 'Veterans Memorial Championship Field',
+  });
+  await page.goto(`/manage/${id}/dry-run`);
+  await captureFromText(page, / AM – /, 'dry-run/long-names');
+});
+
+test('dry run with a tier that is too small', async ({
+  directorPage: page,
+  director,
+}) => {
+  const event = await createEvent(director, {
+    lastStep: 'teams',
+    divisions: [
+      {
+        name: '12U',
+        pools: [['Hawks', 'Owls']],
+        tiers: [{name: 'Gold', poolRanks: [1, 2]}],
+      },
+    ],
+  });
+  await director.http.delete(`/teams/${event.teams[0]?.id}`);
+  await page.goto(`/manage/${event.id}/dry-run`);
+  await captureWithText(page, 'Fix this first', 'dry-run/refused');
+});
+
 test('dry run states', async ({directorPage: page, director}) => {
   const event = await createEvent(director, {divisions: [], lastStep: 'teams'});
   await page.goto(`/manage/${event.id}/dry-run`);

@@ -15,6 +15,9 @@ import type {EventLookup} from '../../../utils/eventLookup';
 import {CONFLICT_KINDS} from '../conflictKinds';
 import PagedListCard from './PagedListCard';
 
+/** Keeps the button below the list in view on a small phone. */
+const FIRST_PAGE_SIZE = 5;
+
 interface Props {
   eventId: string;
   kind: Conflict['kind'];
@@ -36,7 +39,10 @@ export default function ConflictSheet({
   const navigation = useNavigation();
   const {route} = CONFLICT_KINDS[kind];
   const texts = conflicts.map(conflict => describeConflict(conflict, lookup));
-  const hasDistinctTitles = new Set(texts.map(text => text.title)).size > 1;
+  // A title that names no team and is the same for every game only repeats the title of the sheet.
+  const showsRowTitles =
+    conflicts.some(conflict => 'teamId' in conflict) ||
+    new Set(texts.map(text => text.title)).size > 1;
 
   function openFix(): void {
     onClose();
@@ -53,9 +59,7 @@ export default function ConflictSheet({
   }
 
   function renderRow(text: ConflictText, index: number): ReactElement {
-    // A title that is the same for every game only repeats the title of the sheet.
-    return hasDistinctTitles ||
-      conflicts.some(conflict => 'teamId' in conflict) ? (
+    return showsRowTitles ? (
       <ListRow key={index} {...text} />
     ) : (
       <Text key={index} className="py-3">
@@ -70,7 +74,11 @@ export default function ConflictSheet({
       title={title}
       subtitle={t(`conflicts.${kind}.help`)}
       onClose={onClose}>
-      <PagedListCard items={texts} renderRow={renderRow} />
+      <PagedListCard
+        items={texts}
+        firstPageSize={FIRST_PAGE_SIZE}
+        renderRow={renderRow}
+      />
       <Button label={t(`fixes.${route}`)} onPress={openFix} />
     </Sheet>
   );

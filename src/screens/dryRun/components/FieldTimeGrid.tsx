@@ -10,8 +10,12 @@ import type {EventNames} from '../../../utils/eventLookup';
 import {groupBy} from '../../../utils/groupBy';
 import {joinClasses} from '../../../utils/joinClasses';
 import type {DayGrid, GridCell} from '../buildDayGrids';
+import {MAX_TICK_COUNT} from '../listAxisTicks';
+import TimeAxis from './TimeAxis';
 
 const ROW_HEIGHT = 44;
+const AXIS_HEIGHT = 22;
+const TICK_WIDTH = 46;
 const CELL_GAP = 3;
 /** Estimates the width of a division's name, so that a cell is wide enough to show it. */
 const CHARACTER_WIDTH = 7;
@@ -37,6 +41,7 @@ export default function FieldTimeGrid({
   const {t} = useTranslation('scheduling');
   const fontScale = useFontScale();
   const rowHeight = ROW_HEIGHT * Math.max(1, fontScale);
+  const axisHeight = AXIS_HEIGHT * fontScale;
   const cellsByField = groupBy(grid.cells, cell => cell.game.fieldId);
 
   function getMinGridWidth({game, slotMinutes}: GridCell): number {
@@ -87,7 +92,10 @@ export default function FieldTimeGrid({
 
   return (
     <View className="flex-row gap-2">
-      <View aria-hidden className="max-w-[28%]">
+      <View
+        aria-hidden
+        className="max-w-[28%]"
+        style={{paddingTop: axisHeight}}>
         {event.venue.fields.map(field => (
           <View
             key={field.id}
@@ -105,7 +113,17 @@ export default function FieldTimeGrid({
         contentContainerStyle={{flexGrow: 1}}>
         <View
           className="grow"
-          style={{minWidth: Math.max(...grid.cells.map(getMinGridWidth))}}>
+          style={{
+            minWidth: Math.max(
+              MAX_TICK_COUNT * TICK_WIDTH * fontScale,
+              ...grid.cells.map(getMinGridWidth),
+            ),
+          }}>
+          <TimeAxis
+            grid={grid}
+            timeZone={event.venue.timeZone}
+            height={axisHeight}
+          />
           {event.venue.fields.map(field => {
             const cells = cellsByField.get(field.id) ?? [];
             return (

@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-
 import HeroCard from '../../../components/ui/HeroCard';
 import Text from '../../../components/ui/Text';
 import type {PlanSummary} from '../../../services/generated/api';
+import {useIsLargeText} from '../../../theme/useIsLargeText';
 import {formatDate, formatTime, getLocalDate} from '../../../utils/dateFormat';
+import {joinClasses} from '../../../utils/joinClasses';
 
 interface Props {
   summary: PlanSummary;
@@ -23,6 +24,7 @@ export default function SummaryCard({
   timeZone,
 }: Props): ReactElement {
   const {t} = useTranslation('scheduling');
+  const isLargeText = useIsLargeText();
   const {unscheduledGameCount, lastGameEnd} = summary;
 
   function getTitle(): string {
@@ -73,7 +75,11 @@ export default function SummaryCard({
         </Text>
       )}
       {figures ? (
-        <View className="mt-1 flex-row flex-wrap gap-x-3 gap-y-2">
+        <View
+          className={joinClasses(
+            'mt-1 gap-x-1.5 gap-y-2',
+            isLargeText ? 'flex-col' : 'flex-row flex-wrap',
+          )}>
           {figures.map(({label, value}) => (
             <View key={label} accessible className="grow">
               <Text variant="title" color="accent">

@@ -1,20 +1,16 @@
-import {Fragment, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Sheet from '../../../components/sheets/Sheet';
 import TeamMonogram from '../../../components/teams/TeamMonogram';
 import ListRow from '../../../components/ui/ListRow';
 import SectionHeader from '../../../components/ui/SectionHeader';
-import Tag from '../../../components/ui/Tag';
-import Text from '../../../components/ui/Text';
 import type {EventView, Team, TeamDay} from '../../../services/generated/api';
 import {useIsLargeText} from '../../../theme/useIsLargeText';
-import {formatDate} from '../../../utils/dateFormat';
 import type {EventLookup} from '../../../utils/eventLookup';
 import {groupBy} from '../../../utils/groupBy';
-import {joinDetails} from '../../../utils/joinDetails';
+import {formatTeamDay} from '../formatTeamDay';
 import InlineChipRow from './InlineChipRow';
 import PagedListCard from './PagedListCard';
-import PlannedGameList from './PlannedGameList';
+import TeamDaySheet from './TeamDaySheet';
 
 interface Props {
   event: EventView;
@@ -44,55 +40,16 @@ export default function TeamDayList({
     return null;
   }
 
-  function formatHours(day: TeamDay): string {
-    const hours = t('hours', {hours: day.hours});
-    return day.hasPossibleGames ? t('teamDays.upTo', {hours}) : hours;
-  }
-
   function renderTeam(team: Team): ReactElement {
     const days = daysByTeam.get(team.id) ?? [];
     return (
       <ListRow
         key={team.id}
         title={team.name}
-        subtitle={joinDetails(
-          ...days.map(day =>
-            t('teamDays.day', {
-              day: formatDate(day.date, 'shortWeekday'),
-              count: day.gameIds.length,
-              hours: formatHours(day),
-            }),
-          ),
-        )}
+        subtitle={days.map(formatTeamDay).join('\n')}
         leading={!isLargeText && <TeamMonogram teamName={team.name} />}
         onPress={() => setOpenTeam(team)}
       />
-    );
-  }
-
-  function renderDay(day: TeamDay): ReactElement {
-    return (
-      <Fragment key={day.date}>
-        <SectionHeader
-          title={formatDate(day.date)}
-          trailing={
-            <Tag
-              label={t('teamDays.onSite', {hours: formatHours(day)})}
-              tone="accent"
-            />
-          }
-        />
-        <PlannedGameList
-          games={day.gameIds.flatMap(gameId => lookup.getGame(gameId) ?? [])}
-          names={lookup}
-          timeZone={event.venue.timeZone}
-        />
-        {day.hasPossibleGames && (
-          <Text variant="caption" color="foreground-subtle">
-            {t('teamDays.possibleGames')}
-          </Text>
-        )}
-      </Fragment>
     );
   }
 
@@ -110,16 +67,13 @@ export default function TeamDayList({
         renderRow={renderTeam}
       />
       {openTeam && (
-        <Sheet
-          isOpen
-          title={openTeam.name}
-          subtitle={joinDetails(
-            division.name,
-            lookup.getPoolName(openTeam.poolId),
-          )}
-          onClose={() => setOpenTeam(undefined)}>
-          {daysByTeam.get(openTeam.id)?.map(renderDay)}
-        </Sheet>
+        <TeamDaySheet
+          team={openTeam}
+          days={daysByTeam.get(openTeam.id) ?? []}
+          lookup={lookup}
+          timeZone={event.venue.timeZone}
+          onClose={() => setOpenTeam(undefined)}
+        />
       )}
     </>
   );
