@@ -1,7 +1,7 @@
 import {expect, test} from './support/fixtures';
 import {createRegistrationExport, previewTeamList} from './support/teamImport';
 
-test('48 teams in four divisions go from New to Publish', async ({
+test('48 teams in four divisions on two field sizes go from New to Publish', async ({
   directorPage: page,
 }) => {
   test.slow();
@@ -40,6 +40,23 @@ test('48 teams in four divisions go from New to Publish', async ({
   await pressButton('Save bracket');
   await page.getByRole('heading', {name: 'Gold'}).waitFor();
   await pressButton(/^Back/);
+
+  await pressButton('Field sizes');
+  for (const [division, otherDivision, fieldNumbers] of [
+    ['10U', '12U', [1, 2, 3, 4]],
+    ['14U', '16U', [5, 6, 7, 8]],
+  ] as const) {
+    await pressButton(`${division} All fields`);
+    for (const fieldNumber of fieldNumbers) {
+      await page.getByRole('checkbox', {name: `Field ${fieldNumber}`}).click();
+    }
+    await pressButton('Save');
+    await pressButton(`${otherDivision} All fields`);
+    await pressButton(`Same as ${division}`);
+    await pressButton('Save');
+  }
+  await pressButton(/^Done/);
+
   await pressButton('Start dry run');
   await expect(page.getByText(/^All \d+ games fit/)).toBeVisible();
   await pressButton(/^Apply \d+ games/);

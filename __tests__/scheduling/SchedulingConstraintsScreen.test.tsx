@@ -1,8 +1,11 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import type {InMemoryServer} from '../../dev/InMemoryServer';
-import type {SchedulingConstraints} from '../../src/services/generated/api';
-import {createServer, EVENT_ID} from '../support/fixtures';
+import type {
+  EventView,
+  SchedulingConstraints,
+} from '../../src/services/generated/api';
+import {createDivision, createServer, EVENT_ID} from '../support/fixtures';
 import {pressButton} from '../support/pressButton';
 import {createDatabaseWithWrites, createWrite} from '../support/queuedWrites';
 import {renderApp} from '../support/renderApp';
@@ -16,6 +19,7 @@ const VENUE_CLOSURES = [
 
 function createConstraintsServer(
   overrides: Partial<SchedulingConstraints> = {},
+  event: Partial<EventView> = {},
 ) {
   const view = {
     revision: 1,
@@ -29,14 +33,17 @@ function createConstraintsServer(
       ...overrides,
     },
   };
-  const server = createServer({}, {constraints: view});
+  const server = createServer(event, {constraints: view});
   server.setResponse(UPDATE_ROUTE, view);
   return server;
 }
 
-function renderConstraints(overrides?: Partial<SchedulingConstraints>) {
+function renderConstraints(
+  overrides?: Partial<SchedulingConstraints>,
+  event?: Partial<EventView>,
+) {
   return renderApp(`/manage/${EVENT_ID}/constraints`, {
-    server: createConstraintsServer(overrides),
+    server: createConstraintsServer(overrides, event),
     isSignedIn: true,
   });
 }
@@ -107,6 +114,24 @@ test('saves the fields of a division', async () => {
 
   await pressButton(/12U/);
   await pressControl('checkbox', 'Field 2');
+  await pressButton('Save');
+
+  await expectRequestBody(
+    server,
+    {fieldIds: ['field-2']},
+    'PATCH /divisions/:id',
+  );
+});
+
+test('copies the fields of another division', async () => {
+  const divisions = [
+    createDivision(),
+    createDivision({id: 'division-2', name: '10U', fieldIds: ['field-2']}),
+  ];
+  const {server} = await renderConstraints({}, {divisions});
+
+  await pressButton(/12U/);
+  await pressButton('Same as 10U');
   await pressButton('Save');
 
   await expectRequestBody(

@@ -44,6 +44,7 @@ test('every kind of constraint', async ({directorPage: page, director}) => {
   });
   await page.goto(`/manage/${id}/constraints`);
   await captureWithText(page, 'Pool games in a row', 'constraints/full');
+  await captureSheet(page, ['12U All fields'], 'constraints/fields-shortcut');
   await captureFromText(page, 'Field closures', 'constraints/lists');
 
   await page.context().setOffline(true);

@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import ControlRow from '../../../components/fields/ControlRow';
-import Stepper from '../../../components/fields/Stepper';
+import StepperRow from '../../../components/fields/StepperRow';
 import DefaultValueLabel from '../../../components/rules/DefaultValueLabel';
 import Card from '../../../components/ui/Card';
+import SectionHeader from '../../../components/ui/SectionHeader';
 import Text from '../../../components/ui/Text';
 import type {ConstraintSectionProps} from '../ConstraintSectionProps';
 
@@ -18,30 +17,29 @@ export default function ConsecutiveGamesSection({
   const {t} = useTranslation('scheduling');
   const gameCount = constraints.maxConsecutiveGames;
   return (
-    <Card className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="headline" className="max-w-full">
-          {t('constraints.consecutive.title')}
-        </Text>
-        <DefaultValueLabel
-          value={gameCount}
-          defaultValue={DEFAULT_GAME_COUNT}
-        />
-      </View>
-      <ControlRow
-        control={
-          <Stepper
-            label={t('constraints.consecutive.title')}
+    <>
+      <SectionHeader
+        title={t('constraints.consecutive.title')}
+        trailing={
+          <DefaultValueLabel
             value={gameCount}
-            minimum={1}
-            maximum={MAX_GAME_COUNT}
-            onChange={maxConsecutiveGames => onChange({maxConsecutiveGames})}
+            defaultValue={DEFAULT_GAME_COUNT}
           />
-        }>
+        }
+      />
+      <Card hasPadding={false} className="gap-1 px-4 py-3">
+        <StepperRow
+          label={t('constraints.consecutive.title')}
+          title={t('constraints.consecutive.maximum')}
+          value={gameCount}
+          minimum={1}
+          maximum={MAX_GAME_COUNT}
+          onChange={maxConsecutiveGames => onChange({maxConsecutiveGames})}
+        />
         <Text variant="caption" color="foreground-subtle">
           {t('constraints.consecutive.hint')}
         </Text>
-      </ControlRow>
-    </Card>
+      </Card>
+    </>
   );
 }

@@ -61,7 +61,6 @@ export default function ConstraintList<Item>({
           tone="accent"
           title={t(`constraints.${kind}.add`)}
           subtitle={t(`constraints.${kind}.hint`)}
-          trailing={null}
           onPress={() => setIsAdding(true)}
         />
       </ListCard>

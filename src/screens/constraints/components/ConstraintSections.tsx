@@ -46,11 +46,11 @@ export default function ConstraintSections({
       ) : (
         <Text color="foreground-subtle">{t('constraints.intro')}</Text>
       )}
-      <ConsecutiveGamesSection {...sectionProps} />
       {event.divisions.length > 0 && <DivisionFieldsSection event={event} />}
       {event.startDate !== event.endDate && (
         <StageDatesSection {...sectionProps} />
       )}
+      <ConsecutiveGamesSection {...sectionProps} />
       <FieldClosuresSection {...sectionProps} />
       {event.teams.length > 1 && <TeamLinksSection {...sectionProps} />}
       {event.teams.length > 0 && (

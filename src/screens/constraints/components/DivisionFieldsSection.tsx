@@ -8,7 +8,7 @@ import {useQueuedWrite} from '../../../hooks/writes/useQueuedWrite';
 import {useRefusedInput} from '../../../hooks/writes/useRefusedInput';
 import type {DivisionView, EventView} from '../../../services/generated/api';
 import {findChanges} from '../../../utils/findChanges';
-import {listFieldOptions} from '../constraintOptions';
+import {listFieldOptions, listFieldShortcuts} from '../constraintOptions';
 import MultiSelectSheet from './MultiSelectSheet';
 
 interface Props {
@@ -54,6 +54,7 @@ export default function DivisionFieldsSection({event}: Props): ReactElement {
           initialValues={
             getRefusedFieldIds(openDivision) ?? openDivision.fieldIds
           }
+          shortcuts={listFieldShortcuts(event, openDivision.id)}
           onSave={fieldIds =>
             updateDivision.mutateAsync({
               divisionId: openDivision.id,

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {View} from 'react-native';
 import type {Option} from '../../../components/fields/OptionRow';
+import Button from '../../../components/ui/Button';
 import Chip from '../../../components/ui/Chip';
 import ConstraintFormSheet from './ConstraintFormSheet';
 
@@ -10,6 +11,8 @@ interface Props {
   subtitle: string;
   options: Option<string>[];
   initialValues: string[];
+  /** Buttons that each replace the selection. */
+  shortcuts?: Option<string[]>[];
   /** Receives the selected values in the order of `options`. */
   onSave: (values: string[]) => Promise<unknown>;
   onClose: () => void;
@@ -18,6 +21,7 @@ interface Props {
 export default function MultiSelectSheet({
   options,
   initialValues,
+  shortcuts = [],
   onSave,
   ...sheetProps
 }: Props): ReactElement {
@@ -51,6 +55,15 @@ export default function MultiSelectSheet({
           />
         ))}
       </View>
+      {shortcuts.map(({label, value}) => (
+        <Button
+          key={label}
+          label={label}
+          variant="tonal"
+          size="small"
+          onPress={() => field.onChange(value)}
+        />
+      ))}
     </ConstraintFormSheet>
   );
 }
