@@ -42,3 +42,15 @@ test('the browser asks before it unloads a form with unsaved text', async ({
 
   expect(dialog.type()).toBe('beforeunload');
 });
+
+test('a missing date is scrolled into view', async ({directorPage: page}) => {
+  await page.goto('/manage/new');
+  for (const label of ['Event name', 'Venue name', 'Street address', 'City']) {
+    await page.getByLabel(label, {exact: true}).fill('Lakeside');
+  }
+  await page.getByLabel('Gate fee').click();
+
+  await page.getByRole('button', {name: 'Create and choose rules'}).click();
+
+  await expect(page.getByText('Choose a date.').first()).toBeInViewport();
+});

@@ -1,6 +1,6 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-
+import {ScrollView} from 'react-native';
 import FormTextField from '../../../components/form/FormTextField';
 import ActionBar from '../../../components/layout/ActionBar';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
@@ -11,6 +11,9 @@ import type {EventForm} from '../eventFormValues';
 import FeesSection from './FeesSection';
 import ScheduleSection from './ScheduleSection';
 import VenueSection from './VenueSection';
+
+/** The date and time fields, which are at the top of the form. */
+const PICKER_NAMES = ['startDate', 'endDate', 'dayStart', 'dayEnd'];
 
 interface Props {
   form: EventForm;
@@ -28,13 +31,18 @@ export default function EventFormLayout({
   onSubmit,
 }: Props): ReactElement {
   const {t} = useTranslation('eventSetup');
-  // The form is longer than the screen, so an invalid field can be out of view.
-  const submitForm = form.handleSubmit(onSubmit, () =>
-    showToast(t('errors.summary'), 'error'),
-  );
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // The form is longer than the screen. An invalid text input takes the focus, but a picker cannot.
+  const submitForm = form.handleSubmit(onSubmit, errors => {
+    showToast(t('errors.summary'), 'error');
+    if (PICKER_NAMES.some(name => name in errors)) {
+      scrollViewRef.current?.scrollTo({y: 0, animated: false});
+    }
+  });
   return (
     <>
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>
         <FormTextField
           control={form.control}
           name="name"

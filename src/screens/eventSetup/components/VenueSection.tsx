@@ -75,6 +75,7 @@ export default function VenueSection({form}: Props): ReactElement {
         control={control}
         name="venue.parkingNotes"
         label={t('venue.parkingNotes')}
+        placeholder={t('venue.parkingNotesPlaceholder')}
         multiline
       />
     </>
