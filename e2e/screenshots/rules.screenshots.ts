@@ -65,6 +65,7 @@ test('tiebreaker editor', async ({directorPage: page, director}) => {
   const event = await createEventWithPreset(director);
   await page.goto(`/manage/${event.id}/rules/tiebreakers`);
   await captureWithText(page, 'Steps, in order', 'rules/editor');
+  await captureFromText(page, 'Steps, in order', 'rules/editor-steps');
   await captureSheet(page, ['Add a step'], 'rules/editor-add-step');
   await page.getByRole('button', {name: /^Step 5/}).click();
   await page.getByRole('button', {name: /^Games that count/}).click();

@@ -1,6 +1,7 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {useFontScale} from '../../theme/useFontScale';
+import {useIsLargeText} from '../../theme/useIsLargeText';
+import {joinClasses} from '../../utils/joinClasses';
 
 /** Fits one long word at 100% text size. */
 const MIN_CONTENT_WIDTH = 104;
@@ -11,11 +12,15 @@ interface Props extends PropsWithChildren {
 
 /** A row whose control moves to its own line when the content would become too narrow. */
 export default function ControlRow({control, children}: Props): ReactElement {
-  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+    <View
+      className={joinClasses(
+        'flex-row flex-wrap items-center justify-end gap-x-2',
+        isLargeText && 'pb-2',
+      )}>
       <View
-        style={{flexBasis: MIN_CONTENT_WIDTH * fontScale}}
+        style={{flexBasis: isLargeText ? '100%' : MIN_CONTENT_WIDTH}}
         className="shrink grow">
         {children}
       </View>

@@ -23,7 +23,7 @@ export default function FieldValue({
       <Text
         variant="input"
         color={text ? 'foreground' : 'foreground-subtle'}
-        className="flex-1 py-3">
+        className="min-w-0 flex-1 py-3">
         {text || placeholder}
       </Text>
       <Icon icon={icon} size={18} color="foreground-subtle" />

@@ -37,7 +37,7 @@ export default function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-w-0 flex-1 px-0 py-3 font-medium text-input text-foreground web:placeholder:text-body"
+        className="min-w-0 flex-1 px-0 py-3 font-medium text-input text-foreground web:text-ellipsis web:placeholder:text-body"
       />
       {value !== '' && (
         <IconButton

@@ -19,11 +19,14 @@ export default function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  // Without a selection, plain labels would not look pressable.
+  const unselectedClass =
+    value === undefined ? 'bg-surface-variant' : 'bg-surface';
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row flex-wrap rounded-[26px] border border-outline bg-surface p-[3px]">
+      className="flex-row flex-wrap gap-[3px] rounded-[26px] border border-outline bg-surface p-[3px]">
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -35,7 +38,7 @@ export default function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             className={joinClasses(
               'min-h-11 max-w-full grow items-center justify-center rounded-full px-3',
-              isSelected ? 'bg-foreground' : 'bg-surface',
+              isSelected ? 'bg-foreground' : unselectedClass,
             )}>
             <Text
               variant="bodyStrong"

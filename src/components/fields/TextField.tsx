@@ -1,6 +1,7 @@
 import {useState, type ReactElement, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useThemeColors} from '../../theme/colors';
+import {useIsLargeText} from '../../theme/useIsLargeText';
 import {joinClasses} from '../../utils/joinClasses';
 import Text from '../ui/Text';
 import FieldFrame, {getFieldBoxClass, type FieldProps} from './FieldFrame';
@@ -26,6 +27,7 @@ export default function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useThemeColors();
+  const multilineClass = useIsLargeText() ? 'h-64' : 'h-32';
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame
@@ -51,8 +53,8 @@ export default function TextField({
             onBlur?.(event);
           }}
           className={joinClasses(
-            'min-w-0 flex-1 px-0 py-3 font-medium text-input text-foreground',
-            inputProps.multiline && 'h-36',
+            'min-w-0 flex-1 px-0 py-3 font-medium text-input text-foreground web:text-ellipsis',
+            inputProps.multiline && multilineClass,
           )}
           {...inputProps}
         />

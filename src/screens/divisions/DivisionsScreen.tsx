@@ -5,8 +5,8 @@ import DivisionChips from '../../components/divisions/DivisionChips';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import EmptyState from '../../components/states/EmptyState';
+import HeroSkeleton from '../../components/states/HeroSkeleton';
 import QueryState from '../../components/states/QueryState';
-import SkeletonCards from '../../components/states/SkeletonCards';
 import IconButton from '../../components/ui/IconButton';
 import {useGetEvent} from '../../hooks/events/useGetEvent';
 import type {ScreenProps} from '../../navigation/types';
@@ -51,9 +51,7 @@ export default function DivisionsScreen({
           />
         )
       }>
-      <QueryState
-        query={eventQuery}
-        skeleton={<SkeletonCards cardCount={3} rowCount={4} />}>
+      <QueryState query={eventQuery} skeleton={<HeroSkeleton />}>
         {event => (
           <>
             {division ? (

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-
+import FormSkeleton from '../../components/fields/FormSkeleton';
 import Screen from '../../components/layout/Screen';
 import QueryState from '../../components/states/QueryState';
 import {useGetEvent} from '../../hooks/events/useGetEvent';
@@ -14,7 +14,7 @@ export default function EventSetupScreen({
   const eventQuery = useGetEvent(route.params.eventId);
   return (
     <Screen title={t('editTitle')} subtitle={eventQuery.data?.name}>
-      <QueryState query={eventQuery}>
+      <QueryState query={eventQuery} skeleton={<FormSkeleton />}>
         {event => <EventEditForm event={event} />}
       </QueryState>
     </Screen>

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-
 import DivisionChips from '../../components/divisions/DivisionChips';
 import ActionBar from '../../components/layout/ActionBar';
 import Screen from '../../components/layout/Screen';
@@ -16,6 +15,7 @@ import {useEventWithRules} from '../../hooks/rules/useEventWithRules';
 import type {ScreenProps} from '../../navigation/types';
 import {findRulesSheet} from '../../utils/rules/findRulesSheet';
 import EditableRuleEntry from './components/EditableRuleEntry';
+import RulesSkeleton from './components/RulesSkeleton';
 import SelectedPresetCard from './components/SelectedPresetCard';
 import TiebreakerActions from './components/TiebreakerActions';
 
@@ -31,7 +31,7 @@ export default function PresetDetailScreen({
 
   return (
     <Screen title={t('title')} subtitle={query.data?.event.name}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<RulesSkeleton />}>
         {({event, rules}) => {
           const sheet = findRulesSheet(rules, route.params.divisionId);
           // A division that was created offline has no sheet yet.

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-
 import DivisionChips from '../../components/divisions/DivisionChips';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
@@ -15,6 +14,7 @@ import {useEventWithRules} from '../../hooks/rules/useEventWithRules';
 import type {ScreenProps} from '../../navigation/types';
 import {findRulesSheet} from '../../utils/rules/findRulesSheet';
 import {formatPresetName} from '../../utils/rules/formatCitation';
+import RulesSkeleton from './components/RulesSkeleton';
 
 export default function RulesSheetScreen({
   route,
@@ -33,7 +33,7 @@ export default function RulesSheetScreen({
         selectedId={division?.id}
         onSelect={divisionId => navigation.setParams({divisionId})}
       />
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<RulesSkeleton />}>
         {({rules}) => {
           const {preset, entries, tiebreakers} = findRulesSheet(
             rules,

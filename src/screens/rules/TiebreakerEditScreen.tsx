@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-
+import FormSkeleton from '../../components/fields/FormSkeleton';
 import Screen from '../../components/layout/Screen';
 import QueryState from '../../components/states/QueryState';
 import {useEventNames} from '../../hooks/events/useEventNames';
@@ -21,7 +21,7 @@ export default function TiebreakerEditScreen({
     <Screen
       title={t('tiebreakers.title')}
       subtitle={names.getDivisionName(divisionId) || t('allDivisions')}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<FormSkeleton />}>
         {({event, rules}) => (
           <TiebreakerForm
             event={event}

@@ -26,6 +26,12 @@ export function formatCriterion(criterion: Criterion): string {
   return t(`rules:criteria.${criterion}`);
 }
 
+/** Lists each criterion once, although several steps can use it with different options. */
+export function formatCriteria(steps: TiebreakerStep[]): string {
+  const criteria = new Set(steps.map(step => step.criterion));
+  return [...criteria].map(formatCriterion).join(', ');
+}
+
 function formatStepOption(step: TiebreakerStep, option: StepOption): string {
   switch (option) {
     case 'criterion':

@@ -3,12 +3,10 @@ import Sms from 'iconsax-react-native/dist/esm/Sms';
 import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-
+import {StyleSheet, View} from 'react-native';
 import TextField from '../../../components/fields/TextField';
 import ActionBar from '../../../components/layout/ActionBar';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
-import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/Button';
 import {showToast} from '../../../components/ui/showToast';
 import TextLink from '../../../components/ui/TextLink';
@@ -16,6 +14,7 @@ import {useRequestSignInCode} from '../../../hooks/auth/useRequestSignInCode';
 import {useSignIn} from '../../../hooks/auth/useSignIn';
 import type {ErrorHandler} from '../../../refusals/showErrorToast';
 import {signInCodeSchema} from '../../../utils/validation/signInSchemas';
+import SignInHero from './SignInHero';
 
 interface Props {
   email: string;
@@ -65,8 +64,8 @@ export default function CodeForm({email, onChangeEmail}: Props): ReactElement {
   return (
     <>
       <ScreenScrollView>
-        <Banner
-          tone="accent"
+        <SignInHero
+          isCompact
           icon={Sms}
           title={t('code.heading')}
           message={t('code.message', {email})}
@@ -76,11 +75,11 @@ export default function CodeForm({email, onChangeEmail}: Props): ReactElement {
           value={field.value}
           error={fieldState.error?.message}
           label={t('code.label')}
-          placeholder={t('code.placeholder')}
           autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"
           enterKeyHint="done"
+          style={styles.codeInput}
           onChangeText={changeCode}
           onSubmitEditing={() => submitCode()}
         />
@@ -100,3 +99,7 @@ export default function CodeForm({email, onChangeEmail}: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  codeInput: {letterSpacing: 8, textAlign: 'center'},
+});

@@ -1,13 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import InfoCircle from 'iconsax-react-native/dist/esm/InfoCircle';
+import Cup from 'iconsax-react-native/dist/esm/Cup';
+import Lock1 from 'iconsax-react-native/dist/esm/Lock1';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-
 import FormTextField from '../../../components/form/FormTextField';
 import ActionBar from '../../../components/layout/ActionBar';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
-import Banner from '../../../components/ui/Banner';
 import Button from '../../../components/ui/Button';
 import {useRequestSignInCode} from '../../../hooks/auth/useRequestSignInCode';
 import {useSessionStore} from '../../../store/sessionStore';
@@ -43,13 +42,18 @@ export default function EmailForm({
     <>
       <ScreenScrollView>
         {expiredEmail ? (
-          <Banner
-            tone="caution"
-            icon={InfoCircle}
-            message={t('expired', {email: expiredEmail})}
+          <SignInHero
+            isCompact
+            icon={Lock1}
+            title={t('expired.heading')}
+            message={t('expired.message', {email: expiredEmail})}
           />
         ) : (
-          <SignInHero />
+          <SignInHero
+            icon={Cup}
+            title={t('email.heading')}
+            message={t('email.message')}
+          />
         )}
         <FormTextField
           control={form.control}

@@ -1,26 +1,39 @@
-import Cup from 'iconsax-react-native/dist/esm/Cup';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-
+import {View} from 'react-native';
 import HeroCard from '../../../components/ui/HeroCard';
-import Icon from '../../../components/ui/Icon';
+import Icon, {type IconComponent} from '../../../components/ui/Icon';
 import Text from '../../../components/ui/Text';
+import {joinClasses} from '../../../utils/joinClasses';
 
-export default function SignInHero(): ReactElement {
-  const {t} = useTranslation('auth');
+interface Props {
+  icon: IconComponent;
+  title: string;
+  message: string;
+  /** Leaves room for the field and the keyboard on a small phone. */
+  isCompact?: boolean;
+}
 
+export default function SignInHero({
+  icon,
+  title,
+  message,
+  isCompact = false,
+}: Props): ReactElement {
   return (
     <HeroCard className="gap-2">
-      <Icon icon={Cup} size={32} color="accent" isFilled />
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="display"
-        color="on-hero"
-        maxFontSizeMultiplier={1.4}>
-        {t('email.heading')}
-      </Text>
-      <Text color="on-hero-subtle">{t('email.message')}</Text>
+      <View
+        className={joinClasses('gap-2', isCompact && 'flex-row items-center')}>
+        <Icon icon={icon} size={32} color="accent" isFilled />
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={isCompact ? 'title' : 'display'}
+          color="on-hero"
+          className="shrink">
+          {title}
+        </Text>
+      </View>
+      <Text color="on-hero-subtle">{message}</Text>
     </HeroCard>
   );
 }

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import ControlRow from '../../../components/fields/ControlRow';
 import Stepper from '../../../components/fields/Stepper';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import Banner from '../../../components/ui/Banner';
@@ -57,14 +58,8 @@ export default function AutomaticPoolsSheet({
       error={errorMessage}
       onConfirm={() => createPools.mutate(poolCount, {onSuccess: onClose})}
       onClose={onClose}>
-      <ListRow
-        title={t('automaticPools.count')}
-        subtitle={joinDetails(
-          largerPoolCount > 0 &&
-            t('automaticPools.sizes', {count: largerPoolCount, size: size + 1}),
-          t('automaticPools.sizes', {count: poolCount - largerPoolCount, size}),
-        )}
-        trailing={
+      <ControlRow
+        control={
           <Stepper
             label={t('automaticPools.count')}
             value={poolCount}
@@ -72,8 +67,23 @@ export default function AutomaticPoolsSheet({
             maximum={maximum}
             onChange={setChosenCount}
           />
-        }
-      />
+        }>
+        {' '}
+        <ListRow
+          title={t('automaticPools.count')}
+          subtitle={joinDetails(
+            largerPoolCount > 0 &&
+              t('automaticPools.sizes', {
+                count: largerPoolCount,
+                size: size + 1,
+              }),
+            t('automaticPools.sizes', {
+              count: poolCount - largerPoolCount,
+              size,
+            }),
+          )}
+        />
+      </ControlRow>
       {hasPooledTeams && (
         <Banner tone="caution" message={t('automaticPools.replacesPools')} />
       )}

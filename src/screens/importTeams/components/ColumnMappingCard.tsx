@@ -11,6 +11,7 @@ import type {
   ColumnMapping,
   ImportPreview,
 } from '../../../services/generated/api';
+import {useIsLargeText} from '../../../theme/useIsLargeText';
 import {joinDetails} from '../../../utils/joinDetails';
 import ColumnMappingForm, {COLUMN_ROLES} from './ColumnMappingForm';
 
@@ -27,6 +28,7 @@ export default function ColumnMappingCard({
   onChange,
 }: Props): ReactElement {
   const {t} = useTranslation('import');
+  const isLargeText = useIsLargeText();
   const [isEditing, setIsEditing] = useState(false);
   const {columnMapping, columnLabels, headerLineNumber, ambiguity} = preview;
 
@@ -51,7 +53,7 @@ export default function ColumnMappingCard({
           title={t('ambiguityTitle')}
           message={t(`ambiguities.${ambiguity}`)}
         />
-        <Card className="gap-3">{form}</Card>
+        {form}
       </>
     );
   }
@@ -82,14 +84,14 @@ export default function ColumnMappingCard({
         }
       />
       {columns.map(({role, index}) => (
-        <View key={role} accessible className="flex-row flex-wrap gap-x-3">
+        <View
+          key={role}
+          accessible
+          className={isLargeText ? 'flex-col' : 'flex-row gap-3'}>
           <Text variant="bodyStrong" className="min-w-16">
             {t(`columns.roles.${role}`)}
           </Text>
-          <Text
-            color="foreground-subtle"
-            numberOfLines={2}
-            className="grow basis-32">
+          <Text color="foreground-subtle" numberOfLines={2} className="shrink">
             {joinDetails(
               t('columns.column', {number: index + 1}),
               columnLabels[index],

@@ -57,7 +57,7 @@ export default function ColumnMappingForm({
 
   return (
     <>
-      <FieldGrid>
+      <FieldGrid minColumnWidth={160}>
         {COLUMN_ROLES.map(role => (
           <SelectField
             key={role}

@@ -32,6 +32,15 @@ export default function PreviewRow({
   const {lineNumber, name, errors} = row;
   const isIncluded = errors.length === 0;
   const toggleRow = (): void => onChoose({lineNumber, isIncluded: !isIncluded});
+  const includeButton = !isIncluded && row.isIncludable && (
+    <Button
+      label={t('rows.include')}
+      accessibilityLabel={t('rows.includeLabel', {name})}
+      variant="tonal"
+      size="small"
+      onPress={toggleRow}
+    />
+  );
 
   return (
     <View
@@ -80,16 +89,11 @@ export default function PreviewRow({
             />
           </View>
         )}
-        {!isIncluded && row.isIncludable && (
-          <Button
-            label={t('rows.include')}
-            accessibilityLabel={t('rows.includeLabel', {name})}
-            variant="tonal"
-            size="small"
-            onPress={toggleRow}
-          />
-        )}
+        {!isLargeText && includeButton}
       </View>
+      {isLargeText && includeButton && (
+        <View className="pb-3">{includeButton}</View>
+      )}
     </View>
   );
 }

@@ -123,7 +123,7 @@ export default function PreviewStep({
               {onSuccess: onImported},
             )
           }
-          className="grow"
+          className="grow basis-40"
         />
       </ActionBar>
     </>

@@ -8,6 +8,7 @@ import ListRow from '../../../components/ui/ListRow';
 import type {
   DivisionTarget,
   EventView,
+  Sport,
   UnknownDivision,
 } from '../../../services/generated/api';
 import {SPORTS} from '../../../utils/sports';
@@ -26,7 +27,7 @@ export default function UnknownDivisionRow({
   division,
   onChoose,
 }: Props): ReactElement {
-  const {t} = useTranslation(['import', 'teams']);
+  const {t} = useTranslation(['import', 'teams', 'common']);
   const [openSheet, setOpenSheet] = useState<'choose' | 'create'>();
   const {target, similarDivisionIds} = division;
   const name = division.name || t('divisions.unnamed');
@@ -47,6 +48,15 @@ export default function UnknownDivisionRow({
     accessibilityLabel: t('divisions.choiceLabel', {choice: label, name}),
   });
 
+  function formatCreateLabel(sport: Sport): string {
+    if (division.sport) {
+      return t('divisions.create');
+    }
+    return event.divisions.length > 0
+      ? t(`divisions.createAs.${sport}`)
+      : t(`common:sports.${sport}`);
+  }
+
   return (
     <View className="pb-3">
       <ListRow
@@ -58,11 +68,7 @@ export default function UnknownDivisionRow({
           (division.sport ? [division.sport] : SPORTS).map(sport => (
             <Chip
               key={sport}
-              {...getLabelProps(
-                division.sport
-                  ? t('divisions.create')
-                  : t(`divisions.createAs.${sport}`),
-              )}
+              {...getLabelProps(formatCreateLabel(sport))}
               isSelected={target?.kind === 'new' && target.sport === sport}
               onPress={() => onChoose({kind: 'new', sport})}
             />

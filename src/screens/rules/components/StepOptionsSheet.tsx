@@ -115,7 +115,11 @@ export default function StepOptionsSheet({
           onChange={cap => onChange({...step, runCap: cap})}
         />
       ) : null}
-      <Button label={t('common:actions.done')} onPress={onClose} />
+      <Button
+        label={t('common:actions.done')}
+        onPress={onClose}
+        className="mt-2"
+      />
       <Button
         label={t('editor.removeStep')}
         variant="dangerTonal"

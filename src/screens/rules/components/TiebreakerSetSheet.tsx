@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-
 import OptionList from '../../../components/fields/OptionList';
 import Sheet from '../../../components/sheets/Sheet';
 import ErrorState from '../../../components/states/ErrorState';
@@ -12,7 +11,7 @@ import type {
   TiebreakerSet,
 } from '../../../services/generated/api';
 import {joinDetails} from '../../../utils/joinDetails';
-import {formatCriterion} from '../../../utils/rules/formatTiebreakers';
+import {formatCriteria} from '../../../utils/rules/formatTiebreakers';
 import LiveStandingsWarning from './LiveStandingsWarning';
 
 interface Props {
@@ -47,9 +46,7 @@ export default function TiebreakerSetSheet({
           options={sets.map(({id, body, edition, procedure}) => ({
             value: id,
             label: joinDetails(body, edition),
-            description: procedure.steps
-              .map(step => formatCriterion(step.criterion))
-              .join(', '),
+            description: formatCriteria(procedure.steps),
           }))}
           selectedValues={[sheet.tiebreakers.set?.id]}
           onSelect={id => sets.filter(set => set.id === id).forEach(onSelect)}
