@@ -26,6 +26,7 @@ async fn main() -> Result<()> {
     tracing_subscriber::fmt()
         .json()
         .flatten_event(true)
+        .with_span_list(false)
         .with_env_filter(log_filter)
         .init();
 

@@ -9,7 +9,6 @@ use axum::Router;
 use axum::extract::DefaultBodyLimit;
 use axum::middleware::from_fn_with_state;
 use axum::response::IntoResponse;
-use axum::serve::ListenerExt;
 use tokio::net::{TcpListener, TcpSocket};
 use tokio::signal::unix::{SignalKind, signal};
 use tower::ServiceBuilder;
@@ -18,15 +17,19 @@ use tower_http::compression::CompressionLayer;
 use tower_http::compression::predicate::{
     DefaultPredicate, NotForContentType, Predicate, SizeAbove,
 };
+use tower_http::request_id::{PropagateRequestIdLayer, SetRequestIdLayer};
 
 use crate::errors::RequestError;
-use crate::http::{MAX_BODY_BYTES, middleware};
+use crate::http::request_log::{RandomRequestId, build_trace_layer};
+use crate::http::{MAX_BODY_BYTES, middleware, serve_connections};
 use crate::routes::API_PREFIX;
 use crate::state::AppState;
 use crate::{jobs, routes, web};
 
 const POLL_INTERVAL: Duration = Duration::from_millis(500);
 const POLL_TIMEOUT: Duration = Duration::from_secs(10);
+/// Longer than the 60 seconds for which common proxies reuse an idle connection.
+const IDLE_TIMEOUT: Duration = Duration::from_secs(75);
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 /// One score makes every spectator connect at once. The kernel caps this at `somaxconn`.
 const LISTEN_BACKLOG: u32 = 16_384;
@@ -41,6 +44,9 @@ pub fn build_router(state: &AppState) -> Result<Router> {
         .and(NotForContentType::const_new("font/"));
     // One stack, because each call of `Router::layer` adds allocations to every request.
     let layers = ServiceBuilder::new()
+        .layer(SetRequestIdLayer::x_request_id(RandomRequestId))
+        .layer(PropagateRequestIdLayer::x_request_id())
+        .layer(build_trace_layer())
         .layer(middleware::build_cors_layer(&state.settings)?)
         .layer(CompressionLayer::new().compress_when(is_compressible))
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
@@ -88,29 +94,22 @@ pub async fn run_until_signal(
 
     let mut scheduler = jobs::start_scheduler(&state).await?;
     tracing::info!(address = %listener.local_addr()?, "listening");
-    serve_requests(listener, router, state).await?;
+    serve_requests(listener, router, state).await;
     Ok(scheduler.shutdown().await?)
 }
 
 /// Serves `router` until `state.shutdown` is cancelled and the requests in flight have completed.
-pub async fn serve_requests(listener: TcpListener, router: Router, state: AppState) -> Result<()> {
-    let listener = listener.tap_io(|stream| {
-        // This fails only for a connection that is already closed.
-        let _ = stream.set_nodelay(true);
-    });
-    let service = router.into_make_service_with_connect_info::<SocketAddr>();
-    let server = axum::serve(listener, service)
-        .with_graceful_shutdown(state.shutdown.clone().cancelled_owned());
+pub async fn serve_requests(listener: TcpListener, router: Router, state: AppState) {
+    let server = serve_connections(listener, router, IDLE_TIMEOUT, state.shutdown.clone());
     let shutdown_deadline = async {
         state.shutdown.cancelled().await;
         tokio::time::sleep(SHUTDOWN_TIMEOUT).await;
     };
     tokio::select! {
-        result = server => result?,
+        () = server => {}
         () = poll_revisions(&state) => {}
         () = shutdown_deadline => tracing::warn!("requests outlasted the shutdown timeout"),
     }
-    Ok(())
 }
 
 /// Learns of other instances' writes. Logs only when the database becomes (un)reachable.

@@ -1,20 +1,18 @@
-//! Middleware for every request: logging, a timeout, security headers and CORS.
+//! Middleware for every request: a timeout, security headers and CORS.
 
-use std::time::{Duration, Instant};
+use std::time::Duration;
 
-use axum::extract::{MatchedPath, Request, State};
+use axum::extract::{Request, State};
 use axum::http::{HeaderName, HeaderValue, Method, header};
 use axum::middleware::Next;
 use axum::response::{IntoResponse, Response};
 use tower_http::cors::CorsLayer;
-use tracing::field::display;
 
 use crate::access::{IDEMPOTENCY_KEY, run_idempotent_request};
 use crate::config::Settings;
-use crate::errors::{ApiError, RequestError};
+use crate::errors::RequestError;
 use crate::state::AppState;
 
-const REQUEST_ID: HeaderName = HeaderName::from_static("x-request-id");
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(60);
 
 /// Headers that a response gets unless its handler sets them.
@@ -31,19 +29,12 @@ const DEFAULT_HEADERS: [(HeaderName, &str); 5] = [
     (header::X_CONTENT_TYPE_OPTIONS, "nosniff"),
 ];
 
-/// Gives the request an id, a timeout and one log entry, and the response its default headers.
-///
-/// The log has the route pattern and never the URI, which can contain a slip token or a search.
+/// Gives the request a timeout and replay detection, and the response its default headers.
 pub async fn supervise_request(
     State(state): State<AppState>,
     request: Request,
     next: Next,
 ) -> Response {
-    let request_id = format!("{:016x}", rand::random::<u64>());
-    let matched_path = request.extensions().get::<MatchedPath>().cloned();
-    let method = request.method().clone();
-    let start = Instant::now();
-
     let handler = async {
         if request.headers().contains_key(IDEMPOTENCY_KEY) {
             // Boxed, so that a read does not copy this large future.
@@ -56,26 +47,11 @@ pub async fn supervise_request(
         .await
         .unwrap_or_else(|_| RequestError::ServiceUnavailable.into_response());
 
-    let route = matched_path.as_ref().map(MatchedPath::as_str);
-    let status = response.status().as_u16();
-    let duration_ms = start.elapsed().as_secs_f64() * 1000.0;
-    if status >= 500 {
-        let error = response.extensions().get::<ApiError>().map(display);
-        tracing::error!(request_id, %method, route, status, duration_ms, error, "request");
-    } else if status >= 400 || !method.is_safe() {
-        tracing::info!(request_id, %method, route, status, duration_ms, "request");
-    } else {
-        tracing::debug!(request_id, %method, route, status, duration_ms, "request");
-    }
-
     let headers = response.headers_mut();
     for (name, value) in DEFAULT_HEADERS {
         headers
             .entry(name)
             .or_insert(HeaderValue::from_static(value));
-    }
-    if let Ok(request_id) = request_id.try_into() {
-        headers.insert(REQUEST_ID, request_id);
     }
     response
 }

@@ -8,7 +8,7 @@ mod remedies;
 use axum::Extension;
 
 use crate::prelude::*;
-use planner::Planner;
+pub use planner::Planner;
 
 pub fn build_router() -> ApiRouter {
     ApiRouter::new()

@@ -63,7 +63,7 @@ async fn a_log_entry_has_the_request_id_of_the_response_and_the_route_pattern() 
     let request_id = response.headers["x-request-id"].to_str().unwrap();
     let line = log.lines().find(|line| line.contains(request_id)).unwrap();
     let entry: Value = serde_json::from_str(line).unwrap();
-    assert_eq!(entry["route"], "/api/v1/event-codes/{code}");
+    assert_eq!(entry["span"]["route"], "/api/v1/event-codes/{code}");
     assert_eq!(entry["status"], 404);
 }
 
