@@ -1,16 +1,16 @@
 //! Loading and saving of the ordered lists of a tournament, in a constant number of queries.
 
-use std::collections::{HashMap, HashSet};
-
 use homestand_domain::errors::{DomainError, InputError};
 use homestand_domain::model::EventId;
-use sea_orm::sea_query::{Expr, OnConflict};
+use itertools::chain;
+use sea_orm::sea_query::{Expr, Func, OnConflict};
 use sea_orm::{
     ActiveModelTrait, DatabaseTransaction, EntityTrait, ExprTrait, FromQueryResult,
     IntoActiveModel, Iterable, ModelTrait, QueryFilter, QueryOrder, SqlErr,
 };
 use uuid::Uuid;
 
+use super::list_changes::compare_lists;
 use crate::errors::{ApiError, ApiResult};
 
 /// Keeps a statement on the widest table under MySQL's limit of 65,535 placeholders.
@@ -62,94 +62,60 @@ where
     ActiveRow<T>: ActiveModelTrait<Entity = T::Entity>,
 {
     let changes = compare_lists(event_id, before, after)?;
-    if !changes.deleted_ids.is_empty() {
-        T::Entity::delete_many()
-            .filter(Expr::col("id").is_in(changes.deleted_ids))
-            .exec(transaction)
-            .await?;
-    }
+    delete_rows::<T::Entity>(transaction, &changes.deleted_keys).await?;
     // A new row is never upserted: its id can come from a client and belong to another event.
-    let inserted_ids = changes.inserted_ids.chunks(BATCH_SIZE);
-    for (rows, ids) in changes.inserted_rows.chunks(BATCH_SIZE).zip(inserted_ids) {
-        T::Entity::insert_many(to_active_rows::<T>(rows))
+    for items in changes.inserted_items.chunks(BATCH_SIZE) {
+        let (first_key, _) = items[0];
+        T::Entity::insert_many(to_active_rows(items))
             .exec_without_returning(transaction)
             .await
             .map_err(|error| match error.sql_err() {
-                Some(SqlErr::UniqueConstraintViolation(_)) => build_duplicate_id_error(ids[0]),
+                Some(SqlErr::UniqueConstraintViolation(_)) => {
+                    build_duplicate_id_error(first_key.id)
+                }
                 _ => error.into(),
             })?;
     }
-    for rows in changes.updated_rows.chunks(BATCH_SIZE) {
+    for items in changes.updated_items.chunks(BATCH_SIZE) {
         let columns = <T::Entity as EntityTrait>::Column::iter();
-        let upsert = T::Entity::insert_many(to_active_rows::<T>(rows))
+        let upsert = T::Entity::insert_many(to_active_rows(items))
             .on_conflict(OnConflict::column("id").update_columns(columns).to_owned());
         upsert.exec_without_returning(transaction).await?;
     }
     Ok(())
 }
 
-struct ListChanges<Row> {
-    deleted_ids: Vec<Uuid>,
-    inserted_ids: Vec<Uuid>,
-    inserted_rows: Vec<Row>,
-    updated_rows: Vec<Row>,
+/// Deletes the rows of `keys`, which are in ascending position, and closes the gaps.
+async fn delete_rows<Entity: EntityTrait>(
+    transaction: &DatabaseTransaction,
+    keys: &[RowKey],
+) -> ApiResult<()> {
+    let Some(first_key) = keys.first() else {
+        return Ok(());
+    };
+    Entity::delete_many()
+        .filter(Expr::col("id").is_in(keys.iter().map(|key| key.id)))
+        .exec(transaction)
+        .await?;
+    // `INTERVAL(n, a, b, ...)` counts the ascending values that do not exceed `n`.
+    let deleted_positions = keys.iter().map(|key| Expr::val(key.position));
+    let gap_count = Func::cust("INTERVAL").args(chain([Expr::col("position")], deleted_positions));
+    Entity::update_many()
+        .col_expr("position", Expr::col("position").sub(gap_count))
+        .filter(Expr::col("event_id").eq(first_key.event_id))
+        .filter(Expr::col("position").gt(first_key.position))
+        .exec(transaction)
+        .await?;
+    Ok(())
 }
 
-fn compare_lists<T: ListItem>(
-    event_id: EventId,
-    before: &[T],
-    after: &[T],
-) -> ApiResult<ListChanges<T::Row>> {
-    let mut stored_items: HashMap<Uuid, (u32, &T)> = iter_with_keys(event_id, before)
-        .map(|(key, item)| (key.id, (key.position, item)))
-        .collect();
-    let mut seen_ids = HashSet::new();
-    let (mut inserted_ids, mut inserted_rows, mut updated_rows) = (vec![], vec![], vec![]);
-    for (key, item) in iter_with_keys(event_id, after) {
-        if !seen_ids.insert(key.id) {
-            return Err(build_duplicate_id_error(key.id));
-        }
-        match stored_items.remove(&key.id) {
-            Some(stored) if stored == (key.position, item) => {}
-            Some(_) => updated_rows.push(item.to_row(key)),
-            None => {
-                inserted_ids.push(key.id);
-                inserted_rows.push(item.to_row(key));
-            }
-        }
-    }
-    Ok(ListChanges {
-        deleted_ids: stored_items.into_keys().collect(),
-        inserted_ids,
-        inserted_rows,
-        updated_rows,
-    })
-}
-
-fn iter_with_keys<T: ListItem>(
-    event_id: EventId,
-    items: &[T],
-) -> impl Iterator<Item = (RowKey, &T)> {
-    let event_id = event_id.0;
-    (0u32..).zip(items).map(move |(position, item)| {
-        let id = item
-            .get_id()
-            .unwrap_or_else(|| Uuid::new_v5(&event_id, &position.to_be_bytes()));
-        let key = RowKey {
-            id,
-            event_id,
-            position,
-        };
-        (key, item)
-    })
-}
-
-fn to_active_rows<T: ListItem>(rows: &[T::Row]) -> Vec<ActiveRow<T>>
+fn to_active_rows<T: ListItem>(items: &[(RowKey, &T)]) -> Vec<ActiveRow<T>>
 where
     T::Row: IntoActiveModel<ActiveRow<T>>,
 {
-    rows.iter()
-        .map(|row| row.clone().into_active_model())
+    items
+        .iter()
+        .map(|(key, item)| item.to_row(*key).into_active_model())
         .collect()
 }
 

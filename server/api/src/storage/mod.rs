@@ -4,6 +4,7 @@ mod connection;
 pub mod event_lists;
 pub mod heads;
 pub mod idempotency;
+mod list_changes;
 mod lists;
 mod locator;
 mod rows;

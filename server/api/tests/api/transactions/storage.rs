@@ -4,6 +4,8 @@ use homestand_api::errors::ApiResult;
 use homestand_domain::brackets;
 use homestand_domain::model::*;
 use jiff::SignedDuration;
+use rand::rngs::StdRng;
+use rand::{RngExt, SeedableRng};
 use uuid::Uuid;
 
 use crate::fixtures::*;
@@ -81,6 +83,12 @@ fn build_complete_sample() -> Tournament {
     tournament
 }
 
+async fn start_with_draft() -> (TestApp, EventId) {
+    let app = TestApp::start().await;
+    let event = app.store_sample_event(EventState::Draft).await;
+    (app, event.tournament.event.id)
+}
+
 /// Returns the tournament as the instance has cached it after the commit.
 async fn commit_change(
     app: &TestApp,
@@ -132,14 +140,38 @@ async fn inserts_deletes_and_reordering_in_one_commit_are_stored_as_cached() {
 }
 
 #[tokio::test]
+async fn a_list_keeps_its_order_through_random_deletes_and_inserts() {
+    let (app, event_id) = start_with_draft().await;
+    let mut random_source = StdRng::seed_from_u64(0);
+
+    for _ in 0..20 {
+        let cached = commit_change(&app, event_id, |tournament| {
+            tournament
+                .games
+                .retain(|_| random_source.random_ratio(3, 4));
+            add_pool_game(tournament, "Hawks", "Owls");
+            let template = tournament.games.pop().unwrap();
+            while tournament.games.len() < 12 {
+                let id = GameId(Uuid::from_u128(random_source.random()));
+                let index = random_source.random_range(0..=tournament.games.len());
+                tournament.games.insert(
+                    index,
+                    Game {
+                        id,
+                        ..template.clone()
+                    },
+                );
+            }
+        })
+        .await;
+
+        assert_eq!(app.load_tournament(event_id).await, cached.unwrap());
+    }
+}
+
+#[tokio::test]
 async fn the_maximum_number_of_games_is_stored_in_one_commit() {
-    let app = TestApp::start().await;
-    let event_id = app
-        .store_sample_event(EventState::Draft)
-        .await
-        .tournament
-        .event
-        .id;
+    let (app, event_id) = start_with_draft().await;
 
     commit_change(&app, event_id, |tournament| {
         add_games_up_to(tournament, 5_000)
@@ -152,13 +184,7 @@ async fn the_maximum_number_of_games_is_stored_in_one_commit() {
 
 #[tokio::test]
 async fn a_commit_past_a_size_limit_is_refused() {
-    let app = TestApp::start().await;
-    let event_id = app
-        .store_sample_event(EventState::Draft)
-        .await
-        .tournament
-        .event
-        .id;
+    let (app, event_id) = start_with_draft().await;
 
     let result = commit_change(&app, event_id, |tournament| {
         add_games_up_to(tournament, 5_001)
