@@ -7,6 +7,7 @@ use homestand_domain::errors::{DomainError, DomainResult, InputError};
 use homestand_domain::events::{AllowedStates, generate_event_code};
 use homestand_domain::model::{EventId, Tournament};
 use sea_orm::IsolationLevel;
+use tokio::task::spawn_blocking;
 use uuid::{Uuid, Version};
 
 use super::EventTransaction;
@@ -76,6 +77,16 @@ impl EventWriter {
         let head = head.ok_or(RequestError::NotFound)?;
         self.authorize(head)?;
         store.get_snapshot(head).await
+    }
+
+    /// Runs `compute` on the latest revision, on a blocking thread so that it delays no read.
+    pub async fn compute_view<View: Send + 'static>(
+        &self,
+        locator: impl EventLocator,
+        compute: impl FnOnce(&Snapshot) -> DomainResult<View> + Send + 'static,
+    ) -> ApiResult<View> {
+        let snapshot = self.read(locator).await?;
+        Ok(spawn_blocking(move || compute(&snapshot)).await??)
     }
 
     /// Applies `change` to an event that is not complete, and returns the new revision. A replay

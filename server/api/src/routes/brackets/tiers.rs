@@ -101,13 +101,15 @@ pub async fn preview_tier(
     Path(division_id): Path<DivisionId>,
     Json(request): Json<CreateTierRequest>,
 ) -> ApiResult<Json<DivisionBracketsView>> {
-    let snapshot = writer.read(division_id).await?;
     let tier_id = request
         .id
         .unwrap_or_else(|| TierId::derive(division_id.0, "preview"));
-    let tier = request.into_tier(&snapshot.tournament, tier_id, division_id);
-    let preview = brackets::preview_tier(&snapshot.tournament, tier)?;
-    Ok(Json(DivisionBracketsView::new(&preview, division_id)))
+    let view = writer.compute_view(division_id, move |snapshot| {
+        let tier = request.into_tier(&snapshot.tournament, tier_id, division_id);
+        let preview = brackets::preview_tier(&snapshot.tournament, tier)?;
+        Ok(DivisionBracketsView::new(&preview, division_id))
+    });
+    Ok(Json(view.await?))
 }
 
 /// Edit or reorder a tier.

@@ -1,4 +1,5 @@
-use homestand_domain::model::{EventId, FieldId, GameId, TeamId, TimeSlot};
+use homestand_domain::errors::DomainResult;
+use homestand_domain::model::{EventId, FieldId, GameId, TeamId, TimeSlot, Tournament};
 use homestand_domain::moves::{self, GameMove, NewGame, StandingsInclusion};
 use jiff::Timestamp;
 
@@ -109,13 +110,7 @@ pub async fn postpone_game(
     Path(id): Path<GameId>,
     Json(request): Json<GameChangeRequest>,
 ) -> ApiResult<Json<GameView>> {
-    let snapshot = writer
-        .write(id, |tournament| {
-            request.previous.check(&build_game_view(tournament, id)?)?;
-            moves::postpone_game(tournament, id)
-        })
-        .await?;
-    Ok(Json(build_game_view(&snapshot.tournament, id)?))
+    change_game(writer, id, request, moves::postpone_game).await
 }
 
 /// Cancel a game. A later move schedules it again.
@@ -129,10 +124,19 @@ pub async fn cancel_game(
     Path(id): Path<GameId>,
     Json(request): Json<GameChangeRequest>,
 ) -> ApiResult<Json<GameView>> {
+    change_game(writer, id, request, moves::cancel_game).await
+}
+
+async fn change_game(
+    writer: EventWriter,
+    id: GameId,
+    request: GameChangeRequest,
+    change: fn(&mut Tournament, GameId) -> DomainResult<()>,
+) -> ApiResult<Json<GameView>> {
     let snapshot = writer
         .write(id, |tournament| {
             request.previous.check(&build_game_view(tournament, id)?)?;
-            moves::cancel_game(tournament, id)
+            change(tournament, id)
         })
         .await?;
     Ok(Json(build_game_view(&snapshot.tournament, id)?))

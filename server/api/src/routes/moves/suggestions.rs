@@ -1,7 +1,6 @@
 use homestand_domain::model::{EventId, GameId, TeamId, TimeSlot};
 use homestand_domain::moves::find_new_game_time_slots;
 use homestand_domain::scheduling::find_free_time_slots;
-use tokio::task::spawn_blocking;
 
 use crate::prelude::*;
 
@@ -29,10 +28,11 @@ pub async fn list_free_time_slots(
     writer: EventWriter,
     Path(id): Path<GameId>,
 ) -> ApiResult<Json<FreeTimeSlotsResponse>> {
-    let snapshot = writer.read(id).await?;
     let now = writer.state.clock.now();
-    let time_slots =
-        spawn_blocking(move || find_free_time_slots(&snapshot.tournament, id, now)).await??;
+    let search = writer.compute_view(id, move |snapshot| {
+        find_free_time_slots(&snapshot.tournament, id, now)
+    });
+    let time_slots = search.await?;
     Ok(Json(FreeTimeSlotsResponse { time_slots }))
 }
 
@@ -47,16 +47,15 @@ pub async fn list_new_game_time_slots(
     Path(event_id): Path<EventId>,
     Query(query): Query<NewGameQuery>,
 ) -> ApiResult<Json<FreeTimeSlotsResponse>> {
-    let snapshot = writer.read(event_id).await?;
     let now = writer.state.clock.now();
-    let time_slots = spawn_blocking(move || {
+    let search = writer.compute_view(event_id, move |snapshot| {
         find_new_game_time_slots(
             &snapshot.tournament,
             query.home_team_id,
             query.away_team_id,
             now,
         )
-    })
-    .await??;
+    });
+    let time_slots = search.await?;
     Ok(Json(FreeTimeSlotsResponse { time_slots }))
 }

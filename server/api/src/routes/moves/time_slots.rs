@@ -45,11 +45,9 @@ pub async fn move_games(
     let mut transaction = writer.begin(event_id, AllowedStates::Open).await?;
     let conflicts = transaction.apply(|tournament| apply_moves(tournament, &request))?;
     let snapshot = transaction.commit().await?;
-    build_response(
-        &snapshot.tournament,
-        &request,
-        conflicts.unwrap_or_default(),
-    )
+    let conflicts = conflicts.unwrap_or_default();
+    let response = build_response(&snapshot.tournament, &request, conflicts)?;
+    Ok(Json(response))
 }
 
 /// Return the refusal or the warnings that the same moves would get, and save nothing.
@@ -63,11 +61,13 @@ pub async fn preview_moves(
     Path(event_id): Path<EventId>,
     Json(request): Json<MoveGamesRequest>,
 ) -> ApiResult<Json<MoveGamesResponse>> {
-    let snapshot = writer.read(event_id).await?;
-    AllowedStates::Open.check(snapshot.head.state)?;
-    let mut tournament = snapshot.tournament.clone();
-    let conflicts = apply_moves(&mut tournament, &request)?;
-    build_response(&tournament, &request, conflicts)
+    let response = writer.compute_view(event_id, move |snapshot| {
+        AllowedStates::Open.check(snapshot.head.state)?;
+        let mut tournament = snapshot.tournament.clone();
+        let conflicts = apply_moves(&mut tournament, &request)?;
+        build_response(&tournament, &request, conflicts)
+    });
+    Ok(Json(response.await?))
 }
 
 fn apply_moves(
@@ -93,11 +93,11 @@ fn build_response(
     tournament: &Tournament,
     request: &MoveGamesRequest,
     conflicts: Vec<Conflict>,
-) -> ApiResult<Json<MoveGamesResponse>> {
+) -> DomainResult<MoveGamesResponse> {
     let games = request
         .moves
         .iter()
         .map(|game_move| build_game_view(tournament, game_move.game_id))
         .collect::<DomainResult<_>>()?;
-    Ok(Json(MoveGamesResponse { games, conflicts }))
+    Ok(MoveGamesResponse { games, conflicts })
 }

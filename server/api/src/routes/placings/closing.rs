@@ -38,14 +38,16 @@ pub async fn get_placing_proposal(
     writer: EventWriter,
     Path(event_id): Path<EventId>,
 ) -> ApiResult<Json<PlacingProposalView>> {
-    let snapshot = writer.read(event_id).await?;
-    let tournament = &snapshot.tournament;
-    Ok(Json(PlacingProposalView {
-        revision: snapshot.head.revision,
-        groups: placings::propose_placings(tournament)?,
-        unconfirmed_game_ids: placings::list_unconfirmed_game_ids(tournament),
-        unfinished_game_ids: placings::list_unfinished_game_ids(tournament),
-    }))
+    let view = writer.compute_view(event_id, |snapshot| {
+        let tournament = &snapshot.tournament;
+        Ok(PlacingProposalView {
+            revision: snapshot.head.revision,
+            groups: placings::propose_placings(tournament)?,
+            unconfirmed_game_ids: placings::list_unconfirmed_game_ids(tournament),
+            unfinished_game_ids: placings::list_unfinished_game_ids(tournament),
+        })
+    });
+    Ok(Json(view.await?))
 }
 
 /// Record the final placings and complete the event.

@@ -120,9 +120,10 @@ pub async fn preview_correction(
     Path(game_id): Path<GameId>,
     Json(change): Json<ResultChange>,
 ) -> ApiResult<Json<CorrectionPreview>> {
-    let snapshot = writer.read(game_id).await?;
-    let preview = results::preview_correction(&snapshot.tournament, game_id, change)?;
-    Ok(Json(preview))
+    let preview = writer.compute_view(game_id, move |snapshot| {
+        results::preview_correction(&snapshot.tournament, game_id, change)
+    });
+    Ok(Json(preview.await?))
 }
 
 async fn change_result(

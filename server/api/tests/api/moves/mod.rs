@@ -91,6 +91,19 @@ async fn move_of_a_game_that_moved_since_is_stale() {
 }
 
 #[tokio::test]
+async fn preview_is_refused_for_a_complete_event() {
+    let app = TestApp::start().await;
+    let event = app.store_sample_event(EventState::Complete).await;
+    let game = &event.tournament.games[0];
+
+    let body = json!({"moves": [build_move(game, game.time_slot)]});
+    let path = format!("{}/move-preview", event.path);
+    let response = event.owner.post(path, body).await;
+
+    response.expect_problem(409, "invalid_event_state");
+}
+
+#[tokio::test]
 async fn preview_warns_without_moving_the_game() {
     let (app, director, tournament) = start_with_two_games().await;
     let game = &tournament.games[0];
