@@ -16,6 +16,7 @@ mod report;
 mod restrictions;
 mod search;
 mod time_format;
+mod time_slots;
 mod validator;
 
 pub use calendar::TURNOVER_MINUTES;
@@ -27,4 +28,4 @@ pub use constraints::{
 pub use plan::{Plan, PlanInput, apply_plan, discard_games};
 pub use remedies::{Remedy, apply_remedy, find_remedies};
 pub use report::{PlanReport, PlanSummary, TeamDay, build_report};
-pub use validator::{find_free_time_slots, validate_games};
+pub use time_slots::{find_free_time_slots, validate_games};

@@ -1,7 +1,9 @@
 //! The dry run and Apply.
 
 use std::collections::HashSet;
+use std::io::BufWriter;
 
+use digest_io::IoWrapper;
 use itertools::Itertools;
 use jiff::Timestamp;
 use sha2::{Digest, Sha256};
@@ -146,7 +148,8 @@ fn compute_hash(tournament: &Tournament, problem: &SchedulingProblem) -> String 
         games,
         problem,
     );
-    let json =
-        serde_json::to_vec(&input).expect("the scheduler input has no map with non-string keys");
-    format!("{:02x}", Sha256::digest(json).iter().format(""))
+    let mut hasher = IoWrapper(Sha256::new());
+    serde_json::to_writer(BufWriter::new(&mut hasher), &input)
+        .expect("the scheduler input has no map with non-string keys");
+    format!("{:02x}", hasher.0.finalize().iter().format(""))
 }

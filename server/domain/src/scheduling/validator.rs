@@ -1,85 +1,16 @@
-//! The one check of time slots, for plans and for moves.
+//! The constraints and preferences on one game or one team's day.
 
-use std::collections::{HashMap, HashSet};
+use std::collections::HashMap;
 
 use itertools::Itertools;
-use jiff::Timestamp;
 
 use super::Conflict;
-use super::calendar::{GameTime, Interval, list_starts};
+use super::calendar::{GameTime, Interval};
 use super::graph::GameGraph;
-use super::itinerary::{DayMetrics, Itinerary, build_itineraries};
+use super::itinerary::{DayMetrics, Itinerary};
 use super::restrictions::{Restrictions, is_field_allowed};
 use crate::errors::{DomainResult, InputError, ResourceKind, SchedulingError};
-use crate::model::{FieldId, GameId, TimeSlot, Tournament};
-
-/// Checks the stored time slots of `game_ids`.
-///
-/// Refuses a field or team overlap with a scheduled or live game, and a game before its source.
-/// Returns every other violated constraint or preference as a warning.
-pub fn validate_games(tournament: &Tournament, game_ids: &[GameId]) -> DomainResult<Vec<Conflict>> {
-    let validator = Validator::new(tournament)?;
-    let games: Vec<usize> = game_ids
-        .iter()
-        .map(|id| validator.get_index(*id))
-        .try_collect()?;
-    let mut conflicts = Vec::new();
-    for &game in &games {
-        if let Some((field_id, time)) = validator.get_assignment(game) {
-            validator.check_overlaps(game, field_id, time)?;
-            validator.check_source_order(game, time)?;
-            conflicts.extend(validator.list_game_conflicts(game, field_id, time)?);
-        } else {
-            conflicts.extend(validator.find_scheduled_dependent(game));
-        }
-    }
-    let games: HashSet<usize> = games.into_iter().collect();
-    for itinerary in build_itineraries(tournament, &validator.graph) {
-        let dates = (itinerary
-            .known_games
-            .iter()
-            .chain(&itinerary.possible_games))
-        .filter(|game| games.contains(game))
-        .filter_map(|&game| Some(validator.times[game]?.date))
-        .collect_vec();
-        for day in validator.list_days(&itinerary) {
-            if dates.contains(&day.date) {
-                conflicts.extend(validator.list_day_conflicts(&itinerary, &day));
-            }
-        }
-    }
-    Ok(conflicts)
-}
-
-/// Returns, by start and then field, the other time slots in which the game violates no constraint.
-pub fn find_free_time_slots(
-    tournament: &Tournament,
-    game_id: GameId,
-    now: Timestamp,
-) -> DomainResult<Vec<TimeSlot>> {
-    let validator = Validator::new(tournament)?;
-    let game = validator.get_index(game_id)?;
-    let game_seconds = validator.graph.nodes[game].game_seconds;
-    let mut time_slots = Vec::new();
-    for start in list_starts(&tournament.event, game_seconds, now)? {
-        let time = GameTime::new(&tournament.event, start, game_seconds);
-        if validator.check_source_order(game, time).is_err() {
-            continue;
-        }
-        for field_id in tournament.event.venue.fields.iter().map(|field| field.id) {
-            let time_slot = TimeSlot { field_id, start };
-            if tournament.games[game].time_slot != Some(time_slot)
-                && validator.check_overlaps(game, field_id, time).is_ok()
-                && validator
-                    .list_constraint_conflicts(game, field_id, time)?
-                    .is_empty()
-            {
-                time_slots.push(time_slot);
-            }
-        }
-    }
-    Ok(time_slots)
-}
+use crate::model::{FieldId, GameId, Tournament};
 
 pub struct Validator<'a> {
     tournament: &'a Tournament,
@@ -174,7 +105,7 @@ impl<'a> Validator<'a> {
         conflicts
     }
 
-    fn check_overlaps(
+    pub fn check_overlaps(
         &self,
         game: usize,
         field_id: FieldId,
@@ -202,7 +133,7 @@ impl<'a> Validator<'a> {
         Ok(())
     }
 
-    fn check_source_order(&self, game: usize, time: GameTime) -> Result<(), SchedulingError> {
+    pub fn check_source_order(&self, game: usize, time: GameTime) -> Result<(), SchedulingError> {
         let game_id = self.get_id(game);
         for &source in &self.graph.nodes[game].sources {
             if self.times[source]
@@ -239,7 +170,7 @@ impl<'a> Validator<'a> {
     }
 
     /// Returns the violated constraints that the planner enforces and a move may override.
-    fn list_constraint_conflicts(
+    pub fn list_constraint_conflicts(
         &self,
         game: usize,
         field_id: FieldId,
@@ -290,7 +221,7 @@ impl<'a> Validator<'a> {
             .map(|other| self.get_id(other))
     }
 
-    fn find_scheduled_dependent(&self, game: usize) -> Option<Conflict> {
+    pub fn find_scheduled_dependent(&self, game: usize) -> Option<Conflict> {
         let node = &self.graph.nodes[game];
         let dependent = node
             .dependents
@@ -314,7 +245,7 @@ impl<'a> Validator<'a> {
         self.tournament.games[game].id
     }
 
-    fn get_index(&self, game_id: GameId) -> Result<usize, InputError> {
+    pub fn get_index(&self, game_id: GameId) -> Result<usize, InputError> {
         let index = self.graph.index_by_id.get(&game_id).copied();
         index.ok_or(InputError::NotFound {
             resource: ResourceKind::Game,
