@@ -25,6 +25,11 @@ pub const SECRET_KEY: &str = "a-test-key-of-at-least-32-characters";
 pub const OWNER_EMAIL: &str = "owner@example.com";
 const START_TIME: &str = "2027-06-01T12:00:00Z";
 
+tokio::task_local! {
+    /// Marks the task that polls revisions. Each request runs on the task of its connection.
+    static SERVER_TASK: ();
+}
+
 pub struct TestApp {
     pub state: AppState,
     pub clock: Arc<TestClock>,
@@ -34,7 +39,7 @@ pub struct TestApp {
     /// A client of the routes under `/api/v1`, without a session.
     pub anonymous: ApiClient,
     pub database: Arc<TestDatabase>,
-    /// The number of SQL statements that the instance has run.
+    /// The number of SQL statements that the instance has run, apart from its revision poll.
     pub query_count: Arc<AtomicUsize>,
 }
 
@@ -79,13 +84,16 @@ impl TestApp {
         let query_count = Arc::new(AtomicUsize::new(0));
         let counter = query_count.clone();
         connection.set_metric_callback(move |_| {
-            counter.fetch_add(1, Ordering::Relaxed);
+            if SERVER_TASK.try_get().is_err() {
+                counter.fetch_add(1, Ordering::Relaxed);
+            }
         });
         let state = AppState::new(connection, options.mailer, clock.clone(), options.settings);
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let origin = format!("http://{}", listener.local_addr().unwrap());
         let router = server::build_router(&state).unwrap();
-        tokio::spawn(server::serve_requests(listener, router, state.clone()));
+        let server = server::serve_requests(listener, router, state.clone());
+        tokio::spawn(SERVER_TASK.scope((), server));
         let anonymous = ApiClient::new(format!("{origin}{API_PREFIX}"));
         Self {
             state,

@@ -1,2 +1,3 @@
 mod idempotency;
+mod query_counts;
 mod storage;
