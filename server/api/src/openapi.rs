@@ -47,6 +47,7 @@ pub fn build_document() -> utoipa::openapi::OpenApi {
             add_problem_response(operation);
             if operation.security.is_some() {
                 add_idempotency_key(operation);
+                add_replay_response(operation);
             }
         }
     }
@@ -88,4 +89,11 @@ fn add_idempotency_key(operation: &mut Operation) {
         .parameters
         .get_or_insert_default()
         .push(parameter.build().into());
+}
+
+fn add_replay_response(operation: &mut Operation) {
+    let response = ResponseBuilder::new()
+        .description("A replay of a committed request whose result no longer exists");
+    let responses = &mut operation.responses.responses;
+    responses.entry("204".to_owned()).or_insert(response.into());
 }

@@ -128,3 +128,12 @@ async fn a_key_is_scoped_to_its_director() {
         .await
         .expect_problem(404, "not_found");
 }
+
+#[test]
+fn the_document_declares_the_empty_response_of_a_replay() {
+    let document = json!(homestand_api::openapi::build_document());
+
+    let responses = &document["paths"]["/divisions/{id}/pools"]["post"]["responses"];
+
+    assert!(responses.get("204").is_some(), "{responses}");
+}
