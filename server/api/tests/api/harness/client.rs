@@ -1,5 +1,5 @@
 use reqwest::header::{CONTENT_TYPE, HeaderMap, HeaderName};
-use reqwest::{Method, StatusCode};
+use reqwest::{Method, RequestBuilder, StatusCode};
 use serde_json::Value;
 
 #[derive(Clone)]
@@ -82,16 +82,30 @@ impl ApiClient {
         path: &str,
         body: Option<String>,
     ) -> reqwest::Result<TestResponse> {
+        TestResponse::read(self.build_request(method, path, body).send().await?).await
+    }
+
+    pub fn build_request(
+        &self,
+        method: Method,
+        path: &str,
+        body: Option<String>,
+    ) -> RequestBuilder {
         let mut request = self
             .http
             .request(method, format!("{}{path}", self.base_url));
         if let Some(body) = body {
             request = request.header(CONTENT_TYPE, "application/json").body(body);
         }
-        let response = request.headers(self.headers.clone()).send().await?;
+        request.headers(self.headers.clone())
+    }
+}
+
+impl TestResponse {
+    pub async fn read(response: reqwest::Response) -> reqwest::Result<Self> {
         let (status, headers) = (response.status(), response.headers().clone());
         let bytes = response.bytes().await?.to_vec();
-        Ok(TestResponse {
+        Ok(Self {
             status,
             headers,
             body: serde_json::from_slice(&bytes).unwrap_or_default(),
@@ -99,9 +113,7 @@ impl ApiClient {
             bytes,
         })
     }
-}
 
-impl TestResponse {
     #[track_caller]
     pub fn expect_success(self) -> Value {
         assert!(self.status.is_success(), "{}: {}", self.status, self.text);

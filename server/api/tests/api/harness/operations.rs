@@ -2,7 +2,7 @@
 
 use homestand_api::storage::tournaments;
 use itertools::Itertools;
-use reqwest::{Method, StatusCode};
+use reqwest::{Method, RequestBuilder, StatusCode};
 use sea_orm::TransactionTrait;
 use serde_json::{Value, json};
 use uuid::Uuid;
@@ -28,7 +28,7 @@ pub struct Operation {
     method: Method,
     /// Has every parameter but the slip token filled in.
     path: String,
-    body: Option<Value>,
+    pub body: Option<Value>,
 }
 
 pub fn list_operations(scenario: &Scenario) -> Vec<Operation> {
@@ -75,6 +75,11 @@ impl Operation {
     }
 
     pub async fn send_request(&self, client: &ApiClient, slip_token: &str) -> TestResponse {
+        let response = self.build_request(client, slip_token).send().await;
+        TestResponse::read(response.unwrap()).await.unwrap()
+    }
+
+    pub fn build_request(&self, client: &ApiClient, slip_token: &str) -> RequestBuilder {
         let path = self.path.replace(SLIP_TOKEN_PARAMETER, slip_token);
         let body = self.body.as_ref().map(Value::to_string);
         let mut client = client.clone();
@@ -83,7 +88,7 @@ impl Operation {
                 client = client.with_header(name, value);
             }
         }
-        client.send(self.method.clone(), path, body).await
+        client.build_request(self.method.clone(), &path, body)
     }
 }
 

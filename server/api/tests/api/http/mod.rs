@@ -1,3 +1,4 @@
+mod boundary_values;
 mod headers;
 mod problems;
 mod rate_limits;
