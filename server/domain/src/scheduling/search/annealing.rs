@@ -87,6 +87,7 @@ impl<'a> Annealer<'a> {
     /// Makes moves at one temperature. Returns true if a valid schedule had the best cost.
     fn run_level(&mut self, goal: Goal, progress: f64, step_count: usize) -> bool {
         let level = Level::new(goal, progress);
+        self.moves.update_costly_games(&self.schedule);
         let final_step_count = self.schedule.step_count + step_count;
         let mut has_visited_best_cost = false;
         while self.schedule.step_count < final_step_count {

@@ -42,6 +42,10 @@ impl FieldUsage {
         self.free_field_counts[cells].iter().all(|&count| count > 0)
     }
 
+    pub fn is_overloaded(&self, cells: Range<usize>) -> bool {
+        self.free_field_counts[cells].iter().any(|&count| count < 0)
+    }
+
     pub fn reserve(&mut self, cells: Range<usize>) {
         for cell in cells {
             self.free_field_counts[cell] -= 1;

@@ -3,6 +3,7 @@
 use itertools::Itertools;
 
 use super::cost::Cost;
+use crate::scheduling::itinerary::Itinerary;
 use crate::scheduling::problem::{SchedulingProblem, StartRule};
 
 /// Returns by how many the pending games exceed the most that the fields can hold.
@@ -42,21 +43,36 @@ fn count_forced_idle_slots(problem: &SchedulingProblem) -> i32 {
     let mut triangle_team_count = 0;
     for itinerary in &problem.itineraries {
         let games = &itinerary.known_games;
-        let is_pending_pool_game =
-            |&game: &usize| problem.nodes[game].is_pending && problem.nodes[game].is_pool_game;
-        if !games.iter().all(is_pending_pool_game) {
-            continue;
-        }
-        let date_count = count_preferred_dates(problem, games);
-        let run_count = games.len().div_ceil(problem.max_consecutive_games as usize);
-        if run_count > date_count {
-            rest_count += run_count - date_count;
-        } else if date_count == 1 && is_in_triangle(problem, games) {
+        let team_rest_count = compute_itinerary_lower_bound(problem, itinerary).idle_slot_count;
+        rest_count += team_rest_count;
+        if team_rest_count == 0
+            && are_pending_pool_games(problem, games)
+            && is_in_triangle(problem, games)
+            && count_preferred_dates(problem, games) == 1
+        {
             triangle_team_count += 1;
         }
     }
     // The games of a triangle need three time slots, so one of its teams is idle for one.
-    (rest_count + triangle_team_count / 3) as i32
+    rest_count + triangle_team_count / 3
+}
+
+/// Returns the idle time slots that the limit on consecutive pool games forces on one team.
+pub fn compute_itinerary_lower_bound(problem: &SchedulingProblem, itinerary: &Itinerary) -> Cost {
+    let games = &itinerary.known_games;
+    if !are_pending_pool_games(problem, games) {
+        return Cost::default();
+    }
+    let run_count = games.len().div_ceil(problem.max_consecutive_games as usize);
+    Cost {
+        idle_slot_count: run_count.saturating_sub(count_preferred_dates(problem, games)) as i32,
+        ..Cost::default()
+    }
+}
+
+fn are_pending_pool_games(problem: &SchedulingProblem, games: &[usize]) -> bool {
+    let mut nodes = games.iter().map(|&game| &problem.nodes[game]);
+    nodes.all(|node| node.is_pending && node.is_pool_game)
 }
 
 fn count_preferred_dates(problem: &SchedulingProblem, games: &[usize]) -> usize {
@@ -70,6 +86,7 @@ fn count_preferred_dates(problem: &SchedulingProblem, games: &[usize]) -> usize 
         })
         .filter(|(_, rule)| **rule == StartRule::Preferred)
         .map(|(start, _)| start.time.date)
+        .dedup()
         .unique()
         .count()
 }

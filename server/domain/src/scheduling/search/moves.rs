@@ -15,6 +15,9 @@ pub struct MoveGenerator<'a> {
     random_source: Pcg64Mcg,
     /// The games of the current move, each with its new start.
     targets: Vec<(usize, usize)>,
+    /// Half of the moves start from these games. With uniform choices alone, the last costs of a
+    /// large event would take most of the search to remove.
+    costly_games: Vec<usize>,
 }
 
 impl<'a> MoveGenerator<'a> {
@@ -23,7 +26,13 @@ impl<'a> MoveGenerator<'a> {
             problem,
             random_source,
             targets: Vec::new(),
+            costly_games: Vec::new(),
         }
+    }
+
+    pub fn update_costly_games(&mut self, schedule: &Schedule) {
+        self.costly_games.clone_from(&self.problem.pending_games);
+        self.costly_games.retain(|&game| schedule.is_costly(game));
     }
 
     /// Changes `schedule` at random. Returns `None` if the chosen move is impossible.
@@ -33,7 +42,7 @@ impl<'a> MoveGenerator<'a> {
         may_change_game_count: bool,
     ) -> Option<()> {
         self.targets.clear();
-        let game = self.pick_game();
+        let game = self.pick_first_game();
         let Some(start) = schedule.get_start(game) else {
             if may_change_game_count && self.random_source.random() {
                 return self.insert_game(schedule, game);
@@ -244,6 +253,13 @@ impl<'a> MoveGenerator<'a> {
         };
         schedule.assign(game, Some(Assignment { start, field_group }));
         Some(())
+    }
+
+    fn pick_first_game(&mut self) -> usize {
+        if self.costly_games.is_empty() || self.random_source.random() {
+            return self.pick_game();
+        }
+        self.costly_games[self.random_source.random_range(0..self.costly_games.len())]
     }
 
     fn pick_game(&mut self) -> usize {

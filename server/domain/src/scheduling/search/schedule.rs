@@ -5,6 +5,7 @@ use std::ops::Range;
 
 use super::cost::Cost;
 use super::field_usage::FieldUsage;
+use super::lower_bound::compute_itinerary_lower_bound;
 use crate::scheduling::calendar::GameTime;
 use crate::scheduling::itinerary::TimedGame;
 use crate::scheduling::problem::{Assignment, SchedulingProblem, StartRule};
@@ -29,6 +30,7 @@ pub struct Schedule<'a> {
     pub step_count: usize,
     itineraries_by_game: Vec<Vec<usize>>,
     itinerary_costs: Vec<Cost>,
+    minimum_itinerary_costs: Vec<Cost>,
     /// The `change_number` at which each itinerary's cost was last computed.
     itinerary_change_numbers: Vec<usize>,
     change_number: usize,
@@ -63,6 +65,9 @@ impl<'a> Schedule<'a> {
             step_count: 0,
             itineraries_by_game,
             itinerary_costs: Vec::new(),
+            minimum_itinerary_costs: (problem.itineraries.iter())
+                .map(|itinerary| compute_itinerary_lower_bound(problem, itinerary))
+                .collect(),
             itinerary_change_numbers: vec![0; problem.itineraries.len()],
             change_number: 0,
             committed_cost: Cost::default(),
@@ -133,6 +138,21 @@ impl<'a> Schedule<'a> {
 
     pub fn has_free_field(&self, game: usize, assignment: Assignment) -> bool {
         self.field_usage.is_free(self.get_cells(game, assignment))
+    }
+
+    /// True if the game is assigned and has a part in a penalty or in an avoidable cost.
+    pub fn is_costly(&self, game: usize) -> bool {
+        let (Some(assignment), Some(time)) = (self.assignments[game], self.times[game]) else {
+            return false;
+        };
+        let exceeds_minimum =
+            |&index: &usize| self.itinerary_costs[index] > self.minimum_itinerary_costs[index];
+        Cost::for_game(self.problem, game, Some(assignment)) > Cost::default()
+            || time.interval.end >= self.deadline
+            || self
+                .field_usage
+                .is_overloaded(self.get_cells(game, assignment))
+            || self.itineraries_by_game[game].iter().any(exceeds_minimum)
     }
 
     /// Recomputes the cost of the itineraries that contain a changed game.
