@@ -83,7 +83,7 @@ test('a director runs pool play through the screens, and a parent sees the publi
       'Team list': ['Team\tDivision', ...rows].join('\n'),
     });
     await pressButton(page, 'Preview');
-    await page.getByRole('radio', {name: 'New baseball: 12U'}).click();
+    await page.getByRole('radio', {name: 'Baseball: 12U'}).click();
     await expect(page.getByRole('switch', {name: 'Make 1 pool'})).toBeChecked();
     await pressButton(page, 'Import 4 teams');
     await expect(page.getByRole('group', {name: /^Pool A/})).toContainText(
