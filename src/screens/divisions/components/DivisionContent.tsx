@@ -1,9 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import Add from 'iconsax-react-native/dist/esm/Add';
-import Magicpen from 'iconsax-react-native/dist/esm/Magicpen';
 import {useCallback, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import ActionBar from '../../../components/layout/ActionBar';
 import EmptyState from '../../../components/states/EmptyState';
 import Button from '../../../components/ui/Button';
@@ -18,6 +15,7 @@ import type {SheetState} from '../sheets/SetupSheet';
 import DivisionNotice from './DivisionNotice';
 import DivisionSummary from './DivisionSummary';
 import PoolBoard from './PoolBoard';
+import PoolButtons from './PoolButtons';
 
 interface Props {
   event: EventView;
@@ -100,26 +98,12 @@ export default function DivisionContent({
               }}
             />
           ) : (
-            <View className="flex-row flex-wrap gap-2">
-              <Button
-                label={t('add.pool')}
-                icon={Add}
-                variant="surface"
-                size="small"
-                className="grow"
-                onPress={openPoolForm}
-              />
-              {canBalance && !needsPools && (
-                <Button
-                  label={t('automaticPools.rebalance')}
-                  icon={Magicpen}
-                  variant="surface"
-                  size="small"
-                  className="grow"
-                  onPress={openAutomaticPools}
-                />
-              )}
-            </View>
+            <PoolButtons
+              onAddPool={openPoolForm}
+              onRebalance={
+                canBalance && !needsPools ? openAutomaticPools : undefined
+              }
+            />
           ))
         }
       />

@@ -5,6 +5,7 @@ import type {GameView, Team} from '../../../services/generated/api';
 import {hasStarted} from '../../../utils/gameSelectors';
 
 export interface DivisionGames {
+  /** Includes cancelled games. */
   allGames: GameView[];
   /** True if the division has a game that is not cancelled. */
   hasActiveGames: boolean;
