@@ -4,6 +4,7 @@ import {useFollowedTeamIds} from '../../hooks/follows/useFollowedTeamIds';
 import {useContentPadding} from '../../hooks/ui/useContentPadding';
 import type {EventView} from '../../services/generated/api';
 import {EMPTY_FILTERS, useFilterStore} from '../../store/filterStore';
+import {sortUnscheduledGames} from '../../utils/sortUnscheduledGames';
 import ScreenScrollView from '../layout/ScreenScrollView';
 import GameDayList, {type GameDayListProps} from './GameDayList';
 import NoMatchingGames from './NoMatchingGames';
@@ -39,7 +40,7 @@ export default function ScheduleList({
     [storedFilters, hasFollowFilter],
   );
   const matchingGames = useMemo(
-    () => filterGames(games, filters, followedTeamIds),
+    () => filterGames(sortUnscheduledGames(games), filters, followedTeamIds),
     [games, filters, followedTeamIds],
   );
 

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useCallback, useMemo} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
@@ -9,7 +9,6 @@ import Banner from '../../../components/ui/Banner';
 import {useEventNames} from '../../../hooks/events/useEventNames';
 import {useUnsentGameIds} from '../../../hooks/results/useUnsentGameIds';
 import type {EventView, GameView} from '../../../services/generated/api';
-import {sortUnscheduledGames} from '../../../utils/sortUnscheduledGames';
 import DirectorGameCard from './DirectorGameCard';
 
 interface Props {
@@ -32,7 +31,6 @@ export default function DirectorGameList({
   const navigation = useNavigation();
   const names = useEventNames(event.id);
   const unsentGameIds = useUnsentGameIds(event.id);
-  const sortedGames = useMemo(() => sortUnscheduledGames(games), [games]);
   const {state} = event;
   const {timeZone} = event.venue;
 
@@ -69,7 +67,7 @@ export default function DirectorGameList({
   return (
     <ScheduleList
       event={event}
-      games={sortedGames}
+      games={games}
       renderGame={renderGame}
       onRefresh={onRefresh}
       header={
