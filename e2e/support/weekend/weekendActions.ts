@@ -3,7 +3,7 @@ import {expect, type Page} from '@playwright/test';
 import type {DirectorClient} from '../../../dev/demo/DirectorClient';
 import {fetchGames, isPlayable} from '../../../dev/demo/playGames';
 import type {EventView, GameView} from '../../../src/services/generated/api';
-import {captureScreen} from '../captureScreen';
+import {captureWithText} from '../captureScene';
 import {pressBack} from '../directorActions';
 import {pressButton} from '../pressButton';
 import {fillRuns} from '../slips';
@@ -40,8 +40,7 @@ export async function captureStep(
   name: string,
   expectedText: string | RegExp,
 ) {
-  await expectText(page, expectedText);
-  await captureScreen(page, `whole-weekend/${name}`);
+  await captureWithText(page, expectedText, `whole-weekend/${name}`);
 }
 
 export async function selectDivision(page: Page, name: string) {

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {BracketGameView, Side} from '../../services/generated/api';
 import {useIsLargeText} from '../../theme/useIsLargeText';
@@ -72,14 +72,13 @@ export default function BracketSideRow({
           {name}
         </Text>
         {followedTeamIds && teamId !== null && (
-          // Stops a press inside the button's sheet from bubbling to the game card.
-          <Pressable accessible={false} tabIndex={-1} className="-mx-1.5">
+          <View className="-mx-1.5">
             <FollowButton
               eventId={game.eventId}
               teamId={teamId}
               teamName={name}
             />
-          </Pressable>
+          </View>
         )}
       </View>
       <Text variant="headline" color={color}>

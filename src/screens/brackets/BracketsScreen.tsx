@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import DivisionChips from '../../components/divisions/DivisionChips';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import EmptyState from '../../components/states/EmptyState';
@@ -8,14 +8,15 @@ import QueryState from '../../components/states/QueryState';
 import {useGetBrackets} from '../../hooks/brackets/useGetBrackets';
 import {useCurrentEvent} from '../../hooks/events/useCurrentEvent';
 import {useSelectedDivision} from '../../hooks/events/useSelectedDivision';
+import {useOpenEventTab} from '../../navigation/useOpenEventTab';
 import {findTierBracket} from '../../utils/brackets/bracketSelectors';
 import BracketSkeleton from './components/BracketSkeleton';
 import PublicTierSection from './components/PublicTierSection';
 
 export default function BracketsScreen(): ReactElement {
   const {t} = useTranslation('brackets');
-  const navigation = useNavigation();
   const event = useCurrentEvent();
+  const openEventTab = useOpenEventTab(event.code);
   const {division, selectDivision} = useSelectedDivision(event);
   const bracketsQuery = useGetBrackets(event.id);
   const tiers = event.tiers.filter(tier => tier.divisionId === division?.id);
@@ -47,11 +48,7 @@ export default function BracketsScreen(): ReactElement {
                 message={t('empty.message')}
                 action={{
                   label: t('empty.action'),
-                  onPress: () =>
-                    navigation.navigate('EventHome', {
-                      code: event.code,
-                      screen: 'Standings',
-                    }),
+                  onPress: () => openEventTab('Standings'),
                 }}
               />
             )}

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import EmptyState from '../../components/states/EmptyState';
@@ -7,6 +8,7 @@ import HeroSkeleton from '../../components/states/HeroSkeleton';
 import QueryState from '../../components/states/QueryState';
 import {useGetEventByCode} from '../../hooks/events/useGetEventByCode';
 import type {ScreenProps} from '../../navigation/types';
+import {useOpenEventTab} from '../../navigation/useOpenEventTab';
 import DivisionPlacings from './components/DivisionPlacings';
 
 export default function FinalPlacingsScreen({
@@ -15,6 +17,7 @@ export default function FinalPlacingsScreen({
 }: ScreenProps<'FinalPlacings'>): ReactElement {
   const {t} = useTranslation('placings', {keyPrefix: 'final'});
   const {code, divisionId} = route.params;
+  const openEventTab = useOpenEventTab(code);
   const eventQuery = useGetEventByCode(code);
 
   return (
@@ -35,8 +38,7 @@ export default function FinalPlacingsScreen({
                 message={t('openMessage')}
                 action={{
                   label: t('openAction'),
-                  onPress: () =>
-                    navigation.popTo('EventHome', {code, screen: 'Brackets'}),
+                  onPress: () => openEventTab('Brackets'),
                 }}
               />
             </ScreenScrollView>

@@ -6,21 +6,22 @@ import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import EmptyState from '../../components/states/EmptyState';
 import QueryState from '../../components/states/QueryState';
 import {
-  useEventWithGames,
   type EventWithGames,
+  useEventWithGames,
 } from '../../hooks/events/useEventWithGames';
 import {useGetEventByCode} from '../../hooks/events/useGetEventByCode';
 import type {ScreenProps} from '../../navigation/types';
+import {useOpenEventTab} from '../../navigation/useOpenEventTab';
 import type {GameView} from '../../services/generated/api';
 import {joinDetails} from '../../utils/joinDetails';
 import WhatIfScenario from './components/WhatIfScenario';
 
 export default function WhatIfScreen({
   route,
-  navigation,
 }: ScreenProps<'WhatIf'>): ReactElement {
   const {t} = useTranslation('standings');
   const {code, poolId} = route.params;
+  const openEventTab = useOpenEventTab(code);
   const query = useEventWithGames(useGetEventByCode(code));
   const pool = query.data?.event.pools.find(({id}) => id === poolId);
   const division = query.data?.event.divisions.find(
@@ -44,8 +45,7 @@ export default function WhatIfScreen({
                 message={t('whatIf.emptyMessage')}
                 action={{
                   label: t('whatIf.viewStandings'),
-                  onPress: () =>
-                    navigation.popTo('EventHome', {code, screen: 'Standings'}),
+                  onPress: () => openEventTab('Standings'),
                 }}
               />
             </ScreenScrollView>

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -12,7 +11,8 @@ import ListCard from '../../../components/ui/ListCard';
 import {useEventNames} from '../../../hooks/events/useEventNames';
 import {useSelectedDivision} from '../../../hooks/events/useSelectedDivision';
 import {useGetPlacings} from '../../../hooks/placings/useGetPlacings';
-import type {RootNavigation} from '../../../navigation/types';
+import {useOpenEventTab} from '../../../navigation/useOpenEventTab';
+import {useOpenTeam} from '../../../navigation/useOpenTeam';
 import type {EventView} from '../../../services/generated/api';
 import {formatGroupName} from '../../../utils/brackets/formatTier';
 import {groupBy} from '../../../utils/groupBy';
@@ -31,7 +31,8 @@ export default function DivisionPlacings({
   onDivisionChange,
 }: Props): ReactElement {
   const {t} = useTranslation('placings');
-  const navigation = useNavigation<RootNavigation>();
+  const openEventTab = useOpenEventTab(event.code);
+  const openTeam = useOpenTeam(event.code);
   const names = useEventNames(event.id);
   const placingsQuery = useGetPlacings(event.id);
   const {division: tabDivision} = useSelectedDivision(event);
@@ -71,9 +72,7 @@ export default function DivisionPlacings({
                       key={teamId}
                       rank={place}
                       teamName={names.getTeamName(teamId)}
-                      onPress={() =>
-                        navigation.navigate('Team', {code: event.code, teamId})
-                      }
+                      onPress={() => openTeam(teamId)}
                     />
                   ))}
                 </ListCard>
@@ -86,11 +85,7 @@ export default function DivisionPlacings({
                 message={t('final.emptyDivisionMessage')}
                 action={{
                   label: t('final.emptyDivisionAction'),
-                  onPress: () =>
-                    navigation.popTo('EventHome', {
-                      code: event.code,
-                      screen: 'Schedule',
-                    }),
+                  onPress: () => openEventTab('Schedule'),
                 }}
               />
             )}

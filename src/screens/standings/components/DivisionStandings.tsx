@@ -10,6 +10,8 @@ import ListCard from '../../../components/ui/ListCard';
 import ListRow from '../../../components/ui/ListRow';
 import Text from '../../../components/ui/Text';
 import {useEventNames} from '../../../hooks/events/useEventNames';
+import {useOpenEventTab} from '../../../navigation/useOpenEventTab';
+import {useOpenTeam} from '../../../navigation/useOpenTeam';
 import type {EventView, StandingsView} from '../../../services/generated/api';
 import {findTiebreakerRules} from '../../../utils/standings/findTiebreakerRules';
 import {formatCrossPoolTitle} from '../../../utils/standings/formatStandings';
@@ -29,6 +31,8 @@ export default function DivisionStandings({
   const navigation = useNavigation();
   const names = useEventNames(event.id);
   const {code} = event;
+  const openEventTab = useOpenEventTab(code);
+  const openTeam = useOpenTeam(code);
   const rules = findTiebreakerRules(standings, divisionId);
   const pools = standings.pools.filter(pool => pool.divisionId === divisionId);
   const crossPoolRankings = standings.crossPoolRankings.filter(
@@ -56,9 +60,7 @@ export default function DivisionStandings({
               ranking={ranking}
               rules={rules}
               names={names}
-              onTeamPress={teamId =>
-                navigation.navigate('Team', {code, teamId})
-              }
+              onTeamPress={openTeam}
             />
           ))}
           <Text variant="caption" color="foreground-subtle" className="px-2">
@@ -72,8 +74,7 @@ export default function DivisionStandings({
           message={t('emptyMessage')}
           action={{
             label: t('viewBrackets'),
-            onPress: () =>
-              navigation.navigate('EventHome', {code, screen: 'Brackets'}),
+            onPress: () => openEventTab('Brackets'),
           }}
         />
       )}
