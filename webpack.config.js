@@ -180,6 +180,8 @@ module.exports = (_env, {mode = 'production'}) => {
       host: process.env.WEB_HOST ?? '127.0.0.1',
       port: 8080,
       static: false,
+      // Live reload connects to the page's own host. The server rejects any other as cross-origin.
+      client: {webSocketURL: 'auto://0.0.0.0:0/ws'},
       historyApiFallback: {rewrites: [{from: /^\/s\//, to: '/slip.html'}]},
       proxy: [
         {

@@ -40,7 +40,7 @@ export default function FinalScoreDialog({
       onClose={onClose}
       className="mx-auto mb-0 mt-auto w-full max-w-[600px] rounded-t-sheet bg-surface text-foreground backdrop:bg-scrim/60">
       <div className="flex flex-col gap-3 px-5 pb-[calc(20px+env(safe-area-inset-bottom))] pt-7">
-        <h2 tabIndex={-1} className="font-bold text-title">
+        <h2 tabIndex={-1} className="text-balance font-bold text-title">
           {outcome}
         </h2>
         <div className="rounded-field bg-background p-4">
