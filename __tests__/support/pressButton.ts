@@ -1,7 +1,9 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+
+import {pressElement} from './pressElement';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   await screen.findByRole('button', {name});
   // A lazy screen can replace its fallback, and the found button, before `findByRole` resolves.
-  await fireEventAsync.press(screen.getByRole('button', {name}));
+  await pressElement(screen.getByRole('button', {name}));
 }

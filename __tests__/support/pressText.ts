@@ -1,5 +1,7 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+
+import {pressElement} from './pressElement';
 
 export async function pressText(text: string): Promise<void> {
-  await fireEventAsync.press(await screen.findByText(text));
+  await pressElement(await screen.findByText(text));
 }
