@@ -3,7 +3,7 @@ import {t} from 'i18next';
 import type {Conflict} from '../services/generated/api';
 import {formatDate} from './dateFormat';
 import type {EventLookup} from './eventLookup';
-import {formatStage, formatTimeSlot} from './gameFormat';
+import {formatStage, formatTimeAndField} from './gameFormat';
 import {joinDetails} from './joinDetails';
 
 export interface ConflictText {
@@ -69,7 +69,7 @@ export function describeConflict(
           stage,
           game?.start &&
             lookup.event &&
-            formatTimeSlot(game, lookup, lookup.event.venue.timeZone),
+            formatTimeAndField(game, lookup, lookup.event.venue.timeZone),
         ),
       };
   }

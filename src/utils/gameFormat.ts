@@ -44,7 +44,7 @@ export function formatStage(game: GameView, names: EventNames): string {
 }
 
 /** Returns "Sat 2:00 PM · Field 5", without the day if `showsDay` is false. */
-export function formatTimeSlot(
+export function formatTimeAndField(
   {start, fieldId}: Pick<GameView, 'start' | 'fieldId'>,
   names: EventNames,
   timeZone: string,
@@ -112,7 +112,7 @@ export function describeGame(
       ? t('game.spokenMatchup', teams)
       : t('game.score', {...teams, awayRuns, homeRuns}),
     status && t(`game.statuses.${status}`),
-    formatTimeSlot(game, names, timeZone),
+    formatTimeAndField(game, names, timeZone),
     formatPreviousTimeSlot(game, names, timeZone),
     formatStage(game, names),
   );

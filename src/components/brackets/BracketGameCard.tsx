@@ -9,7 +9,7 @@ import type {EventNames} from '../../utils/eventLookup';
 import {
   describeGame,
   formatMatchup,
-  formatTimeSlot,
+  formatTimeAndField,
 } from '../../utils/gameFormat';
 import {
   type DisplayStatus,
@@ -66,7 +66,7 @@ function BracketGameCard({
         <Text
           variant="bodyStrong"
           color={isUnfinished(game) ? 'foreground' : 'foreground-subtle'}>
-          {formatTimeSlot(game, names, timeZone)}
+          {formatTimeAndField(game, names, timeZone)}
         </Text>
       )}
       <Text variant="caption" color="foreground-subtle">

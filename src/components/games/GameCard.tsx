@@ -6,7 +6,7 @@ import {
   describeGame,
   formatPreviousTimeSlot,
   formatStage,
-  formatTimeSlot,
+  formatTimeAndField,
 } from '../../utils/gameFormat';
 import {joinDetails} from '../../utils/joinDetails';
 import Card from '../ui/Card';
@@ -57,7 +57,7 @@ function GameCard({
     <>
       <View className="min-w-[8rem] flex-1">
         <Text variant="headline">
-          {formatTimeSlot(game, names, timeZone, showsDay)}
+          {formatTimeAndField(game, names, timeZone, showsDay)}
         </Text>
         <Text variant="caption" color="foreground-subtle">
           {joinDetails(formatStage(game, names), previousTimeSlot)}

@@ -7,7 +7,7 @@ import {useEventWithGames} from '../../hooks/events/useEventWithGames';
 import {useGetEvent} from '../../hooks/events/useGetEvent';
 import type {ScreenProps} from '../../navigation/types';
 import type {EventView} from '../../services/generated/api';
-import {formatTimeSlot} from '../../utils/gameFormat';
+import {formatTimeAndField} from '../../utils/gameFormat';
 import ScoreEntryForm from './components/ScoreEntryForm';
 import ScoreUnavailableState, {
   findUnavailableReason,
@@ -49,7 +49,7 @@ export default function ScoreEntryScreen({
   return (
     <Screen
       title={t('scoreEntry.title')}
-      subtitle={game && timeZone && formatTimeSlot(game, names, timeZone)}>
+      subtitle={game && timeZone && formatTimeAndField(game, names, timeZone)}>
       <QueryState query={query}>{({event}) => renderContent(event)}</QueryState>
     </Screen>
   );

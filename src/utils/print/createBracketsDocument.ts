@@ -15,7 +15,7 @@ import {
 } from '../brackets/bracketTree';
 import {formatGroupName} from '../brackets/formatTier';
 import {createEventNames, type EventNames} from '../eventLookup';
-import {formatTimeSlot, getSideName} from '../gameFormat';
+import {formatTimeAndField, getSideName} from '../gameFormat';
 import {getDisplayStatus} from '../gameSelectors';
 import {joinDetails} from '../joinDetails';
 import {html, type Html} from './html';
@@ -81,7 +81,7 @@ function renderBranch(
             >${joinDetails(game.label, status && t(`game.statuses.${status}`))}</b
           >
         </div>
-        <div>${formatTimeSlot(game, names, timeZone)}</div>
+        <div>${formatTimeAndField(game, names, timeZone)}</div>
       </div>
       ${listDrawnSides(game).map(side => renderSide(game, side, names))}
     </div>

@@ -6,7 +6,7 @@ import type {EventNames} from '../../../utils/eventLookup';
 import {
   formatMatchup,
   formatStage,
-  formatTimeSlot,
+  formatTimeAndField,
 } from '../../../utils/gameFormat';
 import {joinDetails} from '../../../utils/joinDetails';
 import PagedListCard from './PagedListCard';
@@ -28,7 +28,7 @@ export default function PlannedGameList({
       renderRow={game => (
         <ListRow
           key={game.id}
-          title={formatTimeSlot(game, names, timeZone)}
+          title={formatTimeAndField(game, names, timeZone)}
           subtitle={joinDetails(
             formatMatchup(game, names),
             formatStage(game, names),

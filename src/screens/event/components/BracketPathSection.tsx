@@ -10,7 +10,7 @@ import {useOpenDivisionTab} from '../../../hooks/events/useOpenDivisionTab';
 import type {EventView, Team} from '../../../services/generated/api';
 import type {EventNames} from '../../../utils/eventLookup';
 import {formatOrdinal} from '../../../utils/formatOrdinal';
-import {formatTimeSlot} from '../../../utils/gameFormat';
+import {formatTimeAndField} from '../../../utils/gameFormat';
 import {listBracketPath} from '../bracketPath';
 
 interface Props {
@@ -48,7 +48,11 @@ export default function BracketPathSection({
                 : t(step.condition)
             }
             value={`${names.getTierName(step.game.tierId)} ${step.game.label}`}
-            subtitle={formatTimeSlot(step.game, names, event.venue.timeZone)}
+            subtitle={formatTimeAndField(
+              step.game,
+              names,
+              event.venue.timeZone,
+            )}
             onPress={() =>
               navigation.navigate('Game', {
                 code: event.code,

@@ -12,7 +12,7 @@ import type {
   GameView,
   TimeSlot,
 } from '../../../services/generated/api';
-import {formatTimeSlot} from '../../../utils/gameFormat';
+import {formatTimeAndField} from '../../../utils/gameFormat';
 import type {TimeSlotDraft} from '../timeSlotDraft';
 import TimeSlotFields from './TimeSlotFields';
 
@@ -52,7 +52,7 @@ export default function GameMoveSection({
           tone="accent"
           icon={ArrowRight}
           label={t('movesTo', {
-            timeSlot: formatTimeSlot(move, names, timeZone),
+            timeSlot: formatTimeAndField(move, names, timeZone),
           })}
           className="self-start"
         />

@@ -9,7 +9,7 @@ import type {EventView, GameView} from '../../../services/generated/api';
 import {
   formatMatchup,
   formatStage,
-  formatTimeSlot,
+  formatTimeAndField,
 } from '../../../utils/gameFormat';
 import {joinDetails} from '../../../utils/joinDetails';
 
@@ -68,7 +68,7 @@ export default function SwapGameButton({
             value: other.id,
             label: formatMatchup(other, names),
             description: joinDetails(
-              formatTimeSlot(other, names, event.venue.timeZone),
+              formatTimeAndField(other, names, event.venue.timeZone),
               formatStage(other, names),
             ),
           }))}

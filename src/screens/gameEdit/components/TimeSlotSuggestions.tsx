@@ -15,7 +15,7 @@ import type {EventView, TimeSlot} from '../../../services/generated/api';
 import type {TimeSlotSubject} from '../../../services/moveService';
 import {useIsLargeText} from '../../../theme/useIsLargeText';
 import {formatDayAndTime} from '../../../utils/dateFormat';
-import {formatTimeSlot} from '../../../utils/gameFormat';
+import {formatTimeAndField} from '../../../utils/gameFormat';
 import {joinClasses} from '../../../utils/joinClasses';
 import {selectSuggestions} from '../selectSuggestions';
 import {isSameTimeSlot, type OptionalTimeSlot} from '../timeSlotDraft';
@@ -79,7 +79,7 @@ export default function TimeSlotSuggestions({
               key={timeSlot.start}
               role="radio"
               aria-checked={isSelected}
-              aria-label={formatTimeSlot(timeSlot, names, timeZone)}
+              aria-label={formatTimeAndField(timeSlot, names, timeZone)}
               onPress={() => onSelect(timeSlot)}
               className={joinClasses(
                 'min-h-[52px] grow justify-center rounded-field px-3 py-2',
@@ -107,7 +107,7 @@ export default function TimeSlotSuggestions({
           subtitle={t('timeSlot.suggestionsSubtitle')}
           options={timeSlots.map((timeSlot, index) => ({
             value: index,
-            label: formatTimeSlot(timeSlot, names, timeZone),
+            label: formatTimeAndField(timeSlot, names, timeZone),
           }))}
           value={timeSlots.findIndex(timeSlot =>
             isSameTimeSlot(timeSlot, selectedTimeSlot),

@@ -13,7 +13,7 @@ import type {
 import type {EventNames} from '../../../utils/eventLookup';
 import {
   formatMatchup,
-  formatTimeSlot,
+  formatTimeAndField,
   getSideName,
 } from '../../../utils/gameFormat';
 import {SIDES} from '../../../utils/gameResult';
@@ -48,7 +48,7 @@ export default function HypotheticalGameCard({
     <Card hasPadding={false} className="gap-2 px-4 pb-4 pt-1">
       <View className="-mb-2 min-h-11 flex-row items-center justify-between gap-2">
         <Text variant="bodyStrong" className="shrink">
-          {formatTimeSlot(game, names, timeZone)}
+          {formatTimeAndField(game, names, timeZone)}
         </Text>
         {score && (
           <TextLink

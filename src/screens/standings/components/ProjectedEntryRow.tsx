@@ -8,7 +8,7 @@ import type {ProjectedEntryView} from '../../../services/generated/api';
 import type {EventNames} from '../../../utils/eventLookup';
 import {
   formatStage,
-  formatTimeSlot,
+  formatTimeAndField,
   getSideName,
 } from '../../../utils/gameFormat';
 
@@ -31,7 +31,9 @@ export default function ProjectedEntryRow({
       <TeamMonogram teamName={teamName} />
       <View className="flex-1">
         <Text variant="headline">{teamName}</Text>
-        {firstGame && <Text>{formatTimeSlot(firstGame, names, timeZone)}</Text>}
+        {firstGame && (
+          <Text>{formatTimeAndField(firstGame, names, timeZone)}</Text>
+        )}
         <Text variant="caption" color="foreground-subtle">
           {firstGame
             ? t('whatIf.opponent', {
