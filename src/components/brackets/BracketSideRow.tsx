@@ -38,7 +38,7 @@ export default function BracketSideRow({
     <View
       testID={isFollowed ? 'followed-team' : undefined}
       className={joinClasses(
-        'flex-row items-center gap-2 rounded-field px-2',
+        'flex-row items-center gap-1.5 rounded-field px-2',
         followedTeamIds ? 'min-h-11' : 'min-h-8',
         isFollowed && 'bg-accent-tint',
       )}>
@@ -64,7 +64,7 @@ export default function BracketSideRow({
           variant={teamId === null ? 'body' : 'bodyStrong'}
           color={color}
           className="min-w-0 shrink py-1">
-          {(teamId !== null || isLargeText) && seed !== null && (
+          {teamId !== null && seed !== null && (
             <Text variant="caption" color="foreground-subtle">
               {`#${seed} `}
             </Text>
@@ -72,7 +72,7 @@ export default function BracketSideRow({
           {name}
         </Text>
         {followedTeamIds && teamId !== null && (
-          <View className="-mx-1.5">
+          <View className="-ml-1.5 -mr-2.5">
             <FollowButton
               eventId={game.eventId}
               teamId={teamId}

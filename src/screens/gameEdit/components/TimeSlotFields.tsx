@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import DateTimeField from '../../../components/fields/DateTimeField';
-import FieldGrid from '../../../components/fields/FieldGrid';
 import SelectField from '../../../components/fields/SelectField';
 import Card from '../../../components/ui/Card';
 import type {EventView} from '../../../services/generated/api';
 import type {TimeSlotSubject} from '../../../services/moveService';
+import {useIsLargeText} from '../../../theme/useIsLargeText';
 import {
   createDraft,
   type OptionalTimeSlot,
@@ -14,8 +15,6 @@ import {
   type TimeSlotDraft,
 } from '../timeSlotDraft';
 import TimeSlotSuggestions from './TimeSlotSuggestions';
-
-const MIN_DATE_FIELD_WIDTH = 152;
 
 interface Props {
   event: EventView;
@@ -35,6 +34,7 @@ export default function TimeSlotFields({
 }: Props): ReactElement {
   const {t} = useTranslation(['moves', 'common']);
   const {fields, timeZone} = event.venue;
+  const isLargeText = useIsLargeText();
   const isStarted = Object.values(value).some(Boolean);
 
   function bindValue(name: keyof TimeSlotDraft): {
@@ -67,18 +67,20 @@ export default function TimeSlotFields({
         options={fields.map(({id, name}) => ({value: id, label: name}))}
         {...bindValue('fieldId')}
       />
-      <FieldGrid minColumnWidth={MIN_DATE_FIELD_WIDTH}>
+      <View className="flex-row flex-wrap gap-3">
         <DateTimeField
           mode="date"
           label={t('timeSlot.date')}
+          className={isLargeText ? 'w-full' : 'grow basis-40'}
           {...bindValue('date')}
         />
         <DateTimeField
           mode="time"
           label={t('timeSlot.time')}
+          className={isLargeText ? 'w-full' : 'grow basis-32'}
           {...bindValue('time')}
         />
-      </FieldGrid>
+      </View>
     </Card>
   );
 }
