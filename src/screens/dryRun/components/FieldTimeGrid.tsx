@@ -6,6 +6,7 @@ import Touchable from '../../../components/ui/Touchable';
 import type {EventView, Field} from '../../../services/generated/api';
 import {getPaletteClass} from '../../../theme/monogram';
 import {useFontScale} from '../../../theme/useFontScale';
+import {useIsLargeText} from '../../../theme/useIsLargeText';
 import type {EventNames} from '../../../utils/eventLookup';
 import {groupBy} from '../../../utils/groupBy';
 import {joinClasses} from '../../../utils/joinClasses';
@@ -20,7 +21,15 @@ const CELL_GAP = 3;
 /** Estimates the width of a division's name, so that a cell is wide enough to show it. */
 const CHARACTER_WIDTH = 7;
 const CELL_PADDING = 10;
-const MAX_LABEL_LENGTH = 14;
+const MAX_LINE_LENGTH = 10;
+
+/** Returns the characters that one line needs for `name`. A name of several words takes two lines. */
+function getLineLength(name: string): number {
+  const wordLengths = name.split(' ').map(word => word.length);
+  const wrappedLength =
+    Math.max(...wordLengths, Math.ceil(name.length / 2)) + 1;
+  return Math.min(name.length, wrappedLength, MAX_LINE_LENGTH);
+}
 
 interface Props {
   event: EventView;
@@ -40,16 +49,14 @@ export default function FieldTimeGrid({
 }: Props): ReactElement {
   const {t} = useTranslation('scheduling');
   const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const rowHeight = ROW_HEIGHT * Math.max(1, fontScale);
   const axisHeight = AXIS_HEIGHT * fontScale;
   const cellsByField = groupBy(grid.cells, cell => cell.game.fieldId);
 
   function getMinGridWidth({game, slotMinutes}: GridCell): number {
-    const labelLength = Math.min(
-      names.getDivisionName(game.divisionId).length,
-      MAX_LABEL_LENGTH,
-    );
-    const cellWidth = labelLength * CHARACTER_WIDTH * fontScale + CELL_PADDING;
+    const lineLength = getLineLength(names.getDivisionName(game.divisionId));
+    const cellWidth = lineLength * CHARACTER_WIDTH * fontScale + CELL_PADDING;
     return (cellWidth * grid.totalMinutes) / slotMinutes;
   }
 
@@ -58,6 +65,7 @@ export default function FieldTimeGrid({
     offsetMinutes,
     slotMinutes,
   }: GridCell): ReactElement {
+    const divisionName = names.getDivisionName(game.divisionId);
     const isMuted = highlightedGameIds?.has(game.id) === false;
     const divisionIndex = event.divisions.findIndex(
       ({id}) => id === game.divisionId,
@@ -81,9 +89,9 @@ export default function FieldTimeGrid({
           <Text
             variant="captionStrong"
             color={isMuted ? 'foreground-subtle' : 'on-accent'}
-            numberOfLines={1}
+            numberOfLines={divisionName.includes(' ') ? 2 : 1}
             className="text-center">
-            {names.getDivisionName(game.divisionId)}
+            {divisionName}
           </Text>
         </View>
       </View>
@@ -101,7 +109,10 @@ export default function FieldTimeGrid({
             key={field.id}
             className="justify-center"
             style={{height: rowHeight}}>
-            <Text variant="caption" color="foreground-subtle" numberOfLines={2}>
+            <Text
+              variant="caption"
+              color="foreground-subtle"
+              numberOfLines={isLargeText ? 1 : 2}>
               {field.name}
             </Text>
           </View>
