@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
-import {View} from 'react-native';
+import OptionList from '../../../components/fields/OptionList';
 import type {Option} from '../../../components/fields/OptionRow';
 import Button from '../../../components/ui/Button';
-import Chip from '../../../components/ui/Chip';
 import ConstraintFormSheet from './ConstraintFormSheet';
 
 interface Props {
@@ -44,17 +43,12 @@ export default function MultiSelectSheet({
       form={form}
       onSave={({values}) => onSave(values)}
       {...sheetProps}>
-      <View className="flex-row flex-wrap gap-2">
-        {options.map(({value, label}) => (
-          <Chip
-            key={value}
-            kind="toggle"
-            label={label}
-            isSelected={isSelected(value)}
-            onPress={() => toggleValue(value)}
-          />
-        ))}
-      </View>
+      <OptionList
+        role="checkbox"
+        options={options}
+        selectedValues={field.value}
+        onSelect={toggleValue}
+      />
       {shortcuts.map(({label, value}) => (
         <Button
           key={label}
