@@ -181,15 +181,17 @@ test('a number of pool games can apply to every division', async () => {
   await pressText('Pool games');
   await pressText('A set number');
   await pressText('Use for every division');
-  await pressText('Save');
+  // `pressText` would await the promise of the async handler outside `act`.
+  fireEvent.press(screen.getByText('Save'));
 
-  const expected = {body: {poolGameCount: 2}};
   await waitFor(() =>
-    expect(server.findRequests('PATCH /divisions/:id')).toMatchObject([
-      expected,
-      expected,
-    ]),
+    expect(screen.queryByText('A set number')).not.toBeOnTheScreen(),
   );
+  const expected = {body: {poolGameCount: 2}};
+  expect(server.findRequests('PATCH /divisions/:id')).toMatchObject([
+    expected,
+    expected,
+  ]);
 });
 
 test('Edit on a refused number of pool games prefills its sheet', async () => {
