@@ -6,13 +6,12 @@ use std::sync::LazyLock;
 use regex::Regex;
 use uuid::Uuid;
 
-use super::divisions::{DivisionMatcher, format_division_name};
+use super::divisions::{DivisionMatcher, DivisionName};
 use super::layout::Entry;
 use super::types::{DivisionChoice, DivisionTarget, UnknownDivision};
 use crate::errors::DomainResult;
 use crate::model::{Division, DivisionId, Sport, Tournament};
 use crate::setup::{DivisionKey, infer_event_sport, infer_sport};
-use crate::text::build_comparison_key;
 
 /// Matches the age in a team name such as "Hawks 12U".
 static AGE_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
@@ -57,6 +56,10 @@ impl<'a> DestinationResolver<'a> {
         let names_no_division = entries
             .iter()
             .all(|entry| entry.division.is_empty() && entry.section_heading.is_empty());
+        let targets = choices.iter().map(|choice| {
+            let name = DivisionName::parse(&choice.name);
+            (build_group_key(&name), choice.target)
+        });
         Self {
             tournament,
             divisions,
@@ -70,24 +73,14 @@ impl<'a> DestinationResolver<'a> {
                     .all(|entry| AGE_PATTERN.is_match(&entry.name)),
             event_sport: infer_event_sport(tournament),
             import_id,
-            targets: choices
-                .iter()
-                .map(|choice| (build_group_key(&choice.name), choice.target))
-                .collect(),
+            targets: targets.collect(),
             unknown_indexes: HashMap::new(),
             unknown_divisions: Vec::new(),
         }
     }
 
     pub fn resolve_destination(&mut self, entry: &Entry) -> DomainResult<Destination> {
-        let name = match self
-            .uses_name_ages
-            .then(|| AGE_PATTERN.find(&entry.name))
-            .flatten()
-        {
-            Some(age) => format_division_name(age.as_str()),
-            None => select_division_name(entry),
-        };
+        let name = self.select_division_name(entry).normalize();
         if let Some(division) = self.find_division(&name, entry) {
             return Ok(Destination::from_division(division, None));
         }
@@ -105,24 +98,44 @@ impl<'a> DestinationResolver<'a> {
         })
     }
 
+    fn select_division_name(&self, entry: &Entry) -> DivisionName {
+        if self.uses_name_ages
+            && let Some(age) = AGE_PATTERN.find(&entry.name)
+        {
+            return DivisionName::parse(age.as_str());
+        }
+        if entry.division.is_empty() {
+            return DivisionName::parse(&entry.section_heading);
+        }
+        let name = DivisionName::parse(&entry.division);
+        if entry.level.is_empty() {
+            return name;
+        }
+        let name_with_level = DivisionName::parse(&format!("{} {}", entry.division, entry.level));
+        if name_with_level.key == name.key {
+            name
+        } else {
+            name_with_level
+        }
+    }
+
     /// A row can state the team's own level, so a division of the same age in the division cell
     /// or the section heading also matches.
-    fn find_division(&self, name: &str, entry: &Entry) -> Option<&'a Division> {
+    fn find_division(&self, name: &DivisionName, entry: &Entry) -> Option<&'a Division> {
         self.divisions
             .find_division(name)
             .or(self.default_division)
             .or_else(|| {
                 [&entry.division, &entry.section_heading]
                     .into_iter()
-                    .filter(|other_name| !other_name.is_empty() && *other_name != name)
-                    .filter(|other_name| {
-                        DivisionKey::parse(other_name).ages == DivisionKey::parse(name).ages
-                    })
-                    .find_map(|other_name| self.divisions.find_division(other_name))
+                    .filter(|other_name| !other_name.is_empty() && **other_name != name.text)
+                    .map(|other_name| DivisionName::parse(other_name))
+                    .filter(|other_name| other_name.key.ages == name.key.ages)
+                    .find_map(|other_name| self.divisions.find_division(&other_name))
             })
     }
 
-    fn register_unknown_division(&mut self, name: String) -> usize {
+    fn register_unknown_division(&mut self, name: DivisionName) -> usize {
         *self
             .unknown_indexes
             .entry(build_group_key(&name))
@@ -130,9 +143,9 @@ impl<'a> DestinationResolver<'a> {
                 self.unknown_divisions.push(UnknownDivision {
                     team_count: 0,
                     similar_division_ids: self.divisions.list_similar_division_ids(&name),
-                    sport: infer_sport(&name).or(self.event_sport),
+                    sport: infer_sport(&name.text).or(self.event_sport),
                     target: self.targets.get(key).copied(),
-                    name,
+                    name: name.text,
                 });
                 self.unknown_divisions.len() - 1
             })
@@ -150,22 +163,7 @@ impl Destination {
     }
 }
 
-fn select_division_name(entry: &Entry) -> String {
-    if entry.division.is_empty() {
-        return format_division_name(&entry.section_heading);
-    }
-    let name_with_level = format!("{} {}", entry.division, entry.level);
-    let adds_level = !entry.level.is_empty()
-        && DivisionKey::parse(&name_with_level) != DivisionKey::parse(&entry.division);
-    format_division_name(if adds_level {
-        &name_with_level
-    } else {
-        &entry.division
-    })
-}
-
-fn build_group_key(name: &str) -> GroupKey {
-    let key = DivisionKey::parse(name);
-    let fallback = (key == DivisionKey::default()).then(|| build_comparison_key(name));
-    (key, fallback)
+fn build_group_key(name: &DivisionName) -> GroupKey {
+    let fallback = (name.key == DivisionKey::default()).then(|| name.comparison_key.clone());
+    (name.key.clone(), fallback)
 }

@@ -9,10 +9,36 @@ use crate::text::build_comparison_key;
 /// The number of values that decide whether a column holds divisions.
 const DIVISION_SAMPLE_SIZE: usize = 20;
 
+/// A division's name with the keys by which it is matched. Parsing dominates the cost of an
+/// import, so each name is parsed once and passed on in this form.
+pub(super) struct DivisionName {
+    pub text: String,
+    pub comparison_key: String,
+    pub key: DivisionKey,
+}
+
+impl DivisionName {
+    pub fn parse(text: &str) -> Self {
+        Self {
+            text: text.to_owned(),
+            comparison_key: build_comparison_key(text),
+            key: DivisionKey::parse(text),
+        }
+    }
+
+    /// Returns "10U" for any spelling of a plain age, and any other name unchanged.
+    pub fn normalize(self) -> Self {
+        let is_plain_age = self.key.qualifiers.is_empty() && self.key.sport.is_none();
+        match self.key.ages.iter().exactly_one() {
+            Ok(age) if is_plain_age => Self::parse(&format!("{age}U")),
+            _ => self,
+        }
+    }
+}
+
 struct IndexedDivision<'a> {
     division: &'a Division,
-    comparison_key: String,
-    key: DivisionKey,
+    name: DivisionName,
 }
 
 pub(super) struct DivisionMatcher<'a>(Vec<IndexedDivision<'a>>);
@@ -21,36 +47,35 @@ impl<'a> DivisionMatcher<'a> {
     pub fn new(tournament: &'a Tournament) -> Self {
         let index_division = |division: &'a Division| IndexedDivision {
             division,
-            comparison_key: build_comparison_key(&division.name),
-            key: DivisionKey::parse(&division.name),
+            name: DivisionName::parse(&division.name),
         };
         Self(tournament.divisions.iter().map(index_division).collect())
     }
 
     /// Returns the division that has this name or, failing that, the only one with its meaning.
-    pub fn find_division(&self, name: &str) -> Option<&'a Division> {
-        let comparison_key = build_comparison_key(name);
-        if let Some(entry) = self
-            .0
+    pub fn find_division(&self, name: &DivisionName) -> Option<&'a Division> {
+        let has_same_name =
+            |entry: &&IndexedDivision| entry.name.comparison_key == name.comparison_key;
+        let has_same_meaning = |entry: &&IndexedDivision| {
+            name.key != DivisionKey::default()
+                && name.key.ages == entry.name.key.ages
+                && name.key.qualifiers == entry.name.key.qualifiers
+                && name
+                    .key
+                    .sport
+                    .is_none_or(|sport| sport == entry.division.sport)
+        };
+        self.0
             .iter()
-            .find(|entry| entry.comparison_key == comparison_key)
-        {
-            return Some(entry.division);
-        }
-        let key = DivisionKey::parse(name);
-        let matches = self.0.iter().filter(|entry| {
-            key != DivisionKey::default()
-                && key.ages == entry.key.ages
-                && key.qualifiers == entry.key.qualifiers
-                && key.sport.is_none_or(|sport| sport == entry.division.sport)
-        });
-        matches.map(|entry| entry.division).exactly_one().ok()
+            .find(has_same_name)
+            .or_else(|| self.0.iter().filter(has_same_meaning).exactly_one().ok())
+            .map(|entry| entry.division)
     }
 
-    pub fn list_similar_division_ids(&self, name: &str) -> Vec<DivisionId> {
-        let age = DivisionKey::parse(name).get_age();
+    pub fn list_similar_division_ids(&self, name: &DivisionName) -> Vec<DivisionId> {
+        let age = name.key.get_age();
         let has_same_age = |entry: &&IndexedDivision| {
-            age.is_some() && age == entry.division.age.or(entry.key.get_age())
+            age.is_some() && age == entry.division.age.or(entry.name.key.get_age())
         };
         self.0
             .iter()
@@ -61,7 +86,8 @@ impl<'a> DivisionMatcher<'a> {
 
     /// True for a division of the event, and for an age with an optional level.
     pub fn is_division(&self, text: &str) -> bool {
-        DivisionKey::parse(text).is_age_and_level() || self.find_division(text).is_some()
+        let name = DivisionName::parse(text);
+        name.key.is_age_and_level() || self.find_division(&name).is_some()
     }
 
     pub fn is_division_column(&self, values: &[&str]) -> bool {
@@ -71,14 +97,5 @@ impl<'a> DivisionMatcher<'a> {
             .filter(|value| self.is_division(value))
             .count();
         division_count > 0 && division_count * 2 >= values.len()
-    }
-}
-
-/// Returns "10U" for any spelling of a plain age, and otherwise `text`.
-pub(super) fn format_division_name(text: &str) -> String {
-    let key = DivisionKey::parse(text);
-    match key.ages.iter().exactly_one() {
-        Ok(age) if key.qualifiers.is_empty() && key.sport.is_none() => format!("{age}U"),
-        _ => text.to_owned(),
     }
 }
