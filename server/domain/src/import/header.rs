@@ -9,6 +9,7 @@ use super::divisions::DivisionMatcher;
 use super::headings::{self, Heading, Vocabulary};
 use super::table::{Record, sample_column};
 use super::types::{ColumnAmbiguity, ColumnMapping};
+use crate::setup::DivisionKey;
 
 /// The number of leading records that can be the header. Earlier ones are titles and notes.
 const MAX_HEADER_INDEX: usize = 20;
@@ -48,12 +49,20 @@ impl Header {
             record_index,
             headings,
         };
-        let has_headings = header.has_column(&headings::TEAM_NAME)
-            || header.has_column(&headings::GENERIC_NAME)
-            || header.count_known_headings() >= 2;
-        let is_division_value = |(cell, heading): (&String, &Heading)| {
-            !heading.is_known_name() && divisions.is_division(cell)
+        let has_team_heading = header.has_column(&headings::TEAM_NAME);
+        let has_several_headings = header.count_known_headings() >= 2;
+        let has_headings =
+            has_team_heading || has_several_headings || header.has_column(&headings::GENERIC_NAME);
+        // A clear header can have a column that is named like a division, such as "Open".
+        let is_division = |cell: &str| {
+            if has_team_heading && has_several_headings {
+                DivisionKey::parse(cell).is_age_and_level()
+            } else {
+                divisions.is_division(cell)
+            }
         };
+        let is_division_value =
+            |(cell, heading): (&String, &Heading)| !heading.is_known_name() && is_division(cell);
         let is_header =
             has_headings && !zip(&record.cells, &header.headings).any(is_division_value);
         is_header.then_some(header)
@@ -85,14 +94,8 @@ impl Header {
         } else {
             headings::CITY
         };
-        let (mut division_columns, mut level_columns): (Vec<_>, Vec<_>) = self
-            .list_columns(&headings::DIVISION, rows)
-            .into_iter()
-            .filter(|column| !(is_roster && self.headings[column.index].is_bare_age()))
-            .partition(|column| divisions.is_division_column(&sample_column(rows, column.index)));
-        if division_columns.is_empty() {
-            division_columns = std::mem::take(&mut level_columns);
-        }
+        let (division_columns, level_columns) =
+            self.list_division_and_level_columns(rows, divisions);
 
         let mapping = ColumnMapping {
             name: get_first_index(&name_columns),
@@ -110,6 +113,29 @@ impl Header {
             has_tied_columns(&division_columns).then_some(ColumnAmbiguity::MultipleDivisionColumns)
         };
         (mapping, ambiguity)
+    }
+
+    /// Divisions and levels have the same headings, so their values tell them apart. If no column
+    /// has recognizable divisions, the one with the best heading holds them.
+    fn list_division_and_level_columns(
+        &self,
+        rows: &[&Record],
+        divisions: &DivisionMatcher,
+    ) -> (Vec<RankedColumn>, Vec<RankedColumn>) {
+        let mut columns = self.list_columns(&headings::DIVISION, rows);
+        if self.is_roster() {
+            columns.retain(|column| !self.headings[column.index].is_bare_age());
+        }
+        let has_divisions = |column: &RankedColumn| {
+            divisions.is_division_column(&sample_column(rows, column.index))
+        };
+        if columns.iter().any(has_divisions) {
+            return columns.into_iter().partition(has_divisions);
+        }
+        let best_rank = columns.first().map(|column| column.rank);
+        columns
+            .into_iter()
+            .partition(|column| Some(column.rank) == best_rank)
     }
 
     /// Returns the matching columns, best first, without those that repeat another's values.

@@ -131,3 +131,11 @@ fn headerless_city_before_the_other_columns_is_ambiguous() {
         preview_text("Austin, TX\tHawks\t12U\nWaco\tOwls\t12U\nHutto\tFoxes\t10U\nKyle\tBats\t10U");
     assert_eq!(preview.ambiguity, Some(ColumnAmbiguity::MissingHeader));
 }
+
+#[test]
+fn header_can_have_a_column_named_like_a_division() {
+    let tournament = build_tournament_with_divisions(&["Open"]);
+    let request = build_request("Team,Division,Open\nHawks,Open,yes");
+    let preview = preview_request(&tournament, &request).unwrap();
+    assert_eq!(preview.header_line_number, Some(1));
+}

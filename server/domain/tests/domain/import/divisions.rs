@@ -46,6 +46,15 @@ fn level_column_is_part_of_a_new_division_name() {
 }
 
 #[test]
+fn level_column_separates_new_divisions_that_have_no_age() {
+    let preview = preview_text("Team,Division,Class\nHawks,Majors,AA\nOwls,Majors,AAA");
+    assert_eq!(
+        list_unknown_divisions(&preview),
+        [("Majors AA", 1), ("Majors AAA", 1)]
+    );
+}
+
+#[test]
 fn level_column_is_ignored_where_the_event_has_only_the_age() {
     assert_eq!(
         import_text("Team,Age Group,Class\nHawks,12U,AA"),
