@@ -81,7 +81,12 @@ impl<'a> DestinationResolver<'a> {
 
     pub fn resolve_destination(&mut self, entry: &Entry) -> DomainResult<Destination> {
         let name = self.select_division_name(entry).normalize();
-        if let Some(division) = self.find_division(&name, entry) {
+        let existing_division = self
+            .divisions
+            .find_division(&name)
+            .or(self.default_division)
+            .or_else(|| self.find_fallback_division(&name, entry));
+        if let Some(division) = existing_division {
             return Ok(Destination::from_division(division, None));
         }
         let unknown_index = self.register_unknown_division(name);
@@ -120,19 +125,17 @@ impl<'a> DestinationResolver<'a> {
     }
 
     /// A row can state the team's own level, so a division of the same age in the division cell
-    /// or the section heading also matches.
-    fn find_division(&self, name: &DivisionName, entry: &Entry) -> Option<&'a Division> {
-        self.divisions
-            .find_division(name)
-            .or(self.default_division)
-            .or_else(|| {
-                [&entry.division, &entry.section_heading]
-                    .into_iter()
-                    .filter(|other_name| !other_name.is_empty() && **other_name != name.text)
-                    .map(|other_name| DivisionName::parse(other_name))
-                    .filter(|other_name| other_name.key.ages == name.key.ages)
-                    .find_map(|other_name| self.divisions.find_division(&other_name))
-            })
+    /// or the section heading also matches, unless the director has made a choice for `name`.
+    fn find_fallback_division(&self, name: &DivisionName, entry: &Entry) -> Option<&'a Division> {
+        if self.targets.contains_key(&build_group_key(name)) {
+            return None;
+        }
+        [&entry.division, &entry.section_heading]
+            .into_iter()
+            .filter(|other_name| !other_name.is_empty() && **other_name != name.text)
+            .map(|other_name| DivisionName::parse(other_name))
+            .filter(|other_name| other_name.key.ages == name.key.ages)
+            .find_map(|other_name| self.divisions.find_division(&other_name))
     }
 
     fn register_unknown_division(&mut self, name: DivisionName) -> usize {

@@ -69,6 +69,15 @@ fn section_heading_of_another_age_does_not_override_the_division_cell() {
 }
 
 #[test]
+fn created_division_takes_its_rows_from_under_a_section_heading() {
+    let mut tournament = build_tournament_with_divisions(&["10U"]);
+    let text = "Owls,,,10U AA\n10U\nHawks,,,10U AA";
+    let request = build_request_with_choices(text, &["10U AA"], NEW_SOFTBALL);
+    import_request(&mut tournament, &request).unwrap();
+    assert_eq!(list_teams(&tournament)[1], ["Hawks", "", "", "10U AA"]);
+}
+
+#[test]
 fn age_that_two_sports_share_suggests_both_divisions() {
     let tournament = build_tournament_with_divisions(&["12U Baseball", "12U Softball"]);
     let preview = preview_request(&tournament, &build_request("Hawks,,,12U")).unwrap();
