@@ -30,7 +30,13 @@ test('the director chooses the team of an unfilled slot', async () => {
 
   await waitFor(() =>
     expect(server.findRequests(ASSIGN_ROUTE)).toMatchObject([
-      {body: {side: 'away', teamId: 'foxes'}},
+      {
+        body: {
+          side: 'away',
+          teamId: 'foxes',
+          previous: {awaySource: FINAL.awaySource},
+        },
+      },
     ]),
   );
 });

@@ -13,6 +13,7 @@ import {useEventNames} from '../../../hooks/events/useEventNames';
 import {useQueuedWrite} from '../../../hooks/writes/useQueuedWrite';
 import type {
   BracketGameView,
+  CorrectionPolicy,
   EventView,
   Side,
 } from '../../../services/generated/api';
@@ -32,7 +33,6 @@ export default function SlotAssignmentForm({event, game}: Props): ReactElement {
   const assignBracketSlot = useQueuedWrite('assignBracketSlot', event.id);
   const [isConfirmingReplay, setIsConfirmingReplay] = useState(false);
   const lockedSides = SIDES.filter(side => game[`${side}Slot`].isLocked);
-  const mutateOptions = {onSuccess: () => showToast(t('saved'))};
   const teamOptions = event.teams
     .filter(team => team.divisionId === game.divisionId)
     .map(team => ({
@@ -45,21 +45,24 @@ export default function SlotAssignmentForm({event, game}: Props): ReactElement {
       isDisabled: team.isWithdrawn,
     }));
 
-  function assignTeam(side: Side, value: string): void {
+  function assignTeam(
+    side: Side,
+    value: string,
+    correctionPolicy: CorrectionPolicy,
+  ): void {
     const teamId = value === FROM_RESULTS ? null : value;
+    // An earlier write in the queue can swap the sides.
+    const previous = {[`${side}Source`]: game[`${side}Source`]};
     assignBracketSlot.mutate(
-      {gameId: game.id, side, teamId, correctionPolicy: 'keep_as_played'},
-      mutateOptions,
+      {gameId: game.id, side, teamId, correctionPolicy, previous},
+      {onSuccess: () => showToast(t('saved'))},
     );
   }
 
   function replayGame(): void {
     setIsConfirmingReplay(false);
     for (const side of lockedSides) {
-      assignBracketSlot.mutate(
-        {gameId: game.id, side, teamId: null, correctionPolicy: 'replay'},
-        mutateOptions,
-      );
+      assignTeam(side, FROM_RESULTS, 'replay');
     }
   }
 
@@ -94,7 +97,7 @@ export default function SlotAssignmentForm({event, game}: Props): ReactElement {
                 (lockedSides.includes(side) && game[`${side}TeamId`]) ||
                 FROM_RESULTS
               }
-              onChange={value => assignTeam(side, value)}
+              onChange={value => assignTeam(side, value, 'keep_as_played')}
             />
           ))}
           <Text variant="caption" color="foreground-subtle">

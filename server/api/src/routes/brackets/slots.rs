@@ -13,6 +13,9 @@ pub struct AssignBracketSlotRequest {
     team_id: Option<TeamId>,
     /// Required if the assignment changes the teams of a started game.
     correction_policy: Option<CorrectionPolicy>,
+    /// Fields of the game. The side's source identifies its slot, because sides can swap.
+    #[serde(default)]
+    previous: PreviousValues,
 }
 
 /// Choose the team on one side of a bracket game.
@@ -28,9 +31,13 @@ pub async fn assign_bracket_slot(
 ) -> ApiResult<Json<GameView>> {
     let (side, policy) = (request.side, request.correction_policy);
     let snapshot = writer
-        .write(game_id, |tournament| match request.team_id {
-            Some(team_id) => brackets::assign_slot(tournament, game_id, side, team_id, policy),
-            None => brackets::release_slot(tournament, game_id, side, policy),
+        .write(game_id, |tournament| {
+            let game = GameView::new(tournament, tournament.get_game(game_id)?);
+            request.previous.check(&game)?;
+            match request.team_id {
+                Some(team_id) => brackets::assign_slot(tournament, game_id, side, team_id, policy),
+                None => brackets::release_slot(tournament, game_id, side, policy),
+            }
         })
         .await?;
     let tournament = &snapshot.tournament;

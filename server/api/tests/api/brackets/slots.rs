@@ -63,6 +63,23 @@ async fn assigned_team_is_public_and_locked() {
 }
 
 #[tokio::test]
+async fn assignment_is_refused_if_its_side_has_another_source() {
+    let app = TestApp::start().await;
+    let tournament = build_seeded_bracket(3, SINGLE_ELIMINATION);
+    let director = app.store_tournament(&tournament).await;
+
+    let path = format!("/games/{}/bracket-slot", find_game(&tournament, "W2-1").id);
+    let body = json!({
+        "side": "away",
+        "teamId": find_team(&tournament, "S3").id,
+        "previous": {"awaySource": "Seed 1"},
+    });
+    let response = director.put(path, body).await;
+
+    response.expect_problem(409, "stale_write");
+}
+
+#[tokio::test]
 async fn null_team_returns_a_slot_to_its_source() {
     let app = TestApp::start().await;
     let tournament = build_seeded_bracket(3, SINGLE_ELIMINATION);
