@@ -43,10 +43,14 @@ export function listSlipGames(
   });
 }
 
+/** Omits a submission for other sides, so that no team shows another's runs. */
 function overlaySubmission(
   game: SlipGameView,
-  {score}: SlipSubmission,
+  {game: {homeTeamId, awayTeamId}, score}: SlipSubmission,
 ): SlipGameView {
+  if (homeTeamId !== game.homeTeamId || awayTeamId !== game.awayTeamId) {
+    return game;
+  }
   return score ? overlayScore(game, score, 'slip') : overlayStart(game);
 }
 

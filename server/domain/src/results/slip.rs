@@ -59,7 +59,7 @@ pub fn apply_slip_submission(
         }
     }
     check_slip_may_change(game, submission)?;
-    match submission.score {
+    match align_score(game, submission)? {
         Some(score) => record_score(tournament, game_id, score, ScoreAuthor::Slip)?,
         None => start_game(tournament, game_id)?,
     }
@@ -89,16 +89,30 @@ fn check_slip_may_change(game: &Game, submission: &SlipSubmission) -> Result<(),
     if game.status == GameStatus::Final {
         return Err(ResultError::ScoreConfirmed { game_id });
     }
-    if submission
-        .matchup
-        .is_some_and(|matchup| matchup != game.into())
-    {
-        return Err(ResultError::StaleTeams { game_id });
-    }
     if game.has_final_score() && submission.score.is_some_and(|score| !score.is_final()) {
         return Err(ResultError::GameAlreadyFinal { game_id });
     }
     Ok(())
+}
+
+/// Returns the score for the game's current sides, which may have swapped since the umpire saw them.
+fn align_score(
+    game: &Game,
+    submission: &SlipSubmission,
+) -> Result<Option<ScoreInput>, ResultError> {
+    let Some(matchup) = submission.matchup.filter(|matchup| *matchup != game.into()) else {
+        return Ok(submission.score);
+    };
+    if [matchup.away_team_id, matchup.home_team_id] != [game.home.team_id, game.away.team_id] {
+        return Err(ResultError::StaleTeams { game_id: game.id });
+    }
+    Ok(submission.score.map(|score| ScoreInput {
+        home_runs: score.away_runs,
+        away_runs: score.home_runs,
+        home_defensive_outs: score.away_defensive_outs,
+        away_defensive_outs: score.home_defensive_outs,
+        is_final: score.is_final,
+    }))
 }
 
 fn is_superseded(game: &Game, submitted: &SlipSequence) -> bool {

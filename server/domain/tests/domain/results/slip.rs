@@ -153,6 +153,19 @@ fn score_for_a_replaced_team_is_refused() {
 }
 
 #[test]
+fn runs_stay_with_their_teams_if_the_sides_have_swapped() {
+    let (mut tournament, game_id) = build_pool_event();
+    let submission = SlipSubmission {
+        matchup: Some(Matchup::from(&tournament.games[0])),
+        ..build_submission(game_id, Some(build_final_score(5, 3)))
+    };
+    let game = &mut tournament.games[0];
+    std::mem::swap(&mut game.home, &mut game.away);
+    apply_submission(&mut tournament, submission).unwrap();
+    assert_eq!(get_result(&tournament, game_id).1, Some((3, 5)));
+}
+
+#[test]
 fn retry_does_not_overwrite_the_correction_of_another_client() {
     let (mut tournament, game_id) = build_pool_event();
     let original = build_sequenced_final(game_id, 5, "first", 9);
