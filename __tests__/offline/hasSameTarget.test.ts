@@ -47,6 +47,21 @@ test.each([
     createRuleEdit('innings'),
     createRuleEdit('forfeit_runs'),
   ],
+  [
+    'another scheduling constraint',
+    createWrite('updateConstraints', {changes: {fieldClosures: []}}),
+    createWrite('updateConstraints', {changes: {maxConsecutiveGames: 3}}),
+  ],
+  [
+    'the ruling on another tie',
+    createWrite('recordRuling', {teamIds: ['hawks', 'owls']}),
+    createWrite('recordRuling', {teamIds: ['foxes', 'bears']}),
+  ],
+  [
+    'the assignment of the other bracket slot',
+    createWrite('assignBracketSlot', {gameId: 'final', side: 'home'}),
+    createWrite('assignBracketSlot', {gameId: 'final', side: 'away'}),
+  ],
 ])('%s does not replace a refused write', (_name, refusedWrite, newWrite) => {
   expect(hasSameTarget(refusedWrite, newWrite)).toBe(false);
 });

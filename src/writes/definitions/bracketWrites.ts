@@ -207,5 +207,8 @@ export const bracketWrites = {
       name: 'BracketSlotAssignment',
       params: {eventId, gameId},
     }),
+    listTargetKeys: ({gameId, side, previous}) => [
+      `bracketSlot/${gameId}/${previous?.[`${side}Source`] ?? side}`,
+    ],
   }),
 };

@@ -178,5 +178,6 @@ export const rulesWrites = {
       name: 'Rulings',
       params: {eventId, divisionId},
     }),
+    listTargetKeys: ({teamIds}) => teamIds.map(teamId => `ruling/${teamId}`),
   }),
 };

@@ -25,5 +25,7 @@ export const schedulingWrites = {
       name: 'SchedulingConstraints',
       params: {eventId},
     }),
+    listTargetKeys: ({changes}) =>
+      Object.keys(changes).map(name => `constraints/${name}`),
   }),
 };
