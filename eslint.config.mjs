@@ -80,6 +80,20 @@ export default typescript.config(
     },
   },
   {
+    files: ['src/**/*.tsx'],
+    ignores: ['src/screens/slip/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal',
+          message: 'React Native renders a string only within <Text>.',
+        },
+      ],
+    },
+  },
+  {
     files: TEST_FILES,
     languageOptions: {globals: globals.jest},
     rules: {'@typescript-eslint/no-require-imports': 'off'},

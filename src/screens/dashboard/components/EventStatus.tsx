@@ -93,7 +93,6 @@ export default function EventStatus({
 
   return (
     <>
-      {' '}
       <ProgressHero
         {...getContent()}
         fraction={finalCount / Math.max(totalCount, 1)}

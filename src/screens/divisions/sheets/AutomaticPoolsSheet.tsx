@@ -68,7 +68,6 @@ export default function AutomaticPoolsSheet({
             onChange={setChosenCount}
           />
         }>
-        {' '}
         <ListRow
           title={t('automaticPools.count')}
           subtitle={joinDetails(
