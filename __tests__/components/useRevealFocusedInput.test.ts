@@ -15,8 +15,9 @@ function openKeyboard(input: {top: number; height: number}) {
       onSuccess(0, input.top, 280, input.height),
   });
   const scrollTo = jest.fn();
-  const props = renderHook(useRevealFocusedInput).result.current;
-  props.ref.current = {scrollTo};
+  const scrollViewRef = {current: {scrollTo}};
+  const props = renderHook(() => useRevealFocusedInput(scrollViewRef)).result
+    .current;
   props.innerViewRef.current = {};
   props.onLayout({nativeEvent: {layout: {height: VIEWPORT_HEIGHT}}});
 

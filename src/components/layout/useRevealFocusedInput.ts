@@ -11,20 +11,19 @@ import {
 /** Leaves room for the hint or error below the input. */
 const INPUT_MARGIN = 40;
 
-interface RevealProps extends Pick<
+type RevealProps = Pick<
   ScrollViewProps,
   'innerViewRef' | 'onLayout' | 'onScroll'
-> {
-  ref: RefObject<ScrollView | null>;
-}
+>;
 
 /**
  * Returns ScrollView props that scroll the focused input above the keyboard on iOS. UIKit does that
  * only for a single-line input, because a multiline one is a scroll view itself:
  * https://github.com/react/react-native/issues/16826
  */
-export function useRevealFocusedInput(): RevealProps | undefined {
-  const scrollViewRef = useRef<ScrollView>(null);
+export function useRevealFocusedInput(
+  scrollViewRef: RefObject<ScrollView | null>,
+): RevealProps | undefined {
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({offset: 0, height: 0});
 
@@ -50,13 +49,12 @@ export function useRevealFocusedInput(): RevealProps | undefined {
       }
     });
     return () => subscription.remove();
-  }, []);
+  }, [scrollViewRef]);
 
   if (Platform.OS !== 'ios') {
     return undefined;
   }
   return {
-    ref: scrollViewRef,
     innerViewRef: contentRef as RefObject<View>,
     onLayout({nativeEvent}) {
       viewportRef.current.height = nativeEvent.layout.height;
