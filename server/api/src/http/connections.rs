@@ -1,4 +1,4 @@
-//! HTTP connections. `axum::serve` has no timeouts, so it would keep a dead client's forever.
+//! HTTP connections. `axum::serve` is not used, because it never closes an unresponsive one.
 
 use std::net::SocketAddr;
 use std::pin::pin;
@@ -45,7 +45,7 @@ pub async fn serve_connections(
     connections.wait().await;
 }
 
-/// An error means that the client is gone or does not speak HTTP.
+/// An error means that the client disconnected, timed out or sent invalid HTTP.
 async fn serve_connection(
     (stream, address): (TcpStream, SocketAddr),
     router: Router,
