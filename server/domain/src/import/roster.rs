@@ -90,8 +90,11 @@ fn is_word(text: &str) -> bool {
     text.len() > 1 && text.chars().all(is_name_character)
 }
 
+/// A word of two letters is a state, such as "KS".
 fn has_plural(text: &str) -> bool {
     text.to_lowercase().split(' ').any(|word| {
-        word.ends_with('s') && !SINGULAR_ENDINGS.iter().any(|ending| word.ends_with(ending))
+        word.len() > 2
+            && word.ends_with('s')
+            && !SINGULAR_ENDINGS.iter().any(|ending| word.ends_with(ending))
     })
 }

@@ -152,6 +152,11 @@ fn cities_that_end_in_s_are_not_team_names() {
 }
 
 #[test]
+fn states_that_end_in_s_are_not_team_names() {
+    assert_every_row_imports("Thunder\tWestside\tWichita, KS\t12U");
+}
+
+#[test]
 fn repeated_team_row_is_a_duplicate() {
     let preview = preview_text(&"Hawks,North Club,Austin,12U\n".repeat(6));
     assert_eq!((preview.ambiguity, preview.team_count), (None, 1));
