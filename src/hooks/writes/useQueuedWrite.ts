@@ -18,7 +18,7 @@ export interface QueuedWriteOptions {
   onError?: ErrorHandler;
 }
 
-export type QueuedWriteResult<Type extends WriteType> = UseMutationResult<
+type QueuedWriteResult<Type extends WriteType> = UseMutationResult<
   WriteOutcome,
   ApiError,
   WriteInput<Type>

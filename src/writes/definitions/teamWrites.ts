@@ -11,7 +11,7 @@ import {defineWrite} from '../defineWrite';
 import {addItem, removeItem, updateItem} from '../overlayItems';
 import {getDivisionsRoute} from './divisionWrites';
 
-export type TeamDetails = Pick<Team, 'name' | 'club' | 'city'>;
+type TeamDetails = Pick<Team, 'name' | 'club' | 'city'>;
 export type TeamAssignment = Pick<Team, 'divisionId' | 'poolId'>;
 
 /** `team` is the team as the director saw it before the write. */
