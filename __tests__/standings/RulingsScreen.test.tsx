@@ -95,6 +95,15 @@ test('records the order of a real flip', async () => {
   });
 });
 
+test('an unsaved order blocks unloading the page', async () => {
+  const {services} = await renderRuling();
+
+  await pressButton(/^Coin flip/);
+  await pressButton('Move Owls up');
+
+  expect(services.blockUnload).toHaveBeenCalledTimes(1);
+});
+
 test('an order recorded offline is shown as recorded', async () => {
   const {setOnline} = await renderRuling();
   await setOnline(false);

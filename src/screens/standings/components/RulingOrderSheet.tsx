@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import Sheet from '../../../components/sheets/Sheet';
 import TeamOrderList from '../../../components/standings/TeamOrderList';
 import Button from '../../../components/ui/Button';
+import {useBlockUnload} from '../../../hooks/ui/useBlockUnload';
 import type {Criterion} from '../../../services/generated/api';
 import type {EventNames} from '../../../utils/eventLookup';
 import {formatOrdinal} from '../../../utils/formatOrdinal';
@@ -27,6 +28,8 @@ export default function RulingOrderSheet({
 }: Props): ReactElement {
   const {t} = useTranslation('rulings');
   const [teamIds, setTeamIds] = useState(tie.teamIds);
+  const hasUnsavedChanges = teamIds.join() !== tie.teamIds.join();
+  useBlockUnload(hasUnsavedChanges);
 
   return (
     <Sheet
@@ -36,7 +39,7 @@ export default function RulingOrderSheet({
         rank: formatOrdinal(tie.firstRank),
       })}
       subtitle={t('orderHint')}
-      hasUnsavedChanges={teamIds.join() !== tie.teamIds.join()}
+      hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}>
       <TeamOrderList
         teamIds={teamIds}
