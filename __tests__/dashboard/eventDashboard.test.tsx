@@ -98,16 +98,19 @@ test('says that Publish needs a connection', async () => {
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
 });
 
-test('an unknown event leads back to My Events', async () => {
-  await renderApp('/manage/unknown', {
-    server: createServer(),
-    isSignedIn: true,
-  });
+test.each(['/manage/unknown', '/manage/unknown/games'])(
+  '%s leads back to My Events',
+  async path => {
+    await renderApp(path, {
+      server: createServer(),
+      isSignedIn: true,
+    });
 
-  await pressButton('Open my events');
+    await pressButton('Open my events');
 
-  expect(await screen.findByText('Coming up')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Coming up')).toBeOnTheScreen();
+  },
+);
 
 test('counts unconfirmed scores', async () => {
   const game = createGameView({

@@ -2,6 +2,8 @@ import '../../translations/directorNamespaces';
 
 import type {PropsWithChildren, ReactElement} from 'react';
 import {HeaderNoticeContext} from '../components/layout/Screen';
+import EventNotFoundState from '../components/states/EventNotFoundState';
+import {NotFoundStateContext} from '../components/states/QueryState';
 import PendingWritesBanner from '../components/writes/PendingWritesBanner';
 import LoadingScreen from '../screens/system/LoadingScreen';
 import {useSessionStore} from '../store/sessionStore';
@@ -27,7 +29,9 @@ export default function DirectorLayout({
   return (
     <HeaderNoticeContext
       value={routeName !== 'PendingWrites' && <PendingWritesBanner />}>
-      {children}
+      <NotFoundStateContext value={<EventNotFoundState />}>
+        {children}
+      </NotFoundStateContext>
     </HeaderNoticeContext>
   );
 }

@@ -14,6 +14,9 @@ import NotFoundState from './NotFoundState';
 /** True below a QueryState that already shows the last updated line. */
 const IsOutdatedContext = createContext(false);
 
+/** The element that a QueryState renders for a 404 response. */
+export const NotFoundStateContext = createContext(<NotFoundState />);
+
 interface Props<Data> {
   query: QueryResult<Data>;
   skeleton?: ReactNode;
@@ -27,13 +30,10 @@ export default function QueryState<Data>({
   children,
 }: Props<Data>): ReactElement {
   const isParentOutdated = useContext(IsOutdatedContext);
+  const notFoundState = useContext(NotFoundStateContext);
 
   if (query.isNotFound) {
-    return (
-      <ScreenScrollView>
-        <NotFoundState />
-      </ScreenScrollView>
-    );
+    return <ScreenScrollView>{notFoundState}</ScreenScrollView>;
   }
   if (query.data === undefined) {
     return (

@@ -2,8 +2,6 @@ import Setting2 from 'iconsax-react-native/dist/esm/Setting2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Screen from '../../components/layout/Screen';
-import ScreenScrollView from '../../components/layout/ScreenScrollView';
-import EmptyState from '../../components/states/EmptyState';
 import HeroSkeleton from '../../components/states/HeroSkeleton';
 import QueryState from '../../components/states/QueryState';
 import IconButton from '../../components/ui/IconButton';
@@ -48,29 +46,15 @@ export default function EventDashboardScreen({
           />
         )
       }>
-      {query.isNotFound ? (
-        <ScreenScrollView>
-          <EmptyState
-            artwork="search"
-            title={t('notFound.title')}
-            message={t('notFound.message')}
-            action={{
-              label: t('notFound.action'),
-              onPress: () => navigation.popTo('MyEvents'),
-            }}
+      <QueryState query={query} skeleton={<HeroSkeleton />}>
+        {data => (
+          <Dashboard
+            {...data}
+            presetName={presetName}
+            onRefresh={query.refetch}
           />
-        </ScreenScrollView>
-      ) : (
-        <QueryState query={query} skeleton={<HeroSkeleton />}>
-          {data => (
-            <Dashboard
-              {...data}
-              presetName={presetName}
-              onRefresh={query.refetch}
-            />
-          )}
-        </QueryState>
-      )}
+        )}
+      </QueryState>
     </Screen>
   );
 }
