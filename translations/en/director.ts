@@ -1,3 +1,4 @@
+export {default as announcements} from './announcements.json';
 export {default as closeEvent} from './closeEvent.json';
 export {default as dashboard} from './dashboard.json';
 export {default as duplicateEvent} from './duplicateEvent.json';

@@ -13,7 +13,7 @@ import AnnouncementHistory from './components/AnnouncementHistory';
 export default function AnnouncementsScreen({
   route,
 }: ScreenProps<'Announcements'>): ReactElement {
-  const {t} = useTranslation('inbox');
+  const {t} = useTranslation('announcements');
   const eventQuery = useGetEvent(route.params.eventId);
 
   return (

@@ -25,10 +25,12 @@ export function createAnnouncementSchema(
       text: z
         .string()
         .trim()
-        .min(1, t('inbox:compose.blank'))
+        .min(1, t('announcements:compose.blank'))
         .refine(
           text => countCharacters(text) <= MAX_ANNOUNCEMENT_LENGTH,
-          t('inbox:compose.tooLong', {maximum: MAX_ANNOUNCEMENT_LENGTH}),
+          t('announcements:compose.tooLong', {
+            maximum: MAX_ANNOUNCEMENT_LENGTH,
+          }),
         ),
       timing: z.enum(['now', 'later']),
       date: z.string(),
@@ -40,6 +42,6 @@ export function createAnnouncementSchema(
         (date !== '' &&
           time !== '' &&
           Date.parse(createTimestamp(date, time, timeZone)) > Date.now()),
-      {path: ['time'], error: t('inbox:compose.pastTime')},
+      {path: ['time'], error: t('announcements:compose.pastTime')},
     );
 }

@@ -40,7 +40,7 @@ export const announcementWrites = {
         sendAt: sentAt ? undefined : sendAt,
       } satisfies CreateAnnouncementRequest,
     }),
-    describe: ({text}) => t('inbox:writes.create', {text}),
+    describe: ({text}) => t('announcements:writes.create', {text}),
     overlays: {
       announcements: (view, input) =>
         input.sentAt ? addAnnouncement(view, input) : view,
@@ -55,7 +55,7 @@ export const announcementWrites = {
 
   deleteAnnouncement: defineWrite<{id: string}>({
     createRequest: ({id}) => ({method: 'DELETE', url: `/announcements/${id}`}),
-    describe: () => t('inbox:writes.delete'),
+    describe: () => t('announcements:writes.delete'),
     getEditRoute: (_input, eventId) => ({
       name: 'Announcements',
       params: {eventId},

@@ -36,7 +36,7 @@ export default function AnnouncementForm({
   event,
   children,
 }: Props): ReactElement {
-  const {t} = useTranslation('inbox');
+  const {t} = useTranslation('announcements');
   const {timeZone} = event.venue;
   const blankValues: AnnouncementValues = {
     text: '',

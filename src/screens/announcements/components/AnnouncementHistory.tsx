@@ -19,7 +19,7 @@ export default function AnnouncementHistory({
 }: {
   event: EventView;
 }): ReactElement {
-  const {t} = useTranslation(['inbox', 'common']);
+  const {t} = useTranslation(['announcements', 'common']);
   const queries = [
     useGetScheduledAnnouncements(event.id),
     useGetAnnouncements(event.id),

@@ -24,7 +24,7 @@ export default function AnnouncementHistoryCard({
   isQueued,
   onDelete,
 }: Props): ReactElement {
-  const {t} = useTranslation('inbox');
+  const {t} = useTranslation('announcements');
   const storedStatus = sentAt ? 'sent' : 'scheduled';
   const status = isQueued ? 'queued' : storedStatus;
   return (
