@@ -4,6 +4,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {joinClasses} from '../../utils/joinClasses';
 import Icon from '../ui/Icon';
+import Subtitle from '../ui/Subtitle';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
@@ -41,11 +42,7 @@ export default function OptionRow({
       {leading}
       <View className="flex-1">
         <Text variant="headline">{label}</Text>
-        {description ? (
-          <Text variant="caption" color="foreground-subtle">
-            {description}
-          </Text>
-        ) : null}
+        <Subtitle text={description} />
       </View>
       {isSelected ? (
         <Icon

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {joinClasses} from '../../utils/joinClasses';
+import Subtitle from '../ui/Subtitle';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
@@ -31,11 +32,7 @@ export default function SwitchField({
       className="min-h-[52px] flex-row items-center gap-3 py-2">
       <View className="flex-1">
         <Text variant="headline">{label}</Text>
-        {hint ? (
-          <Text variant="caption" color="foreground-subtle">
-            {hint}
-          </Text>
-        ) : null}
+        <Subtitle text={hint} />
       </View>
       <View
         className={joinClasses(

@@ -7,7 +7,7 @@ interface Props {
   caption: string;
   linkText: string;
   role: 'button' | 'link';
-  accessibilityLabel: string;
+  'aria-label': string;
   onPress: () => void;
 }
 
@@ -15,14 +15,12 @@ interface Props {
 export default function CaptionLink({
   caption,
   linkText,
-  role,
-  accessibilityLabel,
   onPress,
+  ...accessibilityProps
 }: Props): ReactElement {
   return (
     <Touchable
-      role={role}
-      aria-label={accessibilityLabel}
+      {...accessibilityProps}
       onPress={() => onPress()}
       className="-my-3.5 max-w-full self-start py-3.5">
       <Text variant="caption" color="foreground-subtle">

@@ -25,7 +25,7 @@ export default function CitationCaption({
           caption={citation}
           linkText={t('citation.link')}
           role="link"
-          accessibilityLabel={t('citation.linkLabel', {citation})}
+          aria-label={t('citation.linkLabel', {citation})}
           onPress={() => openUrl(url)}
         />
       ) : (

@@ -42,6 +42,7 @@ export default function ActionSheet({
           <ListRow
             key={action.label}
             title={action.label}
+            titleColor={action.isDestructive ? 'danger-text' : 'foreground'}
             subtitle={action.description}
             icon={action.icon}
             tone={action.isDestructive ? 'danger' : 'neutral'}

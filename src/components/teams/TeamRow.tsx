@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useIsLargeText} from '../../theme/useIsLargeText';
+import Subtitle from '../ui/Subtitle';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import TeamMonogram from './TeamMonogram';
@@ -43,11 +44,7 @@ export default function TeamRow({
           color={isPlaceholder || isMuted ? 'foreground-subtle' : 'foreground'}>
           {name}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" color="foreground-subtle">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Subtitle text={subtitle} />
       </View>
     </>
   );

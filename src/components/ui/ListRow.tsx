@@ -5,13 +5,15 @@ import type {Tone} from '../../theme/tones';
 import {useIsLargeText} from '../../theme/useIsLargeText';
 import Icon, {type IconComponent} from './Icon';
 import IconBadge from './IconBadge';
-import Text from './Text';
+import Subtitle from './Subtitle';
+import Text, {type TextColor} from './Text';
 import Touchable from './Touchable';
 
 const CONTENT_CLASS = 'min-h-[52px] flex-1 flex-row items-center gap-3 py-2.5';
 
 interface Props {
   title: string;
+  titleColor?: TextColor;
   subtitle?: string;
   /** Short text at the right edge, such as "32 teams". */
   value?: string;
@@ -28,6 +30,7 @@ interface Props {
 
 export default function ListRow({
   title,
+  titleColor,
   subtitle,
   value,
   tag,
@@ -45,7 +48,7 @@ export default function ListRow({
       {leading}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="headline" className="max-w-full">
+          <Text variant="headline" color={titleColor} className="max-w-full">
             {title}
           </Text>
           {value ? (
@@ -58,11 +61,7 @@ export default function ListRow({
           ) : null}
           {tag}
         </View>
-        {subtitle ? (
-          <Text variant="caption" color="foreground-subtle">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Subtitle text={subtitle} />
       </View>
     </>
   );

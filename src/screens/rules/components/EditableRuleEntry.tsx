@@ -85,7 +85,7 @@ export default function EditableRuleEntry({
               caption={describeOriginal(originalValues)}
               linkText={t('detail.reset')}
               role="button"
-              accessibilityLabel={t('detail.resetLabel', {name})}
+              aria-label={t('detail.resetLabel', {name})}
               onPress={() => resetRuleValue.mutate({divisionId, key})}
             />
           )}
