@@ -65,6 +65,29 @@ test('a home team from the lower row stays beside its source game', async () => 
   expect(teamRows.at(-1)).toHaveTextContent('Hawks');
 });
 
+test('a round that both teams of a game skip shows their byes', async () => {
+  const opener = {...SEMIFINAL, id: 'opener', label: 'W1-1'};
+  const semifinalAfterByes = {...SEMIFINAL, id: 'after-byes', label: 'W2-1'};
+  const semifinal = {
+    ...SEMIFINAL,
+    label: 'W2-2',
+    awaySlot: createSlot({kind: 'winner_of', gameId: opener.id}),
+  };
+  const final = {
+    ...FINAL,
+    label: 'W3-1',
+    homeSlot: createSlot({kind: 'winner_of', gameId: semifinalAfterByes.id}),
+  };
+  const games = [opener, semifinalAfterByes, semifinal, final];
+  await renderApp(BRACKETS_PATH, {
+    server: createBracketServer(createBracketsView({games})),
+  });
+
+  expect(await screen.findByText(/go straight to/)).toHaveTextContent(
+    'Two teams go straight to W2-1.',
+  );
+});
+
 test('a tier without games says that it is not drawn', async () => {
   const server = createBracketServer(createBracketsView({games: []}));
   await renderApp(BRACKETS_PATH, {server});
@@ -77,7 +100,7 @@ test('a division without tiers offers the standings', async () => {
   await renderApp(BRACKETS_PATH, {server});
 
   expect(
-    await screen.findByRole('button', {name: 'See standings'}),
+    await screen.findByRole('button', {name: 'See the standings'}),
   ).toBeOnTheScreen();
 });
 

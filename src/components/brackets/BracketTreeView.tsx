@@ -6,7 +6,6 @@ import {useFontScale} from '../../theme/useFontScale';
 import {
   type BracketNode,
   type BracketRound,
-  keepLastRounds,
   listRounds,
 } from '../../utils/brackets/bracketTree';
 import {isUnfinished} from '../../utils/gameSelectors';
@@ -109,7 +108,8 @@ export default function BracketTreeView({
             ))}
           </View>
           <BracketBranch
-            node={keepLastRounds(root, visibleRounds.length)}
+            node={root}
+            roundCount={visibleRounds.length}
             cardWidth={cardWidth}
             {...cardOptions}
           />
