@@ -179,3 +179,19 @@ test('a sheet has no serious accessibility violation', async ({
 
   await expectNoSeriousAxeViolation(page);
 });
+
+test('every schedule filter fits a 320-point screen', async ({
+  page,
+  director,
+}) => {
+  const event = await createEvent(director, {
+    divisions: [...EVENT.divisions, {name: '14U', pools: [['Bears', 'Lions']]}],
+  });
+  await page.setViewportSize({width: 320, height: 640});
+
+  await page.goto(`/e/${event.code}`);
+
+  await expect(page.getByRole('checkbox', {name: 'Live'})).toBeInViewport({
+    ratio: 1,
+  });
+});

@@ -1,12 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {EventView} from '../../services/generated/api';
 import type {EventFilters} from '../../store/filterStore';
 import ChipRow from '../layout/ChipRow';
-import Chip from '../ui/Chip';
+import Chip, {IsCompactChipContext} from '../ui/Chip';
 import FilterMenuChip from './FilterMenuChip';
 import FollowedFilterChip from './FollowedFilterChip';
+
+/** The window width that four chips need at their regular size. */
+const MIN_REGULAR_WIDTH = 375;
 
 interface Props {
   event: EventView;
@@ -22,40 +25,43 @@ export default function ScheduleFilterChips({
   onChange,
 }: Props): ReactElement {
   const {t} = useTranslation('event', {keyPrefix: 'filters'});
+  const {width} = useWindowDimensions();
   return (
-    <ChipRow>
-      {hasFollowFilter && (
-        <FollowedFilterChip
-          event={event}
-          isSelected={filters.isFollowedOnly}
-          onChange={onChange}
-        />
-      )}
-      {event.divisions.length > 1 && (
+    <IsCompactChipContext value={hasFollowFilter && width < MIN_REGULAR_WIDTH}>
+      <ChipRow>
+        {hasFollowFilter && (
+          <FollowedFilterChip
+            event={event}
+            isSelected={filters.isFollowedOnly}
+            onChange={onChange}
+          />
+        )}
+        {event.divisions.length > 1 && (
+          <FilterMenuChip
+            label={t('division')}
+            allLabel={t('allDivisions')}
+            items={event.divisions}
+            selectedId={filters.divisionId}
+            onSelect={divisionId => onChange({divisionId})}
+          />
+        )}
         <FilterMenuChip
-          label={t('division')}
-          allLabel={t('allDivisions')}
-          items={event.divisions}
-          selectedId={filters.divisionId}
-          onSelect={divisionId => onChange({divisionId})}
+          label={t('field')}
+          allLabel={t('allFields')}
+          items={event.venue.fields}
+          selectedId={filters.fieldId}
+          onSelect={fieldId => onChange({fieldId})}
         />
-      )}
-      <FilterMenuChip
-        label={t('field')}
-        allLabel={t('allFields')}
-        items={event.venue.fields}
-        selectedId={filters.fieldId}
-        onSelect={fieldId => onChange({fieldId})}
-      />
-      {(event.state !== 'complete' || filters.isLiveOnly) && (
-        <Chip
-          kind="toggle"
-          label={t('live')}
-          leading={<View className="h-2 w-2 rounded-full bg-danger" />}
-          isSelected={filters.isLiveOnly}
-          onPress={() => onChange({isLiveOnly: !filters.isLiveOnly})}
-        />
-      )}
-    </ChipRow>
+        {(event.state !== 'complete' || filters.isLiveOnly) && (
+          <Chip
+            kind="toggle"
+            label={t('live')}
+            leading={<View className="h-2 w-2 rounded-full bg-danger" />}
+            isSelected={filters.isLiveOnly}
+            onPress={() => onChange({isLiveOnly: !filters.isLiveOnly})}
+          />
+        )}
+      </ChipRow>
+    </IsCompactChipContext>
   );
 }
