@@ -54,7 +54,7 @@ test('standings', async ({page, director}) => {
   const event = await createTiedEvent(director);
   await page.goto(`/e/${event.code}/standings`);
   await captureWithText(page, 'Pool A', 'standings/full');
-  await page.getByText('Rules and tiebreakers').scrollIntoViewIfNeeded();
+  await page.getByText('Rules sheet').scrollIntoViewIfNeeded();
   await captureScreen(page, 'standings/coin-flip-needed');
   await page.getByRole('radio', {name: '14U'}).click();
   await captureScreen(page, 'standings/empty');

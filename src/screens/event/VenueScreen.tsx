@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import RulesSheetRow from '../../components/rules/RulesSheetRow';
 import Card from '../../components/ui/Card';
 import ListCard from '../../components/ui/ListCard';
 import ListRow from '../../components/ui/ListRow';
@@ -14,7 +15,6 @@ import {formatAddress} from '../../utils/venueFormat';
 import BallparkArtwork from './components/BallparkArtwork';
 import DirectionsButton from './components/DirectionsButton';
 import FieldList from './components/FieldList';
-import RulesSheetRow from './components/RulesSheetRow';
 
 export default function VenueScreen(): ReactElement {
   const {t} = useTranslation('event', {keyPrefix: 'venue'});

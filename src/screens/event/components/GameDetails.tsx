@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import RulesSheetRow from '../../../components/rules/RulesSheetRow';
 import Banner from '../../../components/ui/Banner';
 import ListCard from '../../../components/ui/ListCard';
 import type {EventView, GameView} from '../../../services/generated/api';
@@ -7,7 +8,6 @@ import type {EventNames} from '../../../utils/eventLookup';
 import {getDisplayStatus} from '../../../utils/gameSelectors';
 import GameHero from './GameHero';
 import GameStageRow from './GameStageRow';
-import RulesSheetRow from './RulesSheetRow';
 import Scoreboard from './Scoreboard';
 import VenueRow from './VenueRow';
 

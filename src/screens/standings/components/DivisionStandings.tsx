@@ -1,13 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
-import Book1 from 'iconsax-react-native/dist/esm/Book1';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import RulesSheetRow from '../../../components/rules/RulesSheetRow';
 import PoolStandingsCard from '../../../components/standings/PoolStandingsCard';
 import StandingsCard from '../../../components/standings/StandingsCard';
 import EmptyState from '../../../components/states/EmptyState';
 import ListCard from '../../../components/ui/ListCard';
-import ListRow from '../../../components/ui/ListRow';
 import Text from '../../../components/ui/Text';
 import {useEventNames} from '../../../hooks/events/useEventNames';
 import {useOpenEventTab} from '../../../navigation/useOpenEventTab';
@@ -28,7 +26,6 @@ export default function DivisionStandings({
   standings,
 }: Props): ReactElement {
   const {t} = useTranslation('standings');
-  const navigation = useNavigation();
   const names = useEventNames(event.id);
   const {code} = event;
   const openEventTab = useOpenEventTab(code);
@@ -79,13 +76,7 @@ export default function DivisionStandings({
         />
       )}
       <ListCard>
-        <ListRow
-          icon={Book1}
-          tone="rule"
-          title={t('rulesLink')}
-          subtitle={t('rulesLinkDetail')}
-          onPress={() => navigation.navigate('RulesSheet', {code, divisionId})}
-        />
+        <RulesSheetRow code={code} divisionId={divisionId} />
       </ListCard>
     </>
   );

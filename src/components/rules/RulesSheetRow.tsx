@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import Book1 from 'iconsax-react-native/dist/esm/Book1';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import ListRow from '../../../components/ui/ListRow';
-import type {RootStackParamList} from '../../../navigation/types';
+import type {RootStackParamList} from '../../navigation/types';
+import ListRow from '../ui/ListRow';
 
 export default function RulesSheetRow(
   params: RootStackParamList['RulesSheet'],
