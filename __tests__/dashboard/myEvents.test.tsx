@@ -15,7 +15,8 @@ test('deletes a draft after confirmation', async () => {
   await openEventMenu('draft');
 
   fireEvent.press(screen.getByText('Delete draft'));
-  fireEvent.press(await screen.findByText('Delete'));
+  await screen.findByText('Delete Lakeside Summer Slam?');
+  fireEvent.press(screen.getByText('Delete draft'));
 
   expect(await screen.findByText('Run your first event')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 
 import {createServer, EVENT_ID} from '../support/fixtures';
 import {pressButton} from '../support/pressButton';
+import {pressText} from '../support/pressText';
 import {renderApp} from '../support/renderApp';
 import {createAnnouncementsView} from './fixtures';
 
@@ -24,7 +25,7 @@ async function openHistory() {
 
 async function deleteAnnouncement() {
   await pressButton('Delete announcement');
-  await pressButton('Delete');
+  await pressText('Delete announcement');
 }
 
 test('an announcement is deleted after a confirmation', async () => {

@@ -37,7 +37,7 @@ test('My Events', async ({directorPage: page, director}) => {
   await captureWithText(page, 'last updated', 'my-events/offline');
   await captureSheet(
     page,
-    [menuLabel, 'Delete draft', /^Delete$/],
+    [menuLabel, 'Delete draft', 'Delete draft'],
     'my-events/delete-offline',
   );
 });

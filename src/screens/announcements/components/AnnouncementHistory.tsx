@@ -78,7 +78,7 @@ export default function AnnouncementHistory({
           input={{id: idToDelete}}
           title={t('history.deleteTitle')}
           message={t('history.deleteMessage')}
-          confirmLabel={t('common:actions.delete')}
+          confirmLabel={t('history.delete')}
           onClose={() => setIdToDelete(undefined)}
         />
       )}
