@@ -6,9 +6,9 @@ import type {EventState, EventSummary} from '../../services/generated/api';
 import type {Tone} from '../../theme/tones';
 import {useIsLargeText} from '../../theme/useIsLargeText';
 import {formatEventDates} from '../../utils/dateFormat';
-import {joinDetails} from '../../utils/joinDetails';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
+import Subtitle from '../ui/Subtitle';
 import Tag from '../ui/Tag';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
@@ -52,12 +52,11 @@ export default function EventCard({
         {!isLargeText && <DateTile date={event.startDate} />}
         <View className="flex-1 gap-0.5">
           <Text variant="headline">{event.name}</Text>
-          <Text variant="caption" color="foreground-subtle">
-            {joinDetails(
-              event.city,
-              formatEventDates(event.startDate, event.endDate),
-            )}
-          </Text>
+          {/* Separate elements keep a line break out of the dates. */}
+          <View className="flex-row flex-wrap gap-x-1">
+            <Subtitle text={`${event.city} ·`} />
+            <Subtitle text={formatEventDates(event.startDate, event.endDate)} />
+          </View>
           {note ? (
             <Text variant="captionStrong" color="accent-text">
               {note}

@@ -8,7 +8,7 @@ interface Props {
 /** The caption below a row's title. It renders nothing when `text` is empty. */
 export default function Subtitle({text}: Props): ReactElement | null {
   return text ? (
-    <Text variant="caption" color="foreground-subtle">
+    <Text variant="caption" color="foreground-subtle" className="max-w-full">
       {text}
     </Text>
   ) : null;
