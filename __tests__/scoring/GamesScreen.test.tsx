@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createGameView, createServer} from '../support/fixtures';
+import {createGameView, createServer, EVENT_ID} from '../support/fixtures';
 import {pressButton} from '../support/pressButton';
 import {expectRoute, openDirectorScreen} from './directorRoutes';
 import {createBracketGame, createServerWithGames} from './fixtures';
@@ -67,3 +67,14 @@ test('opens GameEdit to restore a cancelled game', async () => {
   await pressButton(/^Put back on the schedule/);
   await expectRoute('GameEdit', {gameId: 'game-1'});
 });
+
+test.each(['edit', 'score'])(
+  'the %s route of a deleted game leads to Games',
+  async route => {
+    await openDirectorScreen(`games/deleted/${route}`);
+
+    await pressButton('See all games');
+
+    await expectRoute('Games', {eventId: EVENT_ID});
+  },
+);

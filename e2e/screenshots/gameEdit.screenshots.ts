@@ -70,7 +70,7 @@ test('game edit of a missing or final game', async ({
 }) => {
   const event = await createEvent(director, EVENT);
   await page.goto(`/manage/${event.id}/games/${event.id}/edit`);
-  await captureWithText(page, 'no longer on the schedule', 'game-edit/missing');
+  await captureWithText(page, 'isn’t on the schedule', 'game-edit/missing');
 
   const [game] = await fetchGames(director, event);
   await director.http.put(`/games/${game!.id}/score`, {

@@ -9,7 +9,7 @@ export default function NotFoundState(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   return (
     <EmptyState
-      artwork="error"
+      artwork="search"
       title={t('states.notFoundTitle')}
       message={t('states.notFoundMessage')}
       action={{

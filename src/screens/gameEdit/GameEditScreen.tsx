@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import MissingGameState from '../../components/games/MissingGameState';
 import Screen from '../../components/layout/Screen';
-import ScreenScrollView from '../../components/layout/ScreenScrollView';
-import EmptyState from '../../components/states/EmptyState';
 import QueryState from '../../components/states/QueryState';
 import SkeletonCards from '../../components/states/SkeletonCards';
 import {useGetEvent} from '../../hooks/events/useGetEvent';
@@ -41,16 +40,7 @@ export default function GameEditScreen({
                   }
                 />
               ) : (
-                <ScreenScrollView>
-                  <EmptyState
-                    artwork="schedule"
-                    title={t('missingGame.title')}
-                    action={{
-                      label: t('missingGame.action'),
-                      onPress: () => navigation.popTo('Games', {eventId}),
-                    }}
-                  />
-                </ScreenScrollView>
+                <MissingGameState eventId={eventId} />
               )
             }
           </QueryState>

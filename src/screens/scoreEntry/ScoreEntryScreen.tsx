@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import MissingGameState from '../../components/games/MissingGameState';
 import Screen from '../../components/layout/Screen';
 import QueryState from '../../components/states/QueryState';
 import {useEventNames} from '../../hooks/events/useEventNames';
@@ -25,11 +26,14 @@ export default function ScoreEntryScreen({
 
   function renderContent(event: EventView): ReactElement {
     const division = event.divisions.find(({id}) => id === game?.divisionId);
-    const reason = game && findUnavailableReason(event, game);
-    if (!game || !division || reason) {
+    if (!game || !division) {
+      return <MissingGameState eventId={eventId} />;
+    }
+    const reason = findUnavailableReason(event, game);
+    if (reason) {
       return (
         <ScoreUnavailableState
-          reason={reason ?? 'missing'}
+          reason={reason}
           eventId={eventId}
           gameId={gameId}
         />

@@ -21,7 +21,7 @@ export default function MissingBracketState({
   return (
     <ScreenScrollView>
       <EmptyState
-        artwork="bracket"
+        artwork="search"
         title={title}
         action={{
           label: t('list.open'),

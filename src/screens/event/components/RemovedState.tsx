@@ -15,7 +15,7 @@ export default function RemovedState({title, code}: Props): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   return (
     <EmptyState
-      artwork="error"
+      artwork="search"
       title={title}
       message={t('removed.message')}
       action={{

@@ -8,7 +8,7 @@ import type {EventView, GameView} from '../../../services/generated/api';
 import {isGamePlayable} from '../../../utils/gameResult';
 
 type UnavailableReason =
-  'missing' | 'draft' | 'complete' | 'cancelled' | 'unneeded' | 'undecided';
+  'draft' | 'complete' | 'cancelled' | 'unneeded' | 'undecided';
 
 interface Props {
   reason: UnavailableReason;
