@@ -55,15 +55,13 @@ function GameCard({
 
   const header = (
     <>
-      <View className="min-w-[8rem] flex-1">
-        <Text variant="headline">
-          {formatTimeAndField(game, names, timeZone, showsDay)}
-        </Text>
-        <Text variant="caption" color="foreground-subtle">
-          {joinDetails(formatStage(game, names), previousTimeSlot)}
-        </Text>
-      </View>
+      <Text variant="headline" className="min-w-[8rem] flex-1">
+        {formatTimeAndField(game, names, timeZone, showsDay)}
+      </Text>
       {tag ?? <GameStatusTag game={game} />}
+      <Text variant="caption" color="foreground-subtle" className="w-full">
+        {joinDetails(formatStage(game, names), previousTimeSlot)}
+      </Text>
     </>
   );
 

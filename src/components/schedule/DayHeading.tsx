@@ -54,7 +54,7 @@ export default function DayHeading({
           aria-level={2}
           variant="title"
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          className="max-w-full">
+          className="max-w-full py-2.5">
           {day}
         </Text>
       )}
