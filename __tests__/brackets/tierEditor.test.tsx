@@ -112,7 +112,10 @@ test('a size out of range shows its message beside the field', async () => {
     isSignedIn: true,
   });
 
-  fireEvent.changeText(await screen.findByLabelText('Bracket size'), '65');
+  fireEvent.changeText(
+    await screen.findByLabelText('Bracket size (optional)'),
+    '65',
+  );
   await pressSave();
 
   expect(

@@ -24,7 +24,7 @@ export default function SearchField({
   const {t} = useTranslation();
   const colors = useThemeColors();
   return (
-    <View className="min-h-[52px] flex-row items-center gap-2.5 rounded-full border border-outline bg-surface pl-4 pr-1 web:focus-within:border-foreground">
+    <View className="min-h-[52px] flex-row items-center gap-2.5 rounded-full border border-outline-strong/50 bg-surface pl-4 pr-1 web:focus-within:border-foreground">
       <Icon icon={SearchNormal1} color="foreground-subtle" />
       <TextInput
         role="searchbox"

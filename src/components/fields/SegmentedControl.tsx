@@ -26,7 +26,7 @@ export default function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row flex-wrap gap-[3px] rounded-[26px] border border-outline bg-surface p-[3px]">
+      className="flex-row flex-wrap gap-[3px] rounded-[26px] border border-outline-strong/50 bg-surface p-[3px]">
       {options.map(option => {
         const isSelected = option.value === value;
         return (

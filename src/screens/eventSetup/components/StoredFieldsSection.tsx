@@ -1,9 +1,8 @@
-import Add from 'iconsax-react-native/dist/esm/Add';
+import AddCircle from 'iconsax-react-native/dist/esm/AddCircle';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import ConfirmWriteSheet from '../../../components/sheets/ConfirmWriteSheet';
-import Icon from '../../../components/ui/Icon';
 import ListCard from '../../../components/ui/ListCard';
 import ListRow from '../../../components/ui/ListRow';
 import SectionHeader from '../../../components/ui/SectionHeader';
@@ -49,8 +48,8 @@ export default function StoredFieldsSection({event}: Props): ReactElement {
         {fields.length < MAX_FIELD_COUNT && (
           <ListRow
             title={t('fields.add')}
-            leading={<Icon icon={Add} />}
-            trailing={null}
+            icon={AddCircle}
+            tone="accent"
             onPress={() =>
               setEditedField({id: createId(), name: suggestFieldName(fields)})
             }

@@ -1,4 +1,4 @@
-import ArrowSwapVertical from 'iconsax-react-native/dist/esm/ArrowSwapVertical';
+import ArrowSwapHorizontal from 'iconsax-react-native/dist/esm/ArrowSwapHorizontal';
 import TimerPause from 'iconsax-react-native/dist/esm/TimerPause';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -98,7 +98,7 @@ export default function MoveForm({
         {firstGame?.start && secondGame?.start && (
           <Button
             label={t('swap.action')}
-            icon={ArrowSwapVertical}
+            icon={ArrowSwapHorizontal}
             variant="surface"
             onPress={() => swapGames(firstGame, secondGame)}
           />

@@ -1,4 +1,4 @@
-import ArrowSwapVertical from 'iconsax-react-native/dist/esm/ArrowSwapVertical';
+import ArrowSwapHorizontal from 'iconsax-react-native/dist/esm/ArrowSwapHorizontal';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -53,7 +53,7 @@ export default function SwapGameButton({
       <Button
         label={t('swap.button')}
         accessibilityLabel={t('swap.choose')}
-        icon={ArrowSwapVertical}
+        icon={ArrowSwapHorizontal}
         variant="tonal"
         size="small"
         className="grow"

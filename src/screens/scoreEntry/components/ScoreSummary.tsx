@@ -32,11 +32,15 @@ export default function ScoreSummary({
 
   return (
     <Card variant="inset" aria-live="polite" className="items-center">
-      <Text variant="headline" className="max-w-full text-center">
-        {homeRuns + awayRuns > 0
-          ? formatOutcome(teamNames, {homeRuns, awayRuns})
-          : t('scoreEntry.prompt')}
-      </Text>
+      {homeRuns + awayRuns > 0 ? (
+        <Text variant="headline" className="max-w-full text-center">
+          {formatOutcome(teamNames, {homeRuns, awayRuns})}
+        </Text>
+      ) : (
+        <Text color="foreground-subtle" className="max-w-full text-center">
+          {t('scoreEntry.prompt')}
+        </Text>
+      )}
       {postedRuns && game.scoreBy && (
         <Text
           variant="caption"

@@ -67,7 +67,7 @@ export default function TieCard({
         ))}
       </View>
       {!decidingStep && (
-        <Text variant="caption" color="foreground-subtle">
+        <Text variant="caption" color="foreground-subtle" className="mb-1">
           {t('hint', {count: tie.steps.length})}
         </Text>
       )}
