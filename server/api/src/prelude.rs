@@ -10,7 +10,7 @@ pub use utoipa_axum::routes;
 pub use crate::access::{EventReader, EventTransaction, EventWriter};
 pub use crate::auth::Director;
 pub use crate::errors::{ApiError, ApiResult, RequestError};
-pub use crate::event_store::Snapshot;
+pub use crate::event_store::{Snapshot, ViewKind};
 pub use crate::http::{ClientIp, Created, Json, Path, Query};
 pub use crate::rate_limiter::RateLimit;
 pub use crate::routes::ApiRouter;

@@ -1,5 +1,6 @@
 //! Assembly of the router, and the life cycle of an instance.
 
+use std::convert::Infallible;
 use std::io;
 use std::net::SocketAddr;
 use std::time::Duration;
@@ -7,11 +8,13 @@ use std::time::Duration;
 use anyhow::Result;
 use axum::Router;
 use axum::extract::DefaultBodyLimit;
+use axum::http::Request;
 use axum::middleware::from_fn_with_state;
-use axum::response::IntoResponse;
+use axum::response::{IntoResponse, Response};
+use hyper::body::Incoming;
 use tokio::net::{TcpListener, TcpSocket};
 use tokio::signal::unix::{SignalKind, signal};
-use tower::ServiceBuilder;
+use tower::{ServiceBuilder, ServiceExt, service_fn};
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::compression::CompressionLayer;
 use tower_http::compression::predicate::{
@@ -19,6 +22,7 @@ use tower_http::compression::predicate::{
 };
 use tower_http::request_id::{PropagateRequestIdLayer, SetRequestIdLayer};
 
+use crate::access::find_cached_response;
 use crate::errors::RequestError;
 use crate::http::request_log::{RandomRequestId, build_trace_layer};
 use crate::http::{MAX_BODY_BYTES, middleware, serve_connections};
@@ -100,7 +104,11 @@ pub async fn run_until_signal(
 
 /// Serves `router` until `state.shutdown` is cancelled and the requests in flight have completed.
 pub async fn serve_requests(listener: TcpListener, router: Router, state: AppState) {
-    let server = serve_connections(listener, router, IDLE_TIMEOUT, state.shutdown.clone());
+    let service = service_fn({
+        let state = state.clone();
+        move |request| handle_request(state.clone(), router.clone(), request)
+    });
+    let server = serve_connections(listener, service, IDLE_TIMEOUT, state.shutdown.clone());
     let shutdown_deadline = async {
         state.shutdown.cancelled().await;
         tokio::time::sleep(SHUTDOWN_TIMEOUT).await;
@@ -109,6 +117,18 @@ pub async fn serve_requests(listener: TcpListener, router: Router, state: AppSta
         () = server => {}
         () = poll_revisions(&state) => {}
         () = shutdown_deadline => tracing::warn!("requests outlasted the shutdown timeout"),
+    }
+}
+
+async fn handle_request(
+    state: AppState,
+    router: Router,
+    request: Request<Incoming>,
+) -> Result<Response, Infallible> {
+    match find_cached_response(&state, &request).await {
+        Some(response) => Ok(response),
+        // Boxed, because every open connection reserves the size of this future.
+        None => Box::pin(router.oneshot(request)).await,
     }
 }
 

@@ -9,7 +9,7 @@ use serde::Serialize;
 
 use crate::auth::sessions;
 use crate::errors::{ApiError, ApiResult, RequestError};
-use crate::event_store::{EventHead, Snapshot};
+use crate::event_store::{EventHead, Snapshot, ViewKind};
 use crate::http::Negotiation;
 use crate::state::AppState;
 use crate::storage::EventLocator;
@@ -42,14 +42,15 @@ impl EventReader {
 
     /// Responds with a view that is built once per revision, so it must depend on nothing but the
     /// snapshot.
-    pub async fn respond_with_view<View: Serialize + 'static>(
+    pub async fn respond_with_view<View: Serialize>(
         &self,
         event_id: impl Into<Option<EventId>>,
+        kind: ViewKind,
         build_view: impl FnOnce(&Snapshot) -> View + Send + 'static,
     ) -> ApiResult<Response> {
         let head = self.authorize(event_id.into()).await?;
         let (cache, store) = (&self.state.view_cache, &self.state.event_store);
-        let view = cache.get_or_build(store, head, build_view).await?;
+        let view = cache.get_or_build(store, head, kind, build_view).await?;
         Ok(view.build_response(&self.negotiation))
     }
 

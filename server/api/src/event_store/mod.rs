@@ -14,7 +14,7 @@ use sea_orm::{DatabaseConnection, DatabaseTransaction, IsolationLevel};
 use uuid::Uuid;
 
 pub use self::head_tracker::HeadTracker;
-pub use self::view_cache::ViewCache;
+pub use self::view_cache::{ViewCache, ViewKind};
 use crate::errors::{ApiError, ApiResult, RequestError};
 use crate::storage::{begin_transaction, heads, tournaments};
 

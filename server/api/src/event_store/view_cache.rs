@@ -1,4 +1,3 @@
-use std::any::TypeId;
 use std::sync::Arc;
 
 use moka::future::Cache;
@@ -11,9 +10,20 @@ use crate::http::EncodedJson;
 
 const MAX_CACHED_BYTES: u64 = 96 * 1024 * 1024;
 
-/// Serialized and compressed views, keyed by revision and by the type of the view.
+#[derive(Clone, Copy, PartialEq, Eq, Hash)]
+pub enum ViewKind {
+    Announcements,
+    Brackets,
+    Event,
+    Placings,
+    Rules,
+    Schedule,
+    Standings,
+}
+
+/// Serialized and compressed views, keyed by revision and kind.
 pub struct ViewCache {
-    views: Cache<(EventHead, TypeId), Arc<EncodedJson>>,
+    views: Cache<(EventHead, ViewKind), Arc<EncodedJson>>,
 }
 
 impl Default for ViewCache {
@@ -30,15 +40,19 @@ impl Default for ViewCache {
 }
 
 impl ViewCache {
+    pub async fn get(&self, head: EventHead, kind: ViewKind) -> Option<Arc<EncodedJson>> {
+        self.views.get(&(head, kind)).await
+    }
+
     /// Concurrent misses share one call of `build_view`.
-    pub async fn get_or_build<View: Serialize + 'static>(
+    pub async fn get_or_build<View: Serialize>(
         &self,
         event_store: &EventStore,
         head: EventHead,
+        kind: ViewKind,
         build_view: impl FnOnce(&Snapshot) -> View + Send + 'static,
     ) -> ApiResult<Arc<EncodedJson>> {
-        let key = (head, TypeId::of::<View>());
-        if let Some(view) = self.views.get(&key).await {
+        if let Some(view) = self.get(head, kind).await {
             return Ok(view);
         }
         let build = async {
@@ -47,6 +61,6 @@ impl ViewCache {
             Ok::<_, ApiError>(Arc::new(tokio::task::spawn_blocking(encode).await??))
         };
         // Boxed, so that a hit does not copy the large future of a miss.
-        Ok(Box::pin(self.views.try_get_with(key, build)).await?)
+        Ok(Box::pin(self.views.try_get_with((head, kind), build)).await?)
     }
 }

@@ -1,12 +1,15 @@
 //! HTTP connections. `axum::serve` is not used, because it never closes an unresponsive one.
 
+use std::convert::Infallible;
 use std::net::SocketAddr;
 use std::pin::pin;
 use std::time::Duration;
 
-use axum::Router;
 use axum::extract::ConnectInfo;
+use axum::http::Request;
+use axum::response::Response;
 use axum::serve::Listener;
+use hyper::body::Incoming;
 use hyper::server::conn::http1;
 use hyper::service::service_fn;
 use hyper_util::rt::{TokioIo, TokioTimer};
@@ -14,7 +17,7 @@ use tokio::net::{TcpListener, TcpStream};
 use tokio_io_timeout::TimeoutWriter;
 use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
-use tower::ServiceExt;
+use tower::{Service, ServiceExt};
 
 /// Returns once `shutdown` is cancelled and the requests in flight have completed.
 ///
@@ -22,7 +25,10 @@ use tower::ServiceExt;
 /// response, within `idle_timeout`.
 pub async fn serve_connections(
     mut listener: TcpListener,
-    router: Router,
+    service: impl Service<Request<Incoming>, Response = Response, Error = Infallible, Future: Send>
+    + Clone
+    + Send
+    + 'static,
     idle_timeout: Duration,
     shutdown: CancellationToken,
 ) {
@@ -35,7 +41,7 @@ pub async fn serve_connections(
         let shutdown = shutdown.child_token();
         connections.spawn(serve_connection(
             client,
-            router.clone(),
+            service.clone(),
             idle_timeout,
             shutdown,
         ));
@@ -48,16 +54,16 @@ pub async fn serve_connections(
 /// An error means that the client disconnected, timed out or sent invalid HTTP.
 async fn serve_connection(
     (stream, address): (TcpStream, SocketAddr),
-    router: Router,
+    service: impl Service<Request<Incoming>, Response = Response, Error = Infallible> + Clone,
     idle_timeout: Duration,
     shutdown: CancellationToken,
 ) -> anyhow::Result<()> {
     stream.set_nodelay(true)?;
     let mut stream = TimeoutWriter::new(stream);
     stream.set_timeout(Some(idle_timeout));
-    let service = service_fn(move |mut request| {
+    let service = service_fn(move |mut request: Request<Incoming>| {
         request.extensions_mut().insert(ConnectInfo(address));
-        router.clone().oneshot(request)
+        service.clone().oneshot(request)
     });
     let connection = http1::Builder::new()
         .timer(TokioTimer::new())

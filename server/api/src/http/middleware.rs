@@ -3,7 +3,7 @@
 use std::time::Duration;
 
 use axum::extract::{Request, State};
-use axum::http::{HeaderName, HeaderValue, Method, header};
+use axum::http::{HeaderMap, HeaderName, HeaderValue, Method, header};
 use axum::middleware::Next;
 use axum::response::{IntoResponse, Response};
 use tower_http::cors::CorsLayer;
@@ -47,13 +47,16 @@ pub async fn supervise_request(
         .await
         .unwrap_or_else(|_| RequestError::ServiceUnavailable.into_response());
 
-    let headers = response.headers_mut();
+    add_default_headers(response.headers_mut());
+    response
+}
+
+pub fn add_default_headers(headers: &mut HeaderMap) {
     for (name, value) in DEFAULT_HEADERS {
         headers
             .entry(name)
             .or_insert(HeaderValue::from_static(value));
     }
-    response
 }
 
 /// Lets only pages at `PUBLIC_URL` read responses. Phone apps are not subject to CORS.

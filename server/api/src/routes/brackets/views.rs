@@ -99,7 +99,7 @@ pub async fn get_brackets(
     Path(event_id): Path<EventId>,
 ) -> ApiResult<Response> {
     reader
-        .respond_with_view(event_id, build_brackets_view)
+        .respond_with_view(event_id, ViewKind::Brackets, build_brackets_view)
         .await
 }
 

@@ -94,7 +94,9 @@ pub async fn get_schedule(
         revision: snapshot.head.revision,
         games: GameView::build_schedule(&snapshot.tournament),
     };
-    reader.respond_with_view(event_id, build_view).await
+    reader
+        .respond_with_view(event_id, ViewKind::Schedule, build_view)
+        .await
 }
 
 async fn respond_with_event(
@@ -103,5 +105,7 @@ async fn respond_with_event(
 ) -> ApiResult<Response> {
     let state = reader.state.clone();
     let build_view = move |snapshot: &Snapshot| EventView::new(snapshot, &state.settings);
-    reader.respond_with_view(event_id, build_view).await
+    reader
+        .respond_with_view(event_id, ViewKind::Event, build_view)
+        .await
 }

@@ -47,7 +47,9 @@ pub async fn list_announcements(
     let build_view = |snapshot: &Snapshot| {
         AnnouncementsView::new(snapshot, |announcement| announcement.sent_at.is_some())
     };
-    reader.respond_with_view(event_id, build_view).await
+    reader
+        .respond_with_view(event_id, ViewKind::Announcements, build_view)
+        .await
 }
 
 /// List the announcements that are not due yet.

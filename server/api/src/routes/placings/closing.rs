@@ -83,5 +83,7 @@ pub async fn get_placings(
         revision: snapshot.head.revision,
         placings: snapshot.tournament.placings.clone(),
     };
-    reader.respond_with_view(event_id, build_view).await
+    reader
+        .respond_with_view(event_id, ViewKind::Placings, build_view)
+        .await
 }

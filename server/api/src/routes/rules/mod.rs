@@ -45,5 +45,7 @@ impl RulesView {
     responses((status = OK, body = RulesView))
 )]
 async fn get_rules(reader: EventReader, Path(event_id): Path<EventId>) -> ApiResult<Response> {
-    reader.respond_with_view(event_id, RulesView::new).await
+    reader
+        .respond_with_view(event_id, ViewKind::Rules, RulesView::new)
+        .await
 }

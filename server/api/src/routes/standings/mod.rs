@@ -64,5 +64,7 @@ impl StandingsView {
     responses((status = OK, body = StandingsView))
 )]
 async fn get_standings(reader: EventReader, Path(event_id): Path<EventId>) -> ApiResult<Response> {
-    reader.respond_with_view(event_id, StandingsView::new).await
+    reader
+        .respond_with_view(event_id, ViewKind::Standings, StandingsView::new)
+        .await
 }

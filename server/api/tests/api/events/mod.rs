@@ -1,3 +1,4 @@
+mod cached_reads;
 mod fields;
 mod lifecycle;
 mod search;
