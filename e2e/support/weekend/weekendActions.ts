@@ -88,7 +88,7 @@ export async function pressGameAction(
   await page.mouse.move(195, 500);
   await page.mouse.wheel(0, -10 * SCROLL_STEP_PIXELS);
   await expect(async () => {
-    await button.waitFor({timeout: 2000}).catch(async error => {
+    await button.click({trial: true, timeout: 2000}).catch(async error => {
       await page.mouse.wheel(0, SCROLL_STEP_PIXELS);
       throw error;
     });
