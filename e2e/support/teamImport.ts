@@ -46,7 +46,7 @@ export function createRegistrationExport(): string {
 }
 
 /** Uses the clipboard, because `fill` inserts a long text line by line. */
-export async function pasteTeamList(page: Page, text: string) {
+async function pasteTeamList(page: Page, text: string) {
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.getByLabel('Team list').click();
   await page.evaluate(value => navigator.clipboard.writeText(value), text);

@@ -6,7 +6,7 @@ export const MAX_TICK_COUNT = 4;
 /** A tick beyond this fraction of the axis has no room for its label. */
 const MAX_TICK_FRACTION = 0.8;
 
-export interface AxisTick {
+interface AxisTick {
   label: string;
   /** The position on the axis, from 0 to 1. */
   fraction: number;
